@@ -1,0 +1,10 @@
+import type { FontSource } from 'expo-font';
+
+import { fontFamilies } from './typography';
+
+export const fontAssets: Record<string, FontSource> = {
+  [fontFamilies.regular]: require('../../assets/fonts/Inter-Regular.ttf'),
+  [fontFamilies.medium]: require('../../assets/fonts/Inter-Medium.ttf'),
+  [fontFamilies.semibold]: require('../../assets/fonts/Inter-SemiBold.ttf'),
+  [fontFamilies.bold]: require('../../assets/fonts/Inter-Bold.ttf'),
+};
