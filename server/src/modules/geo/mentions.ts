@@ -1,0 +1,63 @@
+import { getEntriesStartingWith, type NameEntry } from './gazetteer.js';
+import { getRole, type NameSpan, type Role } from './roles.js';
+import type { Token } from './tokens.js';
+import { findWordMatches, SIMILARITY, type WordMatches } from './word-matches.js';
+
+export interface Reading {
+  entry: NameEntry;
+  /** How closely the typed words match the entry, from 0 to 1. */
+  similarity: number;
+}
+
+interface Name extends NameSpan {
+  readings: Reading[];
+}
+
+/** A run of tokens that names a town or an area, with every way to read it. */
+export interface Mention extends Name {
+  role: Role;
+}
+
+/** An abbreviation stands for a part of a name, as in Αγ. Παρασκευή, and is no name alone. */
+const MIN_SINGLE_WORD_LENGTH = 3;
+
+/** Keeps the longest names: Νέα Ιωνία is one name, although Ιωνία is a name too. */
+function findReadings(wordMatches: WordMatches[]): Reading[] {
+  const readings = [...(wordMatches[0]?.keys() ?? [])]
+    .flatMap(getEntriesStartingWith)
+    .map((entry) => {
+      const similarities = entry.keys.map((key, index) => wordMatches[index]?.get(key) ?? 0);
+      return { entry, similarity: Math.min(...similarities) };
+    })
+    .filter(({ similarity }) => similarity > 0);
+  const wordCount = Math.max(...readings.map(({ entry }) => entry.keys.length));
+  return readings.filter(({ entry }) => entry.keys.length === wordCount);
+}
+
+function isAbbreviationAlone({ key, abbreviationEnding }: Token, wordCount: number): boolean {
+  return wordCount === 1 && abbreviationEnding === '' && key.length < MIN_SINGLE_WORD_LENGTH;
+}
+
+function findNames(tokens: Token[]): Name[] {
+  const wordMatches = tokens.map(findWordMatches);
+  const names: Name[] = [];
+  for (const [start, token] of tokens.entries()) {
+    if (start < (names.at(-1)?.end ?? 0)) continue;
+    const readings = findReadings(wordMatches.slice(start));
+    const wordCount = readings[0]?.entry.keys.length;
+    if (!wordCount || isAbbreviationAlone(token, wordCount)) continue;
+    const isNominative = readings.some(({ similarity }) => similarity > SIMILARITY.inflected);
+    names.push({ start, end: start + wordCount, readings, isNominative });
+  }
+  return names;
+}
+
+export function findMentions(tokens: Token[]): Mention[] {
+  const names = findNames(tokens);
+  const mentions: Mention[] = [];
+  for (const [index, name] of names.entries()) {
+    const neighbours = { previous: mentions.at(-1), following: names.slice(index + 1) };
+    mentions.push({ ...name, role: getRole(tokens, name, neighbours) });
+  }
+  return mentions;
+}

@@ -1,0 +1,71 @@
+import {
+  DIRECTION_KEYS,
+  HIGHWAY_KEYS,
+  MUNICIPALITY_KEYS,
+  PREFECTURE_KEYS,
+  STREET_PREFIX_KEYS,
+  STREET_SUFFIX_KEYS,
+} from './keywords.js';
+import type { Token } from './tokens.js';
+
+/** What a name is in an address. A highway is named after the towns at its start and end. */
+export type Role =
+  'locality' | 'prefecture' | 'possibleStreet' | 'street' | 'highwayStart' | 'highwayEnd';
+
+/** The tokens from `start` up to, but not including, `end`. */
+export interface NameSpan {
+  start: number;
+  end: number;
+  isNominative: boolean;
+}
+
+interface Neighbours {
+  previous?: NameSpan & { role: Role };
+  following: NameSpan[];
+}
+
+function hasKey(token: Token | undefined, keys: ReadonlySet<string>): boolean {
+  return token !== undefined && keys.has(token.key);
+}
+
+function isBeforeHouseNumber(tokens: Token[], span: NameSpan): boolean {
+  return tokens[span.end]?.kind === 'number' && !hasKey(tokens[span.end + 1], HIGHWAY_KEYS);
+}
+
+function getHighwayRole(
+  tokens: Token[],
+  span: NameSpan,
+  { previous }: Neighbours,
+): Role | undefined {
+  if (previous?.role === 'highwayStart' && previous.end === span.start) return 'highwayEnd';
+  const precedingTokens = tokens.slice(previous?.end ?? 0, span.start);
+  const markerIndex = precedingTokens.findLastIndex((token) => hasKey(token, HIGHWAY_KEYS));
+  if (markerIndex === -1 || span.isNominative) return undefined;
+  const isSeparated = precedingTokens.slice(markerIndex).some(({ kind }) => kind === 'separator');
+  return isSeparated ? undefined : 'highwayStart';
+}
+
+/** Street names are genitives: "Αθηνών 12" is a street, and "Αθήνα 12" may be the town. */
+function getStreetRole(tokens: Token[], span: NameSpan, neighbours: Neighbours): Role | undefined {
+  const before = tokens[span.start - 1];
+  const after = tokens[span.end];
+  if (hasKey(before, STREET_PREFIX_KEYS) || hasKey(after, STREET_SUFFIX_KEYS)) return 'street';
+  if (isBeforeHouseNumber(tokens, span) || before?.key === '&' || after?.key === '&') {
+    return span.isNominative ? 'possibleStreet' : 'street';
+  }
+  const isFirstName = neighbours.previous?.role !== 'locality';
+  const isBeforeTown = neighbours.following.some(({ isNominative }) => isNominative);
+  return !span.isNominative && isFirstName && isBeforeTown ? 'possibleStreet' : undefined;
+}
+
+export function getRole(tokens: Token[], span: NameSpan, neighbours: Neighbours): Role {
+  const before = tokens[span.start - 1];
+  if (hasKey(before, PREFECTURE_KEYS)) return 'prefecture';
+  if (hasKey(before, DIRECTION_KEYS)) return 'highwayEnd';
+  if (hasKey(before, MUNICIPALITY_KEYS) && !isBeforeHouseNumber(tokens, span)) return 'locality';
+  return (
+    getHighwayRole(tokens, span, neighbours) ??
+    getStreetRole(tokens, span, neighbours) ??
+    'locality'
+  );
+}

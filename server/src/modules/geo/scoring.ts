@@ -1,0 +1,116 @@
+import { getDistanceKm } from './distance.js';
+import type { Mention, Reading } from './mentions.js';
+import type { PostcodeArea } from './postcodes.js';
+import type { Role } from './roles.js';
+import type { Town } from './towns.js';
+
+export interface Candidate {
+  town: Town;
+  /** The words that name the town. Absent when only the postcode does. */
+  mention?: Mention;
+  score: number;
+}
+
+export interface Evidence {
+  mentions: Mention[];
+  postcodeArea?: PostcodeArea;
+}
+
+const ROLE_WEIGHTS: Record<Role, number> = {
+  locality: 1,
+  prefecture: 1,
+  highwayStart: 0.5,
+  possibleStreet: 0.35,
+  highwayEnd: 0.15,
+  street: 0.1,
+};
+
+/** An area's name locates a town less closely than the town's own name. */
+const AREA_SEAT_WEIGHT = 0.6;
+/** A wider name vouches for the smaller town inside it, so the more specific of the two wins. */
+const AGREEMENT_WEIGHTS = { widerName: 0.9, narrowerName: 0.3 };
+const POSTCODE_WEIGHT = 1.6;
+const POSTCODE_TOWN_SCORES = { precise: 0.5, imprecise: 0.2 };
+/** Per power of ten, so that a city wins over a village of the same name. */
+const POPULATION_WEIGHT = 0.06;
+const MIN_POPULATION = 300;
+/** Addresses end with the town, so the last name is the least likely to be a street. */
+const LAST_MENTION_BONUS = 0.1;
+
+const MIN_RADIUS_KM = 12;
+const MAX_RADIUS_KM = 45;
+const POSTCODE_RADIUS_KM = 18;
+
+/** 1 within `radiusKm`, falling to 0 at two and a half times that distance. */
+function getProximity(town: Town, other: Town, radiusKm: number): number {
+  const proximity = (2.5 - getDistanceKm(town, other) / radiusKm) / 1.5;
+  return Math.min(1, Math.max(0, proximity));
+}
+
+/** Villages are addressed by a nearby town's name, and a city's name reaches further. */
+function getRadiusKm(town: Town, other: Town): number {
+  if (town.prefecture !== other.prefecture) return MIN_RADIUS_KM;
+  return Math.min(MAX_RADIUS_KM, Math.max(MIN_RADIUS_KM, Math.sqrt(other.population) / 5));
+}
+
+function getReadingWeight({ entry, similarity }: Reading, mention: Mention): number {
+  return entry.weight * similarity * ROLE_WEIGHTS[mention.role];
+}
+
+function getAgreement(town: Town, { entry }: Reading): number {
+  if (entry.prefectures) {
+    return entry.prefectures.includes(town.prefecture) ? AGREEMENT_WEIGHTS.widerName : 0;
+  }
+  const isWider = entry.town.population >= town.population;
+  const proximity = getProximity(town, entry.town, getRadiusKm(town, entry.town));
+  return proximity * AGREEMENT_WEIGHTS[isWider ? 'widerName' : 'narrowerName'];
+}
+
+function getPostcodeScore(town: Town, area: PostcodeArea | undefined): number {
+  if (!area) return 0;
+  const prefectureAgreement = Number(town.prefecture === area.town.prefecture);
+  const agreement = area.isPrecise
+    ? 0.25 * prefectureAgreement + 0.75 * getProximity(town, area.town, POSTCODE_RADIUS_KM)
+    : prefectureAgreement;
+  return POSTCODE_WEIGHT * agreement;
+}
+
+/** How far the postcode and the address's other names agree with `town`. */
+function getContextScore(town: Town, evidence: Evidence, ownMention?: Mention): number {
+  let score = getPostcodeScore(town, evidence.postcodeArea);
+  for (const mention of evidence.mentions) {
+    if (mention === ownMention) continue;
+    const agreements = mention.readings.map(
+      (reading) => getAgreement(town, reading) * getReadingWeight(reading, mention),
+    );
+    score += Math.max(...agreements);
+  }
+  return score;
+}
+
+function scoreReading(reading: Reading, mention: Mention, evidence: Evidence): Candidate {
+  const { town, prefectures } = reading.entry;
+  const isArea = prefectures !== undefined || mention.role === 'prefecture';
+  const score =
+    getReadingWeight(reading, mention) * (isArea ? AREA_SEAT_WEIGHT : 1) +
+    getContextScore(town, evidence, mention) +
+    POPULATION_WEIGHT * Math.log10(Math.max(town.population, MIN_POPULATION)) +
+    (mention === evidence.mentions.at(-1) ? LAST_MENTION_BONUS : 0);
+  return { town, mention, score };
+}
+
+function scorePostcodeTown({ town, isPrecise }: PostcodeArea, evidence: Evidence): Candidate {
+  const baseScore = POSTCODE_TOWN_SCORES[isPrecise ? 'precise' : 'imprecise'];
+  return { town, score: baseScore + getContextScore(town, evidence) };
+}
+
+/** Every town that the evidence names, best first. A street's name proposes no town. */
+export function rankCandidates(evidence: Evidence): Candidate[] {
+  const candidates = evidence.mentions
+    .filter(({ role }) => role !== 'street')
+    .flatMap((mention) =>
+      mention.readings.map((reading) => scoreReading(reading, mention, evidence)),
+    );
+  if (evidence.postcodeArea) candidates.push(scorePostcodeTown(evidence.postcodeArea, evidence));
+  return candidates.sort((left, right) => right.score - left.score);
+}
