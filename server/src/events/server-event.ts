@@ -1,0 +1,9 @@
+/** What instances tell each other after a commit. An event holds ids only. */
+export type ServerEvent =
+  /** The need, or one of its quotes, payments, reviews, visits or disputes, changed. */
+  | { type: 'need.changed'; needId: string }
+  /** The user's account, provider profile, verification or blocks changed. */
+  | { type: 'user.changed'; userId: string }
+  | { type: 'notifications.changed'; userId: string }
+  /** Without `authTokenId`, every token of the user was revoked. */
+  | { type: 'tokens.revoked'; userId: string; authTokenId?: string };

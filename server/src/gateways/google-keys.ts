@@ -1,0 +1,5 @@
+import { createRemoteJWKSet } from 'jose';
+
+export const googleKeySet = createRemoteJWKSet(
+  new URL('https://www.googleapis.com/oauth2/v3/certs'),
+);

@@ -1,0 +1,33 @@
+import { readConfig } from './config.js';
+import { migrateDatabase } from './database/migrate.js';
+import { systemClock } from './gateways/clock.js';
+import { googleKeySet } from './gateways/google-keys.js';
+import { readBearerToken } from './http/access.js';
+import { createProductionListener } from './http/listener.js';
+import { requireHttps } from './http/require-https.js';
+import { createLogger } from './logger.js';
+import { startServer } from './server.js';
+import { runMain, waitForStopSignal } from './utils/process.js';
+
+runMain(async () => {
+  const config = readConfig(process.env);
+  const logger = createLogger(config.logLevel);
+  const httpServer = createProductionListener(config);
+  await migrateDatabase(config.databaseUrl, logger);
+
+  const server = await startServer({
+    config,
+    logger,
+    httpServer,
+    // No payment, push or billing vendor is connected, so those capabilities are off.
+    gateways: { clock: systemClock, googleKeySet },
+    middleware: [requireHttps],
+    readSocketToken: (request) => readBearerToken(request.headers.authorization),
+    runsJobs: true,
+  });
+  logger.info({ port: server.port }, 'server started');
+
+  await waitForStopSignal();
+  await server.stop();
+  logger.info('server stopped');
+});

@@ -1,0 +1,3 @@
+import type { Task } from '../../jobs/job.js';
+
+export const accountTasks: Task[] = [];
