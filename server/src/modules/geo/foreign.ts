@@ -1,12 +1,11 @@
+import { readTable } from './data-files.js';
 import { nameKeys } from './gazetteer.js';
-import { getPhoneticKeys } from './spelling.js';
+import { getInflectedKeys, getNameKey } from './spelling.js';
 
 const ALPHABET = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
 const COUNTRY_CODES = ALPHABET.flatMap((first) => ALPHABET.map((second) => first + second));
 
-// Short forms that Intl lacks, and foreign cities one typo away from a Greek town.
-const OTHER_FOREIGN_NAMES =
-  'USA,UK,England,Turkey,ΗΠΑ,Αγγλία,Σμύρνη,Smyrna,Κωνσταντινούπολη,Λευκωσία,Λεμεσός,Λάρνακα,Πάφος,Παρίσι,Paris,Ρώμη,Roma,Σόφια,Τίρανα';
+const SHORT_COUNTRY_NAMES = ['USA', 'UK', 'England', 'Turkey', 'ΗΠΑ', 'Αγγλία'];
 
 function getCountryNames(locale: string): string[] {
   const displayNames = new Intl.DisplayNames(locale, { type: 'region', fallback: 'none' });
@@ -15,14 +14,16 @@ function getCountryNames(locale: string): string[] {
   );
 }
 
-function getNameKey(name: string): string {
-  return getPhoneticKeys(name).join(' ');
-}
+const foreignNames = [
+  ...getCountryNames('el'),
+  ...getCountryNames('en'),
+  ...SHORT_COUNTRY_NAMES,
+  ...readTable<'name'>('foreign-cities.tsv').map(({ name }) => name),
+];
 
-const countryKeys = [...getCountryNames('el'), ...getCountryNames('en')]
-  .map(getNameKey)
-  .filter((key) => !nameKeys.has(key));
-const foreignKeys = new Set([...countryKeys, ...OTHER_FOREIGN_NAMES.split(',').map(getNameKey)]);
+// A name that Greece shares, such as Αλεξάνδρεια or Τρίπολη, is read as Greek.
+const greekKeys = new Set([...nameKeys].flatMap((key) => [key, ...getInflectedKeys(key)]));
+const foreignKeys = new Set(foreignNames.map(getNameKey).filter((key) => !greekKeys.has(key)));
 
 /** True when the last comma-separated part of `address` is a foreign country or city. */
 export function isForeignAddress(address: string): boolean {

@@ -16,20 +16,12 @@ export interface NameEntry {
 const ALIAS_WEIGHT = 0.95;
 const ALTERNATE_NAME_WEIGHT = 0.85;
 const SHORT_NAME_WEIGHT = 0.75;
-const GENERIC_NAME_WEIGHT = 0.3;
-
-/** Town names that are more often a part of another name: Παραλία Ακράτας, Χώρα Άνδρου. */
-const GENERIC_KEYS = getPhoneticKeys(
-  'Άγιος Αγιά Παραλία Χώρα Κάμπος Κάστρο Γιαλός Νησί Χωριό Λιμάνι Ανατολικό',
-);
 
 /** First words that people drop: Μουδανιά for Νέα Μουδανιά. */
 const OPTIONAL_FIRST_KEYS = getPhoneticKeys('Νέα Νέο Νέος Νέοι Άνω Κάτω Παλαιά Παλαιό Αρχαία');
 
 function createEntry(name: string, town: Town, weight: number): NameEntry {
-  const keys = getPhoneticKeys(name);
-  const isGeneric = GENERIC_KEYS.includes(keys.join(' '));
-  return { keys, town, weight: isGeneric ? weight * GENERIC_NAME_WEIGHT : weight };
+  return { keys: getPhoneticKeys(name), town, weight };
 }
 
 function createTownEntries(town: Town): NameEntry[] {

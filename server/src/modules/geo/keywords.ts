@@ -15,9 +15,14 @@ export const DIRECTION_KEYS = createKeySet('προς');
 export const MUNICIPALITY_KEYS = createKeySet('δήμος δήμου δήμο δ κοινότητα municipality');
 export const PREFECTURE_KEYS = createKeySet('νομός νομού νομό νομαρχία ενότητα περιφέρεια');
 
+/** Town names that more often begin another name: Παραλία Ακράτας, Χώρα Άνδρου, Αγία Σοφία. */
+export const GENERIC_NAME_KEYS = createKeySet(
+  'Άγιος Αγίου Αγιά Αγίας Αγίων Παραλία Χώρα Κάμπος Κάστρο Γιαλός Σκάλα Λίμνη Λουτρά Ανατολικού',
+);
+
 const OTHER_COMMON_KEYS = createKeySet(
   `Ελλάδα Ελλάς Greece Hellas περιοχή θέση κέντρο όροφος
-  ισόγειο έναντι απέναντι δίπλα κοντά σπίτι χωριό νησί island center centre δεξιά αριστερά`,
+  ισόγειο έναντι απέναντι δίπλα κοντά σπίτι χωριό island center centre δεξιά αριστερά`,
 );
 
 const COMMON_KEYS = new Set([
@@ -30,7 +35,7 @@ const COMMON_KEYS = new Set([
   ...OTHER_COMMON_KEYS,
 ]);
 
-/** A word of the address vocabulary is never read as a mistyped name. */
+/** A word of the address vocabulary is not read as a name. */
 export function isCommonWord(key: string): boolean {
   return COMMON_KEYS.has(key);
 }

@@ -1,4 +1,5 @@
 import { getEntriesStartingWith, type NameEntry } from './gazetteer.js';
+import { isCommonWord } from './keywords.js';
 import { getRole, type NameSpan, type Role } from './roles.js';
 import type { Token } from './tokens.js';
 import { findWordMatches, SIMILARITY, type WordMatches } from './word-matches.js';
@@ -18,7 +19,6 @@ export interface Mention extends Name {
   role: Role;
 }
 
-/** An abbreviation stands for a part of a name, as in Αγ. Παρασκευή, and is no name alone. */
 const MIN_SINGLE_WORD_LENGTH = 3;
 
 /** Keeps the longest names: Νέα Ιωνία is one name, although Ιωνία is a name too. */
@@ -34,8 +34,10 @@ function findReadings(wordMatches: WordMatches[]): Reading[] {
   return readings.filter(({ entry }) => entry.keys.length === wordCount);
 }
 
-function isAbbreviationAlone({ key, abbreviationEnding }: Token, wordCount: number): boolean {
-  return wordCount === 1 && abbreviationEnding === '' && key.length < MIN_SINGLE_WORD_LENGTH;
+/** False for Πλατεία, and for an abbreviation such as Αγ., which only begins a name. */
+function canBeWholeName({ key, abbreviationEnding }: Token): boolean {
+  const isAbbreviation = abbreviationEnding === '' && key.length < MIN_SINGLE_WORD_LENGTH;
+  return !isAbbreviation && !isCommonWord(key);
 }
 
 function findNames(tokens: Token[]): Name[] {
@@ -45,11 +47,24 @@ function findNames(tokens: Token[]): Name[] {
     if (start < (names.at(-1)?.end ?? 0)) continue;
     const readings = findReadings(wordMatches.slice(start));
     const wordCount = readings[0]?.entry.keys.length;
-    if (!wordCount || isAbbreviationAlone(token, wordCount)) continue;
-    const isNominative = readings.some(({ similarity }) => similarity > SIMILARITY.inflected);
-    names.push({ start, end: start + wordCount, readings, isNominative });
+    if (!wordCount || (wordCount === 1 && !canBeWholeName(token))) continue;
+    const end = start + wordCount;
+    // Παπάγου and Ζωγράφου are towns' names, but genitives in form like most street names.
+    const isGenitiveForm = tokens[end - 1]?.key.endsWith('u');
+    const isNominative =
+      !isGenitiveForm && readings.some(({ similarity }) => similarity > SIMILARITY.inflected);
+    names.push({ start, end, readings, isNominative });
   }
   return names;
+}
+
+/** "Πύλη, Δήμος Πύλης" repeats one name, which is no further evidence for any town called so. */
+function isRepetition({ readings }: Mention, earlierMentions: Mention[]): boolean {
+  if (readings.some(({ entry }) => entry.prefectures)) return false;
+  const entries = new Set(readings.map(({ entry }) => entry));
+  return earlierMentions
+    .filter(({ role }) => role === 'locality')
+    .some((earlier) => earlier.readings.some(({ entry }) => entries.has(entry)));
 }
 
 export function findMentions(tokens: Token[]): Mention[] {
@@ -59,5 +74,5 @@ export function findMentions(tokens: Token[]): Mention[] {
     const neighbours = { previous: mentions.at(-1), following: names.slice(index + 1) };
     mentions.push({ ...name, role: getRole(tokens, name, neighbours) });
   }
-  return mentions;
+  return mentions.filter((mention, index) => !isRepetition(mention, mentions.slice(0, index)));
 }

@@ -1,5 +1,6 @@
 import {
   DIRECTION_KEYS,
+  GENERIC_NAME_KEYS,
   HIGHWAY_KEYS,
   MUNICIPALITY_KEYS,
   PREFECTURE_KEYS,
@@ -10,7 +11,13 @@ import type { Token } from './tokens.js';
 
 /** What a name is in an address. A highway is named after the towns at its start and end. */
 export type Role =
-  'locality' | 'prefecture' | 'possibleStreet' | 'street' | 'highwayStart' | 'highwayEnd';
+  | 'locality'
+  | 'prefecture'
+  | 'generic'
+  | 'possibleStreet'
+  | 'street'
+  | 'highwayStart'
+  | 'highwayEnd';
 
 /** The tokens from `start` up to, but not including, `end`. */
 export interface NameSpan {
@@ -24,12 +31,29 @@ interface Neighbours {
   following: NameSpan[];
 }
 
+const MAX_TRAILING_STREET_WORDS = 2;
+
 function hasKey(token: Token | undefined, keys: ReadonlySet<string>): boolean {
   return token !== undefined && keys.has(token.key);
 }
 
-function isBeforeHouseNumber(tokens: Token[], span: NameSpan): boolean {
-  return tokens[span.end]?.kind === 'number' && !hasKey(tokens[span.end + 1], HIGHWAY_KEYS);
+function isBeforeHouseNumber(tokens: Token[], end: number): boolean {
+  return tokens[end]?.kind === 'number' && !hasKey(tokens[end + 1], HIGHWAY_KEYS);
+}
+
+/** True for Πατρών in "Παλαιών Πατρών Γερμανού 3". */
+function isInsideStreetName(tokens: Token[], span: NameSpan): boolean {
+  const wordCount = tokens.slice(span.end).findIndex(({ kind }) => kind !== 'word');
+  const end = span.end + wordCount;
+  return (
+    wordCount > 0 && wordCount <= MAX_TRAILING_STREET_WORDS && isBeforeHouseNumber(tokens, end)
+  );
+}
+
+function isGenericPrefix(tokens: Token[], { start, end }: NameSpan): boolean {
+  return (
+    end === start + 1 && hasKey(tokens[start], GENERIC_NAME_KEYS) && tokens[end]?.kind === 'word'
+  );
 }
 
 function getHighwayRole(
@@ -50,19 +74,26 @@ function getStreetRole(tokens: Token[], span: NameSpan, neighbours: Neighbours):
   const before = tokens[span.start - 1];
   const after = tokens[span.end];
   if (hasKey(before, STREET_PREFIX_KEYS) || hasKey(after, STREET_SUFFIX_KEYS)) return 'street';
-  if (isBeforeHouseNumber(tokens, span) || before?.key === '&' || after?.key === '&') {
+  if (isBeforeHouseNumber(tokens, span.end) || before?.key === '&' || after?.key === '&') {
     return span.isNominative ? 'possibleStreet' : 'street';
   }
-  const isFirstName = neighbours.previous?.role !== 'locality';
-  const isBeforeTown = neighbours.following.some(({ isNominative }) => isNominative);
-  return !span.isNominative && isFirstName && isBeforeTown ? 'possibleStreet' : undefined;
+  const isBeforeTown = neighbours.following.some(
+    ({ isNominative, end }) => isNominative && !isBeforeHouseNumber(tokens, end),
+  );
+  const isPossibleStreet = span.isNominative
+    ? isBeforeTown && isInsideStreetName(tokens, span)
+    : (isBeforeTown && neighbours.previous?.role !== 'locality') ||
+      isInsideStreetName(tokens, span);
+  return isPossibleStreet ? 'possibleStreet' : undefined;
 }
 
 export function getRole(tokens: Token[], span: NameSpan, neighbours: Neighbours): Role {
   const before = tokens[span.start - 1];
   if (hasKey(before, PREFECTURE_KEYS)) return 'prefecture';
+  if (isGenericPrefix(tokens, span)) return 'generic';
   if (hasKey(before, DIRECTION_KEYS)) return 'highwayEnd';
-  if (hasKey(before, MUNICIPALITY_KEYS) && !isBeforeHouseNumber(tokens, span)) return 'locality';
+  if (hasKey(before, MUNICIPALITY_KEYS) && !isBeforeHouseNumber(tokens, span.end))
+    return 'locality';
   return (
     getHighwayRole(tokens, span, neighbours) ??
     getStreetRole(tokens, span, neighbours) ??

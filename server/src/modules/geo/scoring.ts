@@ -8,6 +8,7 @@ export interface Candidate {
   town: Town;
   /** The words that name the town. Absent when only the postcode does. */
   mention?: Mention;
+  reading?: Reading;
   score: number;
 }
 
@@ -21,21 +22,24 @@ const ROLE_WEIGHTS: Record<Role, number> = {
   prefecture: 1,
   highwayStart: 0.5,
   possibleStreet: 0.35,
+  generic: 0.3,
   highwayEnd: 0.15,
-  street: 0.1,
+  street: 0.03,
 };
 
 /** An area's name locates a town less closely than the town's own name. */
 const AREA_SEAT_WEIGHT = 0.6;
 /** A wider name vouches for the smaller town inside it, so the more specific of the two wins. */
 const AGREEMENT_WEIGHTS = { widerName: 0.9, narrowerName: 0.3 };
+const CONTRADICTION_PENALTY = 0.6;
+const MIN_CITY_POPULATION = 15_000;
 const POSTCODE_WEIGHT = 1.6;
 const POSTCODE_TOWN_SCORES = { precise: 0.5, imprecise: 0.2 };
 /** Per power of ten, so that a city wins over a village of the same name. */
 const POPULATION_WEIGHT = 0.06;
 const MIN_POPULATION = 300;
 /** Addresses end with the town, so the last name is the least likely to be a street. */
-const LAST_MENTION_BONUS = 0.1;
+const LAST_LOCALITY_BONUS = 0.1;
 
 const MIN_RADIUS_KM = 12;
 const MAX_RADIUS_KM = 45;
@@ -57,11 +61,12 @@ function getReadingWeight({ entry, similarity }: Reading, mention: Mention): num
   return entry.weight * similarity * ROLE_WEIGHTS[mention.role];
 }
 
-function getAgreement(town: Town, { entry }: Reading): number {
+function getAgreement(town: Town, { entry }: Reading, isLater: boolean): number {
   if (entry.prefectures) {
     return entry.prefectures.includes(town.prefecture) ? AGREEMENT_WEIGHTS.widerName : 0;
   }
-  const isWider = entry.town.population >= town.population;
+  // Addresses run from the specific to the general, so order decides between towns of a size.
+  const isWider = entry.town.population >= town.population * (isLater ? 0.5 : 2);
   const proximity = getProximity(town, entry.town, getRadiusKm(town, entry.town));
   return proximity * AGREEMENT_WEIGHTS[isWider ? 'widerName' : 'narrowerName'];
 }
@@ -75,15 +80,26 @@ function getPostcodeScore(town: Town, area: PostcodeArea | undefined): number {
   return POSTCODE_WEIGHT * agreement;
 }
 
+/** True for Ευβοίας in "Νεοχώρι Ευβοίας". After a city's name, the same word is a street. */
+function isQualifier(town: Town, { role, readings }: Mention): boolean {
+  const isArea =
+    role === 'prefecture' ||
+    (role === 'locality' && readings.some(({ entry }) => entry.prefectures));
+  return isArea && town.population < MIN_CITY_POPULATION;
+}
+
 /** How far the postcode and the address's other names agree with `town`. */
 function getContextScore(town: Town, evidence: Evidence, ownMention?: Mention): number {
   let score = getPostcodeScore(town, evidence.postcodeArea);
   for (const mention of evidence.mentions) {
     if (mention === ownMention) continue;
+    const isLater = mention.start > (ownMention?.start ?? -1);
     const agreements = mention.readings.map(
-      (reading) => getAgreement(town, reading) * getReadingWeight(reading, mention),
+      (reading) => getAgreement(town, reading, isLater) * getReadingWeight(reading, mention),
     );
-    score += Math.max(...agreements);
+    const agreement = Math.max(...agreements);
+    const isContradicted = agreement === 0 && isLater && isQualifier(town, mention);
+    score += isContradicted ? -CONTRADICTION_PENALTY : agreement;
   }
   return score;
 }
@@ -91,12 +107,13 @@ function getContextScore(town: Town, evidence: Evidence, ownMention?: Mention): 
 function scoreReading(reading: Reading, mention: Mention, evidence: Evidence): Candidate {
   const { town, prefectures } = reading.entry;
   const isArea = prefectures !== undefined || mention.role === 'prefecture';
+  const isLastLocality = mention === evidence.mentions.findLast(({ role }) => role === 'locality');
   const score =
     getReadingWeight(reading, mention) * (isArea ? AREA_SEAT_WEIGHT : 1) +
     getContextScore(town, evidence, mention) +
     POPULATION_WEIGHT * Math.log10(Math.max(town.population, MIN_POPULATION)) +
-    (mention === evidence.mentions.at(-1) ? LAST_MENTION_BONUS : 0);
-  return { town, mention, score };
+    (isLastLocality ? LAST_LOCALITY_BONUS : 0);
+  return { town, mention, reading, score };
 }
 
 function scorePostcodeTown({ town, isPrecise }: PostcodeArea, evidence: Evidence): Candidate {

@@ -17,12 +17,12 @@ const GREEK_DIGRAPH_RULES: Rule[] = [
 
 /** Applied in order. Each rule merges spellings that Greeks use for one sound. */
 const PHONETIC_RULES: Rule[] = [
-  [/th(?=s?$|[gkpt])/g, 'ti'], // Sparth, Krhths: h stands for η
-  [/th(?!h?$)|th(?=h)|[089]/g, 'q'],
-  [/ph/g, 'f'],
-  [/ch|kh(?=[aeiouwyhlnrt])|ks|3/g, 'x'],
+  [/[089]/g, 'th'],
+  [/th(?=[aeiouwyh])/g, 'q'], // θ; elsewhere h stands for η, as in Sparth and Komothnh
+  [/ph(?=[aeiouwy])/g, 'f'],
+  [/ch|kh(?=[aeiouwyh])|ks|3/g, 'x'],
   [/([dgr])h(?=[aeiouy])/g, '$1'],
-  [/h(?=[aeiouwy])|^h(?=ri|ry|l[ow])/g, 'x'],
+  [/h(?=[aeiouwy])|^h(?=ri|ry|l[ow])|(?<=[aeiou])h(?=[lnrt])/g, 'x'],
   [/[hj]/g, 'i'],
   [/w/g, 'o'],
   [/c/g, 'k'],
@@ -34,7 +34,7 @@ const PHONETIC_RULES: Rule[] = [
   [/[eo]i/g, 'i'],
   [/m[pb]|b/g, 'v'],
   [/n[td]/g, 'd'],
-  [/n?g[kg]|ng/g, 'g'],
+  [/(?<=.)(n?g[kg]|ng)/g, 'g'],
   [/(.)\1+/g, '$1'],
 ];
 
@@ -75,6 +75,10 @@ export function getPhoneticKey(word: string): string {
 
 export function getPhoneticKeys(name: string): string[] {
   return (name.match(/[\p{L}\p{M}]+/gu) ?? []).map(getPhoneticKey);
+}
+
+export function getNameKey(name: string): string {
+  return getPhoneticKeys(name).join(' ');
 }
 
 export function getInflectedKeys(key: string): string[] {
