@@ -1,0 +1,84 @@
+import type { Config } from '../../config.js';
+
+const translations = {
+  el: {
+    title: 'Διαγραφή λογαριασμού Timio',
+    steps: [
+      'Άνοιξε το Timio και συνδέσου.',
+      'Πήγαινε στο <b>Προφίλ</b> και μετά στις <b>Ρυθμίσεις</b>.',
+      'Πάτησε <b>Διαγραφή λογαριασμού</b> και επιβεβαίωσε.',
+    ],
+    sections: {
+      'Τι σβήνεται':
+        'Όνομα, τηλέφωνο, αναγνωριστικό Google, διευθύνσεις, φωτογραφίες, έγγραφα και ό,τι έχεις γράψει.',
+      Πότε: 'Αμέσως. Αν εκκρεμεί δουλειά που έχει ανατεθεί, μόλις τελειώσει, μέσα σε 30 ημέρες. Μια ανοιχτή διαφωνία πρέπει πρώτα να λυθεί.',
+      'Τι μένει':
+        'Τα ποσά των πληρωμών και τα αστέρια των αξιολογήσεων, χωρίς κανένα στοιχείο σου. Για λογαριασμό σε αναστολή μένει και ένας μη αναστρέψιμος κωδικός του αναγνωριστικού Google.',
+    },
+    contact: 'Δεν έχεις πια την εφαρμογή; Ζήτησε τη διαγραφή με email στο',
+  },
+  en: {
+    title: 'Delete your Timio account',
+    steps: [
+      'Open Timio and sign in.',
+      'Go to <b>Profile</b>, then <b>Settings</b>.',
+      'Tap <b>Delete account</b> and confirm.',
+    ],
+    sections: {
+      'What is erased':
+        'Your name, phone, Google identifier, addresses, photos, documents and everything you wrote.',
+      When: 'At once. With an awarded job unfinished, when it ends, within 30 days. An open dispute must be resolved first.',
+      'What stays':
+        'Payment amounts and star ratings, with nothing that identifies you. For a suspended account, also a one-way code of its Google identifier.',
+    },
+    contact: 'No longer have the app? Request deletion by email at',
+  },
+};
+
+const styles = `
+  :root { color-scheme: light dark; font: 16px/1.5 Inter, system-ui, sans-serif; }
+  body { margin: 0; background: light-dark(#f3f4f6, #0b0f1a); color: light-dark(#111827, #f3f4f6); }
+  header { padding: 32px 16px 72px; background: #4f46e5; color: #fff; font-size: 28px; font-weight: 700; text-align: center; }
+  main { display: flex; flex-wrap: wrap; gap: 16px; max-width: 960px; margin: -48px auto 0; padding: 0 16px; }
+  section { flex: 1 1 320px; padding: 24px; border-radius: 16px; background: light-dark(#fff, #171c2c); }
+  h1 { margin: 0; font-size: 22px; line-height: 1.3; }
+  h2 { margin: 20px 0 0; font-size: 16px; }
+  p { margin: 4px 0 0; color: light-dark(#4b5563, #a8b0c0); }
+  ol { padding-left: 20px; }
+  a { color: light-dark(#4f46e5, #a5b4fc); }
+  .contact { margin-top: 20px; }
+  footer { padding: 24px; text-align: center; }`;
+
+function escapeHtml(text: string): string {
+  return text.replaceAll(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+}
+
+/** The public page that Google Play's listing links to. */
+export function renderDeletionPage(operator: Config['operator']): string {
+  const email = escapeHtml(operator.email);
+  const columns = Object.entries(translations).map(
+    ([language, { title, steps, sections, contact }]) => `
+      <section lang="${language}">
+        <h1>${title}</h1>
+        <ol>${steps.map((step) => `<li>${step}</li>`).join('')}</ol>
+        ${Object.entries(sections)
+          .map(([heading, text]) => `<h2>${heading}</h2><p>${text}</p>`)
+          .join('')}
+        <p class="contact">${contact} <a href="mailto:${email}">${email}</a>.</p>
+      </section>`,
+  );
+  return `<!doctype html>
+    <html lang="el">
+      <head>
+        <meta charset="utf-8">
+        <meta name="viewport" content="width=device-width, initial-scale=1">
+        <title>${translations.el.title} · ${translations.en.title}</title>
+        <style>${styles}</style>
+      </head>
+      <body>
+        <header>Timio</header>
+        <main>${columns.join('')}</main>
+        <footer>${escapeHtml(operator.name)}</footer>
+      </body>
+    </html>`;
+}

@@ -1,0 +1,126 @@
+import { sql } from 'kysely';
+import type { Database } from '../../database/database.js';
+
+export async function insertSuspendedSubject(
+  database: Database,
+  subjectHash: Buffer,
+): Promise<void> {
+  await database
+    .insertInto('suspendedSubjects')
+    .values({ subjectHash })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+/** The rows stay, without personal data, so that the other party's history still opens. */
+export async function eraseProfile(
+  database: Database,
+  userId: string,
+  erasedAt: Date,
+): Promise<void> {
+  await database
+    .updateTable('users')
+    .set({
+      authSubject: null,
+      displayName: null,
+      phone: null,
+      suspensionReason: null,
+      isAgent: false,
+      erasedAt,
+    })
+    .where('id', '=', userId)
+    .execute();
+  await database
+    .updateTable('providerProfiles')
+    .set({ categories: [], bio: '', baseLat: 0, baseLng: 0, verification: 'none' })
+    .where('userId', '=', userId)
+    .execute();
+}
+
+export async function eraseAuthoredText(database: Database, userId: string): Promise<void> {
+  await database
+    .updateTable('needs')
+    .set({ title: '', searchTitle: '', description: '', addressText: null, lat: null, lng: null })
+    .where('clientId', '=', userId)
+    .execute();
+  await database
+    .updateTable('quotes')
+    .set({ message: '' })
+    .where('providerId', '=', userId)
+    .execute();
+  await database.updateTable('messages').set({ body: '' }).where('senderId', '=', userId).execute();
+  await database
+    .updateTable('reports')
+    .set({ description: '' })
+    .where('reporterId', '=', userId)
+    .execute();
+  // A resolution note is support's record for both parties, and outlives the agent's account.
+  await database
+    .updateTable('disputeEvents')
+    .set({ text: null })
+    .where('actorId', '=', userId)
+    .where('kind', 'in', ['opened', 'replied'])
+    .execute();
+}
+
+/** The reviews are already anonymous, so they are found through the user's role on each need. */
+export async function eraseReviewText(database: Database, userId: string): Promise<void> {
+  const roles = [
+    { authorColumn: 'clientId', targetRole: 'provider' },
+    { authorColumn: 'awardedProviderId', targetRole: 'client' },
+  ] as const;
+  for (const { authorColumn, targetRole } of roles) {
+    await database
+      .updateTable('reviews')
+      .set({ text: '', authorId: null })
+      .where('targetRole', '=', targetRole)
+      .where(
+        'needId',
+        'in',
+        database.selectFrom('needs').select('id').where(authorColumn, '=', userId),
+      )
+      .execute();
+  }
+}
+
+/** Push tokens and verification documents follow by cascade. */
+export async function deletePrivateRows(database: Database, userId: string): Promise<void> {
+  const tables = ['authTokens', 'idempotentResponses', 'notifications', 'verifications'] as const;
+  for (const table of tables) {
+    await database.deleteFrom(table).where('userId', '=', userId).execute();
+  }
+  await database
+    .deleteFrom('blocks')
+    .where((eb) => eb.or([eb('blockerId', '=', userId), eb('blockedId', '=', userId)]))
+    .execute();
+}
+
+/** A response stored for the other party of a shared need can hold the user's name or text. */
+export async function deleteCounterpartyResponses(
+  database: Database,
+  userId: string,
+): Promise<void> {
+  await database
+    .deleteFrom('idempotentResponses')
+    .using('threads')
+    .where((eb) =>
+      eb.or([eb('threads.clientId', '=', userId), eb('threads.providerId', '=', userId)]),
+    )
+    .where((eb) =>
+      eb('idempotentResponses.userId', 'in', [
+        eb.ref('threads.clientId'),
+        eb.ref('threads.providerId'),
+      ]),
+    )
+    .where('responseJson', '~', sql<string>`threads.need_id::text || '|' || ${userId}`)
+    .execute();
+}
+
+export async function deletePhotos(database: Database, ownerId: string): Promise<string[]> {
+  const photos = await database
+    .deleteFrom('photos')
+    .where('ownerId', '=', ownerId)
+    .returning('id')
+    .execute();
+  return photos.map(({ id }) => id);
+}
