@@ -2,7 +2,6 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import type pg from 'pg';
 import { afterAll, beforeAll, beforeEach, expect, inject } from 'vitest';
 import { readDevConfig } from '../../dev/config.js';
 import {
@@ -11,6 +10,7 @@ import {
   dropDatabase,
 } from '../../dev/databases.js';
 import { runDueJobs } from '../../dev/due-jobs.js';
+import { resetServer } from '../../dev/reset.js';
 import { createStandIns, type StandIns } from '../../dev/stand-ins.js';
 import type { Database } from '../../src/database/database.js';
 import { readBearerToken } from '../../src/http/access.js';
@@ -30,16 +30,6 @@ export interface TestServer extends RunningServer, StandIns {
 interface InstanceOptions extends Partial<Omit<ServerOptions, 'gateways'>> {
   environment?: NodeJS.ProcessEnv;
   gateways?: Partial<ServerOptions['gateways']>;
-}
-
-// One statement, so that foreign keys are checked once every table is empty.
-async function deleteAllRows(pool: pg.Pool) {
-  const { rows } = await pool.query(
-    `select tablename from pg_tables where schemaname = 'public' and tablename <> 'migrations'`,
-  );
-  const deletions = rows.map(({ tablename }, index) => `d${index} as (delete from ${tablename})`);
-  await pool.query(`with ${deletions.join(', ')}
-    select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))`);
 }
 
 /** Gives a test file a server on a database of its own, which is emptied before each test. */
@@ -76,12 +66,7 @@ export function useTestServer(fileOptions: InstanceOptions = {}): TestServer {
     });
   });
 
-  beforeEach(async () => {
-    await deleteAllRows(server.pool);
-    server.clock.setTime(new Date());
-    server.paymentGateway.reset();
-    server.pushGateway.reset();
-  });
+  beforeEach(() => resetServer(server.pool, server));
 
   afterAll(async () => {
     await server.stop();
