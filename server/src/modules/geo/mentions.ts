@@ -19,7 +19,13 @@ export interface Mention extends Name {
   role: Role;
 }
 
+const MIN_READING_FIT = 0.52;
 const MIN_SINGLE_WORD_LENGTH = 3;
+
+/** A typo in an old or foreign name of a town is far less likely than an unrelated word. */
+function isPlausible({ entry, similarity }: Reading): boolean {
+  return entry.weight * similarity >= MIN_READING_FIT;
+}
 
 /** Keeps the longest names: Νέα Ιωνία is one name, although Ιωνία is a name too. */
 function findReadings(wordMatches: WordMatches[]): Reading[] {
@@ -29,7 +35,7 @@ function findReadings(wordMatches: WordMatches[]): Reading[] {
       const similarities = entry.keys.map((key, index) => wordMatches[index]?.get(key) ?? 0);
       return { entry, similarity: Math.min(...similarities) };
     })
-    .filter(({ similarity }) => similarity > 0);
+    .filter(isPlausible);
   const wordCount = Math.max(...readings.map(({ entry }) => entry.keys.length));
   return readings.filter(({ entry }) => entry.keys.length === wordCount);
 }
@@ -51,17 +57,22 @@ function findNames(tokens: Token[]): Name[] {
     const end = start + wordCount;
     // Παπάγου and Ζωγράφου are towns' names, but genitives in form like most street names.
     const isGenitiveForm = tokens[end - 1]?.key.endsWith('u');
-    const isNominative =
-      !isGenitiveForm && readings.some(({ similarity }) => similarity > SIMILARITY.inflected);
-    names.push({ start, end, readings, isNominative });
+    const similarity = Math.max(...readings.map((reading) => reading.similarity));
+    const isNominative = similarity > SIMILARITY.inflected && !isGenitiveForm;
+    const isInflected = similarity === SIMILARITY.inflected;
+    names.push({ start, end, readings, isNominative, isInflected });
   }
   return names;
 }
 
+export function canNameArea({ readings }: Mention): boolean {
+  return readings.some(({ entry }) => entry.prefectures !== undefined);
+}
+
 /** "Πύλη, Δήμος Πύλης" repeats one name, which is no further evidence for any town called so. */
-function isRepetition({ readings }: Mention, earlierMentions: Mention[]): boolean {
-  if (readings.some(({ entry }) => entry.prefectures)) return false;
-  const entries = new Set(readings.map(({ entry }) => entry));
+function isRepetition(mention: Mention, earlierMentions: Mention[]): boolean {
+  if (canNameArea(mention)) return false;
+  const entries = new Set(mention.readings.map(({ entry }) => entry));
   return earlierMentions
     .filter(({ role }) => role === 'locality')
     .some((earlier) => earlier.readings.some(({ entry }) => entries.has(entry)));

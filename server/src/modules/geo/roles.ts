@@ -24,6 +24,8 @@ export interface NameSpan {
   start: number;
   end: number;
   isNominative: boolean;
+  /** True when the words match a name only in another grammatical case. */
+  isInflected: boolean;
 }
 
 interface Neighbours {
@@ -77,6 +79,8 @@ function getStreetRole(tokens: Token[], span: NameSpan, neighbours: Neighbours):
   if (isBeforeHouseNumber(tokens, span.end) || before?.key === '&' || after?.key === '&') {
     return span.isNominative ? 'possibleStreet' : 'street';
   }
+  if (span.isInflected && isInsideStreetName(tokens, span)) return 'street';
+
   const isBeforeTown = neighbours.following.some(
     ({ isNominative, end }) => isNominative && !isBeforeHouseNumber(tokens, end),
   );

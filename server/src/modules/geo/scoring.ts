@@ -1,5 +1,5 @@
 import { getDistanceKm } from './distance.js';
-import type { Mention, Reading } from './mentions.js';
+import { canNameArea, type Mention, type Reading } from './mentions.js';
 import type { PostcodeArea } from './postcodes.js';
 import type { Role } from './roles.js';
 import type { Town } from './towns.js';
@@ -22,7 +22,7 @@ const ROLE_WEIGHTS: Record<Role, number> = {
   prefecture: 1,
   highwayStart: 0.5,
   possibleStreet: 0.35,
-  generic: 0.3,
+  generic: 0.25,
   highwayEnd: 0.15,
   street: 0.03,
 };
@@ -40,6 +40,9 @@ const POPULATION_WEIGHT = 0.06;
 const MIN_POPULATION = 300;
 /** Addresses end with the town, so the last name is the least likely to be a street. */
 const LAST_LOCALITY_BONUS = 0.1;
+
+/** Below this, the only evidence is a doubtful reading of a street's name. */
+const MIN_SCORE = 0.5;
 
 const MIN_RADIUS_KM = 12;
 const MAX_RADIUS_KM = 45;
@@ -80,12 +83,13 @@ function getPostcodeScore(town: Town, area: PostcodeArea | undefined): number {
   return POSTCODE_WEIGHT * agreement;
 }
 
-/** True for Ευβοίας in "Νεοχώρι Ευβοίας". After a city's name, the same word is a street. */
-function isQualifier(town: Town, { role, readings }: Mention): boolean {
-  const isArea =
-    role === 'prefecture' ||
-    (role === 'locality' && readings.some(({ entry }) => entry.prefectures));
-  return isArea && town.population < MIN_CITY_POPULATION;
+/** True when `mention` says where the named town is, as Ευβοίας does in "Νεοχώρι Ευβοίας". */
+function isQualifier(mention: Mention, town: Town, ownMention?: Mention): boolean {
+  if (mention.role === 'prefecture') return true;
+  if (mention.role !== 'locality') return false;
+  if (mention.isInflected && mention.start === ownMention?.end) return true;
+  // After a city's name and a comma, an area's name is more often a street.
+  return canNameArea(mention) && town.population < MIN_CITY_POPULATION;
 }
 
 /** How far the postcode and the address's other names agree with `town`. */
@@ -98,15 +102,23 @@ function getContextScore(town: Town, evidence: Evidence, ownMention?: Mention): 
       (reading) => getAgreement(town, reading, isLater) * getReadingWeight(reading, mention),
     );
     const agreement = Math.max(...agreements);
-    const isContradicted = agreement === 0 && isLater && isQualifier(town, mention);
+    const isContradicted = agreement === 0 && isLater && isQualifier(mention, town, ownMention);
     score += isContradicted ? -CONTRADICTION_PENALTY : agreement;
   }
   return score;
 }
 
+/** In "Γιαννιτσά, Πέλλα" the second name is the prefecture, and not the town of that name. */
+function isUsedAsArea(mention: Mention, { mentions }: Evidence): boolean {
+  const isAfterLocality = mentions.some(
+    ({ role, start }) => role === 'locality' && start < mention.start,
+  );
+  return mention.role === 'prefecture' || (isAfterLocality && canNameArea(mention));
+}
+
 function scoreReading(reading: Reading, mention: Mention, evidence: Evidence): Candidate {
   const { town, prefectures } = reading.entry;
-  const isArea = prefectures !== undefined || mention.role === 'prefecture';
+  const isArea = prefectures !== undefined || isUsedAsArea(mention, evidence);
   const isLastLocality = mention === evidence.mentions.findLast(({ role }) => role === 'locality');
   const score =
     getReadingWeight(reading, mention) * (isArea ? AREA_SEAT_WEIGHT : 1) +
@@ -129,5 +141,7 @@ export function rankCandidates(evidence: Evidence): Candidate[] {
       mention.readings.map((reading) => scoreReading(reading, mention, evidence)),
     );
   if (evidence.postcodeArea) candidates.push(scorePostcodeTown(evidence.postcodeArea, evidence));
-  return candidates.sort((left, right) => right.score - left.score);
+  return candidates
+    .filter(({ score }) => score >= MIN_SCORE)
+    .sort((left, right) => right.score - left.score);
 }
