@@ -1,0 +1,3 @@
+export function BrowserMap(): null {
+  return null;
+}

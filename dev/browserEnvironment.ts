@@ -1,0 +1,64 @@
+import { nativeConnectivity } from '../src/adapters/connectivity';
+import { nativeLocation } from '../src/adapters/location';
+import { nativePhotoSource } from '../src/adapters/photos';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { BrowserMap } from './BrowserMap';
+import { defaultApiPort, type DevEnvironment } from './devEnvironment';
+
+const tokenKey = 'timio.token';
+const apiPortKey = 'timio.apiPort';
+
+/** Reads ?apiPort= and keeps it for this tab, because navigation rewrites the URL. */
+function getApiPort(): string {
+  const requestedPort = new URLSearchParams(location.search).get('apiPort');
+  if (requestedPort && /^\d+$/.test(requestedPort)) {
+    sessionStorage.setItem(apiPortKey, requestedPort);
+  }
+  return sessionStorage.getItem(apiPortKey) ?? String(defaultApiPort);
+}
+
+async function createPhotoForm(uri: string): Promise<FormData> {
+  const form = new FormData();
+  form.append('photo', await (await fetch(uri)).blob(), 'photo.jpg');
+  return form;
+}
+
+async function downloadJsonFile(fileName: string, data: unknown): Promise<void> {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(
+    new Blob([JSON.stringify(data, null, 2)], { type: 'application/json' }),
+  );
+  link.download = fileName;
+  link.click();
+}
+
+function doNothing(): void {}
+
+export const environment: DevEnvironment = {
+  apiUrl: `http://${location.hostname}:${getApiPort()}`,
+  adapters: {
+    // These libraries have browser implementations of their own.
+    connectivity: nativeConnectivity,
+    location: nativeLocation,
+    photoSource: nativePhotoSource,
+
+    createPhotoForm,
+    // A browser cannot set handshake headers. The dev server reads the token from the subprotocol.
+    createSocket: (url, token) => new WebSocket(url, ['bearer', token]),
+    DateTimePicker: BrowserDateTimePicker,
+    haptics: { notifySuccess: doNothing, notifyError: doNothing, notifySelection: doNothing },
+    Map: BrowserMap,
+    push: {
+      getPermission: async () => 'unavailable',
+      requestPermission: async () => 'unavailable',
+      getToken: async () => null,
+      subscribeToTaps: () => doNothing,
+    },
+    shareJsonFile: downloadJsonFile,
+    tokenStorage: {
+      getToken: async () => localStorage.getItem(tokenKey),
+      setToken: async (token) => localStorage.setItem(tokenKey, token),
+      removeToken: async () => localStorage.removeItem(tokenKey),
+    },
+  },
+};

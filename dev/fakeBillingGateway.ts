@@ -1,0 +1,3 @@
+import type { BillingGateway } from '../src/adapters/billing';
+
+export const fakeBillingGateway: BillingGateway = { isAvailable: true };

@@ -1,0 +1,3 @@
+export function NativeMap(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+export interface BillingGateway {
+  isAvailable: boolean;
+}
+
+export const unavailableBillingGateway: BillingGateway = { isAvailable: false };

@@ -1,0 +1,77 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { Photo } from '../../components/Photo';
+
+interface ZoomablePhotoProps {
+  photoId: string;
+  width: number;
+  onZoomChange: (isZoomed: boolean) => void;
+}
+
+const maxScale = 4;
+const doubleTapScale = 2.5;
+
+/** A full-size photo that zooms on a pinch or a double tap, and pans while zoomed. */
+export function ZoomablePhoto({ photoId, width, onZoomChange }: ZoomablePhotoProps): ReactElement {
+  const [isZoomed, setIsZoomed] = useState(false);
+  const scale = useSharedValue(1);
+  const offset = useSharedValue({ x: 0, y: 0 });
+
+  function reportZoom(isNowZoomed: boolean): void {
+    setIsZoomed(isNowZoomed);
+    onZoomChange(isNowZoomed);
+  }
+
+  const pinch = Gesture.Pinch()
+    .onChange(({ scaleChange }) => scale.set(clamp(scale.get() * scaleChange, 1, maxScale)))
+    .onEnd(() => scheduleOnRN(reportZoom, scale.get() > 1));
+
+  const doubleTap = Gesture.Tap()
+    .numberOfTaps(2)
+    .onEnd(() => {
+      scale.set(withTiming(isZoomed ? 1 : doubleTapScale));
+      scheduleOnRN(reportZoom, !isZoomed);
+    });
+
+  // The offset is a fraction of the overflow, so it shrinks to nothing as the photo zooms out.
+  const pan = Gesture.Pan()
+    .enabled(isZoomed)
+    .onChange(({ changeX, changeY }) => {
+      const overflow = Math.max(1, (width * (scale.get() - 1)) / 2);
+      const { x, y } = offset.get();
+      offset.set({
+        x: clamp(x + changeX / overflow, -1, 1),
+        y: clamp(y + changeY / overflow, -2, 2),
+      });
+    });
+
+  const zoomStyle = useAnimatedStyle(() => {
+    const overflow = (width * (scale.get() - 1)) / 2;
+    return {
+      transform: [
+        { translateX: offset.get().x * overflow },
+        { translateY: offset.get().y * overflow },
+        { scale: scale.get() },
+      ],
+    };
+  });
+
+  return (
+    <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)} touchAction="pan-x">
+      <View collapsable={false} className="h-full overflow-hidden" style={{ width }}>
+        <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>
+          <Photo photoId={photoId} size="full" />
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}

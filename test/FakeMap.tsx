@@ -1,0 +1,3 @@
+export function FakeMap(): null {
+  return null;
+}

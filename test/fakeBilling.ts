@@ -1,0 +1,5 @@
+import type { BillingGateway } from '../src/adapters/billing';
+
+export function createFakeBilling(): BillingGateway {
+  return { isAvailable: true };
+}
