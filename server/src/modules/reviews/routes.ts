@@ -1,3 +1,67 @@
-import type { Route } from '../../http/route.js';
+import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
+import { defineRoute, defineTransactionalRoute, type Route } from '../../http/route.js';
+import { idParamsSchema } from '../../http/schemas.js';
+import { getPublicProvider, listProviderReviews } from './profile-service.js';
+import {
+  providerReviewSchema,
+  publicProviderSchema,
+  reviewInputSchema,
+  reviewSchema,
+} from './schemas.js';
+import { createReview, editReview } from './service.js';
 
-export const reviewRoutes: Route[] = [];
+export const reviewRoutes: Route[] = [
+  defineTransactionalRoute(
+    {
+      method: 'post',
+      path: '/needs/{id}/reviews',
+      operationId: 'createReview',
+      summary: 'Review the other party of a paid need',
+      access: 'active',
+      params: idParamsSchema,
+      body: reviewInputSchema,
+      response: reviewSchema,
+      status: 201,
+    },
+    (unitOfWork, { user, params, body }) => createReview(unitOfWork, params.id, user.id, body),
+  ),
+  defineTransactionalRoute(
+    {
+      method: 'put',
+      path: '/reviews/{id}',
+      operationId: 'editReview',
+      summary: 'Replace the stars and text of an own review, within 14 days',
+      access: 'active',
+      params: idParamsSchema,
+      body: reviewInputSchema,
+      response: reviewSchema,
+    },
+    (unitOfWork, { user, params, body }) => editReview(unitOfWork, params.id, user.id, body),
+  ),
+  defineRoute(
+    {
+      method: 'get',
+      path: '/providers/{id}',
+      operationId: 'getProvider',
+      summary: 'Get the profile of a provider who has quoted the caller',
+      access: 'signedIn',
+      params: idParamsSchema,
+      response: publicProviderSchema,
+    },
+    ({ database }, { user, params }) => getPublicProvider(database, params.id, user),
+  ),
+  defineRoute(
+    {
+      method: 'get',
+      path: '/providers/{id}/reviews',
+      operationId: 'listProviderReviews',
+      summary: "List a provider's reviews, newest first",
+      access: 'signedIn',
+      params: idParamsSchema,
+      query: pageQuerySchema,
+      response: createPageSchema(providerReviewSchema),
+    },
+    ({ database }, { user, params, query }) =>
+      listProviderReviews(database, params.id, user.id, query),
+  ),
+];

@@ -1,0 +1,95 @@
+import type { Insertable, Selectable, SelectQueryBuilder, Updateable } from 'kysely';
+import type { Database } from '../../database/database.js';
+import type { DB, Purchases, Quotes } from '../../database/generated/schema.js';
+
+export type PurchaseRow = Selectable<Purchases>;
+export type QuoteRow = Selectable<Quotes>;
+
+export function findOwnQuote(
+  database: Database,
+  quoteId: string,
+  providerId: string,
+): Promise<QuoteRow | undefined> {
+  return database
+    .selectFrom('quotes')
+    .selectAll()
+    .where('id', '=', quoteId)
+    .where('providerId', '=', providerId)
+    .executeTakeFirst();
+}
+
+export async function markQuoteBoosted(database: Database, quoteId: string): Promise<void> {
+  await database.updateTable('quotes').set({ boosted: true }).where('id', '=', quoteId).execute();
+}
+
+export function findPendingPurchase(
+  database: Database,
+  quote: QuoteRow,
+): Promise<PurchaseRow | undefined> {
+  return database
+    .selectFrom('purchases')
+    .selectAll()
+    .where('userId', '=', quote.providerId)
+    .where('status', '=', 'pending')
+    .where('quoteId', '=', quote.id)
+    .executeTakeFirst();
+}
+
+export function findPurchaseByTransaction(
+  database: Database,
+  storeTransactionId: string,
+): Promise<PurchaseRow | undefined> {
+  return database
+    .selectFrom('purchases')
+    .selectAll()
+    .where('storeTransactionId', '=', storeTransactionId)
+    .executeTakeFirst();
+}
+
+/** A credit is a successful purchase that has not boosted a quote yet. */
+function selectCredits(
+  database: Database,
+  userId: string,
+): SelectQueryBuilder<DB, 'purchases', object> {
+  return database
+    .selectFrom('purchases')
+    .where('userId', '=', userId)
+    .where('status', '=', 'succeeded')
+    .where('appliedAt', 'is', null);
+}
+
+export async function countCredits(database: Database, userId: string): Promise<number> {
+  const { count } = await selectCredits(database, userId)
+    .select((eb) => eb.fn.countAll<number>().as('count'))
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+export function lockCredit(database: Database, userId: string): Promise<PurchaseRow | undefined> {
+  return selectCredits(database, userId)
+    .selectAll()
+    .limit(1)
+    .forUpdate()
+    .skipLocked()
+    .executeTakeFirst();
+}
+
+export function insertPurchase(
+  database: Database,
+  purchase: Insertable<Purchases>,
+): Promise<PurchaseRow> {
+  return database.insertInto('purchases').values(purchase).returningAll().executeTakeFirstOrThrow();
+}
+
+export function updatePurchase(
+  database: Database,
+  purchaseId: string,
+  changes: Updateable<Purchases>,
+): Promise<PurchaseRow> {
+  return database
+    .updateTable('purchases')
+    .set(changes)
+    .where('id', '=', purchaseId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}

@@ -1,0 +1,53 @@
+import { runInTransaction } from '../../database/unit-of-work.js';
+import type { Dependencies } from '../../dependencies.js';
+import type { Charge } from '../../gateways/payment-gateway.js';
+import { requireFound } from '../../http/problem.js';
+import { enqueueJob } from '../../jobs/job.js';
+import { lockNeed } from '../needs/transition-queries.js';
+import { refundPaymentJob } from './jobs.js';
+import { findCurrentPayment, type PaymentRow, updatePayment } from './queries.js';
+import { settleNeed } from './settlement.js';
+
+export type ChargeOutcome = Pick<PaymentRow, 'status' | 'providerRef'>;
+
+export function isCharged(payment: Pick<Charge, 'status'>): boolean {
+  return payment.status === 'succeeded' || payment.status === 'refunded';
+}
+
+// Simultaneous attempts report in any order, so only a refund may follow a success.
+function canRecordOutcome(payment: PaymentRow, outcome: ChargeOutcome): boolean {
+  if (payment.status === 'succeeded') return outcome.status === 'refunded';
+  return payment.status !== 'refunded';
+}
+
+/**
+ * Stores the gateway's answer on the need's current payment. The need may have been disputed or
+ * cancelled during the call, so its status is read again.
+ */
+export function recordOutcome(
+  dependencies: Dependencies,
+  needId: string,
+  outcome: ChargeOutcome,
+): Promise<PaymentRow> {
+  return runInTransaction(dependencies, async (unitOfWork) => {
+    const { database, now } = unitOfWork;
+    const need = requireFound(await lockNeed(database, needId), `need ${needId}`);
+    const payment = requireFound(
+      await findCurrentPayment(database, needId),
+      `payment of ${needId}`,
+    );
+    if (!canRecordOutcome(payment, outcome)) return payment;
+
+    const updatedPayment = await updatePayment(database, payment.id, {
+      status: outcome.status,
+      providerRef: outcome.providerRef,
+      settledAt: payment.settledAt ?? (isCharged(outcome) ? now : null),
+    });
+    if (outcome.status === 'succeeded' && need.status === 'cancelled') {
+      await enqueueJob(database, refundPaymentJob, { needId });
+    }
+    await settleNeed(unitOfWork, need);
+    unitOfWork.publishEvent({ type: 'need.changed', needId });
+    return updatedPayment;
+  });
+}
