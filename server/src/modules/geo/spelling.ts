@@ -44,14 +44,14 @@ const INFLECTIONS: Record<string, string[]> = {
   as: ['a', 'os', 'ados'],
   e: ['on', 'es'],
   es: ['on', 'e'],
-  i: ['is', 'iu', 'ion', 'io', 'eos', 'on', 'us'],
+  i: ['is', 'iu', 'ion', 'io', 'eos', 'eon', 'on', 'us'],
   ies: ['eon'],
   ias: ['eos'],
   ma: ['matos'],
   is: ['i', 'eos'],
-  o: ['u', 'on'],
+  o: ['u', 'on', 'eon'],
   on: ['u', 'o'],
-  os: ['u', 'o', 'us'],
+  os: ['u', 'o', 'us', 'ion'],
 };
 
 function applyRules(text: string, rules: Rule[]): string {
