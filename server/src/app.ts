@@ -31,7 +31,7 @@ function createRequestLogger(logger: Logger): RequestHandler {
 
 export function createApp(dependencies: Dependencies, extensions: AppExtensions = {}): Express {
   const app = express();
-  app.set('trust proxy', dependencies.config.trustedProxies ?? false);
+  app.set('trust proxy', dependencies.config.trustedProxies);
   app.set('etag', false);
   app.use(
     createRequestLogger(dependencies.logger),

@@ -2,6 +2,9 @@ import { resolve } from 'node:path';
 import { z } from 'zod';
 
 const requiredText = z.string('is required').trim().min(1, 'is required');
+const listSchema = z
+  .string('is required')
+  .transform((list) => list.split(/[\s,]+/).filter(Boolean));
 const positiveInteger = z.coerce.number().int().positive();
 
 const databaseEnvironmentSchema = z.object({ DATABASE_URL: requiredText });
@@ -10,9 +13,7 @@ const environmentSchema = databaseEnvironmentSchema.extend({
   DATABASE_POOL_SIZE: positiveInteger.min(2).default(10),
   PORT: z.coerce.number().int().min(0).max(65535).default(4000),
   UPLOAD_DIRECTORY: requiredText,
-  GOOGLE_CLIENT_IDS: requiredText
-    .transform((list) => list.split(/[\s,]+/).filter(Boolean))
-    .refine((ids) => ids.length > 0, 'lists no client id'),
+  GOOGLE_CLIENT_IDS: listSchema.refine((ids) => ids.length > 0, 'lists no client id'),
   GOOGLE_WEB_CLIENT_ID: requiredText,
   SUBJECT_HASH_KEY: requiredText.min(32, 'has fewer than 32 characters'),
   OPERATOR_NAME: requiredText,
@@ -21,7 +22,7 @@ const environmentSchema = databaseEnvironmentSchema.extend({
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   TLS_CERT_FILE: requiredText.optional(),
   TLS_KEY_FILE: requiredText.optional(),
-  TRUSTED_PROXIES: requiredText.optional(),
+  TRUSTED_PROXIES: listSchema.default([]),
 });
 
 export interface Config {
@@ -39,7 +40,7 @@ export interface Config {
   logLevel: string;
   tlsCertFile?: string;
   tlsKeyFile?: string;
-  trustedProxies?: string;
+  trustedProxies: string[];
 }
 
 function parseEnvironment<Variables>(

@@ -4,7 +4,7 @@ import { systemClock } from './gateways/clock.js';
 import { googleKeySet } from './gateways/google-keys.js';
 import { readBearerToken } from './http/access.js';
 import { createProductionListener } from './http/listener.js';
-import { requireHttps } from './http/require-https.js';
+import { createHttpsGuard, createHttpsMiddleware } from './http/require-https.js';
 import { createLogger } from './logger.js';
 import { startServer } from './server.js';
 import { runMain, waitForStopSignal } from './utils/process.js';
@@ -13,6 +13,7 @@ runMain(async () => {
   const config = readConfig(process.env);
   const logger = createLogger(config.logLevel);
   const httpServer = createProductionListener(config);
+  const requireHttps = createHttpsGuard(config.trustedProxies);
   await migrateDatabase(config.databaseUrl, logger);
 
   const server = await startServer({
@@ -21,8 +22,11 @@ runMain(async () => {
     httpServer,
     // No payment, push or billing vendor is connected, so those capabilities are off.
     gateways: { clock: systemClock, googleKeySet },
-    middleware: [requireHttps],
-    readSocketToken: (request) => readBearerToken(request.headers.authorization),
+    middleware: [createHttpsMiddleware(requireHttps)],
+    readSocketToken: (request) => {
+      requireHttps(request);
+      return readBearerToken(request.headers.authorization);
+    },
     runsJobs: true,
   });
   logger.info({ port: server.port }, 'server started');

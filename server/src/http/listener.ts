@@ -9,6 +9,6 @@ export function createProductionListener(config: Config): Server {
   if (tlsCertFile && tlsKeyFile) {
     return createHttpsServer({ cert: readFileSync(tlsCertFile), key: readFileSync(tlsKeyFile) });
   }
-  if (trustedProxies) return createHttpServer();
+  if (trustedProxies.length > 0) return createHttpServer();
   throw new Error('Invalid configuration: set TLS_CERT_FILE and TLS_KEY_FILE, or TRUSTED_PROXIES.');
 }

@@ -6,7 +6,7 @@ import { ProblemError } from './problem.js';
 const USERS_PER_IP_ADDRESS = 10;
 
 export interface RateLimiter {
-  consumeForUser(userId: string): Promise<void>;
+  consumeForUser(userId: string, requestCount?: number): Promise<void>;
   consumeForIpAddress(ipAddress: string | undefined): Promise<void>;
 }
 
@@ -14,7 +14,7 @@ function createConsumer(
   pool: pg.Pool,
   keyPrefix: string,
   points: number,
-): (key: string | undefined) => Promise<void> {
+): (key: string | undefined, requestCount?: number) => Promise<void> {
   const limiter = new RateLimiterPostgres({
     storeClient: pool,
     storeType: 'pool',
@@ -26,9 +26,9 @@ function createConsumer(
     inMemoryBlockOnConsumed: points + 1,
   });
 
-  return async (key = 'unknown') => {
+  return async (key = 'unknown', requestCount = 1) => {
     try {
-      await limiter.consume(key);
+      await limiter.consume(key, requestCount);
     } catch (error) {
       if (!(error instanceof RateLimiterRes)) throw error;
       throw new ProblemError('rate_limited', `more than ${points} requests in a minute`, {

@@ -1,0 +1,68 @@
+import { readdir } from 'node:fs/promises';
+import { describe, expect, it } from 'vitest';
+import { enqueueJob } from '../src/jobs/job.js';
+import { cleanUpJob } from '../src/modules/system/jobs.js';
+import { needInput, postNeed } from './support/need-factories.js';
+import { uploadPhoto } from './support/photo-factories.js';
+import { useTestServer } from './support/test-server.js';
+import { createUser } from './support/user-factories.js';
+
+const server = useTestServer();
+
+async function cleanUpAfter(days: number) {
+  server.clock.advanceTime({ days });
+  await enqueueJob(server.database, cleanUpJob, {});
+  await server.runDueJobs();
+}
+
+async function countPhotoFiles(photoId: string) {
+  const paths = await readdir(server.dependencies.config.uploadDirectory, { recursive: true });
+  return paths.filter((path) => path.includes(photoId)).length;
+}
+
+describe('the clean-up job', () => {
+  it('deletes an upload that is still unattached after a week', async () => {
+    const photoId = await uploadPhoto(await createUser(server));
+
+    await cleanUpAfter(8);
+
+    expect(await countPhotoFiles(photoId)).toBe(0);
+  });
+
+  it('keeps a recent upload', async () => {
+    const photoId = await uploadPhoto(await createUser(server));
+
+    await cleanUpAfter(6);
+
+    expect(await countPhotoFiles(photoId)).toBe(2);
+  });
+
+  it("keeps a need's photo", async () => {
+    const client = await createUser(server);
+    const photoId = await uploadPhoto(client);
+    await postNeed(client, { photos: [photoId] });
+
+    await cleanUpAfter(8);
+
+    expect(await countPhotoFiles(photoId)).toBe(2);
+  });
+
+  it('deletes expired tokens', async () => {
+    await createUser(server);
+
+    await cleanUpAfter(91);
+
+    expect(await server.database.selectFrom('authTokens').select('id').execute()).toEqual([]);
+  });
+
+  it('deletes stored responses after a day', async () => {
+    const client = await createUser(server);
+    await client.post('/needs', needInput).set('Idempotency-Key', 'key').expect(201);
+
+    await cleanUpAfter(2);
+
+    expect(await server.database.selectFrom('idempotentResponses').selectAll().execute()).toEqual(
+      [],
+    );
+  });
+});
