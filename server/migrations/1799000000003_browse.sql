@@ -1,6 +1,34 @@
+create extension if not exists cube;
 create extension if not exists pg_trgm;
 
+-- A point on the Earth's surface, in kilometres from its centre. Up to 300 km, the straight line
+-- between two such points is within 0.01% of the great-circle distance.
+create function to_earth_point(lat double precision, lng double precision) returns cube
+  language sql immutable parallel safe
+  return cube(array[6371 * cosd(lat) * cosd(lng), 6371 * cosd(lat) * sind(lng), 6371 * sind(lat)]);
+
+-- Browse by newest reads the first index in a dense area and the second in a sparse one.
 create index needs_open_by_newest
   on needs (created_at desc, id desc, category, rounded_lat, rounded_lng) where status = 'open';
+create index needs_open_by_coordinates on needs (rounded_lat, rounded_lng, category)
+  where status = 'open';
+create index needs_open_by_nearest on needs using gist (to_earth_point(rounded_lat, rounded_lng))
+  where status = 'open';
 create index needs_open_by_title on needs using gin (search_title gin_trgm_ops)
   where status = 'open';
+
+create index provider_profiles_by_service_area on provider_profiles
+  using gist (cube_enlarge(to_earth_point(base_lat, base_lng), radius_km, 3))
+  where verification = 'verified';
+
+create index quotes_by_provider on quotes (provider_id, created_at desc, id desc);
+create index needs_paid_by_provider on needs (awarded_provider_id, updated_at)
+  where status = 'paid';
+
+-- The latest alert for each provider on a need, which limits how often the next is sent.
+create table outbid_alerts (
+  need_id uuid not null references needs,
+  provider_id uuid not null references users,
+  sent_at timestamptz not null,
+  primary key (need_id, provider_id)
+);

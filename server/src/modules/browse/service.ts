@@ -1,0 +1,101 @@
+import type { Database } from '../../database/database.js';
+import type { Locale } from '../../database/generated/schema.js';
+import type { UnitOfWork } from '../../database/unit-of-work.js';
+import type { Dependencies } from '../../dependencies.js';
+import { createPage, decodeCursor, type Page, timeCursorSchema } from '../../http/pagination.js';
+import { ProblemError } from '../../http/problem.js';
+import { isInsideGreece } from '../geo/boundary.js';
+import { findNearestTown } from '../geo/towns.js';
+import { getEffectiveStatus } from '../needs/state-machine.js';
+import { lockNeed } from '../needs/transition-queries.js';
+import { notifySelectedUsers } from '../notifications/notify.js';
+import { findProviderProfile, type ProviderProfileRow } from '../providers/queries.js';
+import type { User } from '../users/schemas.js';
+import {
+  type BrowseFilter,
+  type BrowseRow,
+  listNearestNeeds,
+  listNewestNeeds,
+  selectProvidersToNotify,
+} from './queries.js';
+import {
+  type BrowseArea,
+  type BrowsePage,
+  type BrowseQuery,
+  distanceCursorSchema,
+} from './schemas.js';
+import { createSearchPatterns } from './search-text.js';
+
+function getBrowseArea(
+  profile: ProviderProfileRow,
+  { lat, lng }: BrowseQuery,
+  locale: Locale,
+): BrowseArea {
+  const hasDevicePoint = lat !== undefined && lng !== undefined && isInsideGreece({ lat, lng });
+  const origin = hasDevicePoint ? { lat, lng } : { lat: profile.baseLat, lng: profile.baseLng };
+  return {
+    ...origin,
+    radiusKm: profile.radiusKm,
+    regionName: findNearestTown(origin).name[locale],
+    source: hasDevicePoint ? 'device' : 'base',
+  };
+}
+
+async function listPage(
+  database: Database,
+  filter: BrowseFilter,
+  { sort, cursor, limit }: BrowseQuery,
+): Promise<Page<BrowseRow>> {
+  if (filter.categories.length === 0) return { items: [], nextCursor: null };
+  if (sort === 'nearest') {
+    const position = decodeCursor(distanceCursorSchema, cursor);
+    const rows = await listNearestNeeds(database, filter, position, limit + 1);
+    return createPage(rows, limit, ({ distanceKm, id }) => ({ distanceKm, id }));
+  }
+  const position = decodeCursor(timeCursorSchema, cursor);
+  const rows = await listNewestNeeds(database, filter, position, limit + 1);
+  return createPage(rows, limit, ({ createdAt, id }) => ({ time: createdAt, id }));
+}
+
+export async function browseNeeds(
+  { database, clock }: Pick<Dependencies, 'database' | 'clock'>,
+  user: User,
+  query: BrowseQuery,
+): Promise<BrowsePage> {
+  const profile = await findProviderProfile(database, user.id);
+  if (!profile) {
+    throw new ProblemError('provider_profile_required', `user ${user.id} has no provider profile`);
+  }
+
+  const area = getBrowseArea(profile, query, user.locale);
+  const filter: BrowseFilter = {
+    providerId: user.id,
+    categories: profile.categories.filter((value) => !query.category || value === query.category),
+    origin: area,
+    radiusKm: area.radiusKm,
+    searchPatterns: createSearchPatterns(query.search ?? ''),
+    now: clock.getTime(),
+  };
+  const { items, nextCursor } = await listPage(database, filter, query);
+  return {
+    area,
+    nextCursor,
+    items: items.map((row) => ({
+      ...row,
+      lat: row.roundedLat,
+      lng: row.roundedLng,
+      regionName: user.locale === 'el' ? row.townNameEl : row.townNameEn,
+    })),
+  };
+}
+
+export async function notifyMatchingProviders(
+  unitOfWork: UnitOfWork,
+  needId: string,
+): Promise<void> {
+  const { database, now } = unitOfWork;
+  const need = await lockNeed(database, needId);
+  if (!need || getEffectiveStatus(need, now) !== 'open' || need.hiddenReason !== null) return;
+  const recipients = selectProvidersToNotify(database, need);
+  await notifySelectedUsers(unitOfWork, recipients, { kind: 'new_need', needId });
+}

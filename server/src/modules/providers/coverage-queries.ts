@@ -1,0 +1,24 @@
+import { type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
+import type { Database } from '../../database/database.js';
+import type { Category, DB } from '../../database/generated/schema.js';
+import { type Coordinates, selectEarthPoint } from '../browse/distance-queries.js';
+
+/** The providers who can quote on a need of `category` and whose service area contains `point`. */
+export function selectCoveringProviders(
+  database: Database,
+  category: Category,
+  point: Coordinates,
+): SelectQueryBuilder<DB, 'providerProfiles' | 'users', { userId: string }> {
+  const base = selectEarthPoint(['baseLat', 'baseLng']);
+  const target = selectEarthPoint(point);
+  return database
+    .selectFrom('providerProfiles')
+    .innerJoin('users', 'users.id', 'providerProfiles.userId')
+    .select('providerProfiles.userId')
+    .where('verification', '=', sql.lit('verified'))
+    .where(sql<SqlBool>`cube_enlarge(${base}, radius_km, 3) @> ${target}`)
+    .where(sql<SqlBool>`${base} <-> ${target} <= radius_km`)
+    .where(sql<SqlBool>`${category} = any(categories)`)
+    .where('users.suspensionReason', 'is', null)
+    .where('users.deletionRequestedAt', 'is', null);
+}

@@ -1,0 +1,42 @@
+import type { Insertable, Selectable } from 'kysely';
+import type { Database } from '../../database/database.js';
+import type { ProviderProfiles, VerificationStatus } from '../../database/generated/schema.js';
+
+export type ProviderProfileRow = Selectable<ProviderProfiles>;
+
+export function findProviderProfile(
+  database: Database,
+  userId: string,
+): Promise<ProviderProfileRow | undefined> {
+  return database
+    .selectFrom('providerProfiles')
+    .selectAll()
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+}
+
+/** Holds the status until commit, so that a concurrent revocation sees the caller's new quote. */
+export async function lockVerificationStatus(
+  database: Database,
+  userId: string,
+): Promise<VerificationStatus | undefined> {
+  const profile = await database
+    .selectFrom('providerProfiles')
+    .select('verification')
+    .where('userId', '=', userId)
+    .forShare()
+    .executeTakeFirst();
+  return profile?.verification;
+}
+
+export function upsertProviderProfile(
+  database: Database,
+  profile: Insertable<ProviderProfiles>,
+): Promise<ProviderProfileRow> {
+  return database
+    .insertInto('providerProfiles')
+    .values(profile)
+    .onConflict((conflict) => conflict.column('userId').doUpdateSet(profile))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
