@@ -36,6 +36,10 @@ create table needs (
 );
 create index on needs (client_id, status, created_at desc, id desc);
 create index on needs (awarded_provider_id, status) where awarded_provider_id is not null;
+-- The price guide's grid, with cells of about 22 km.
+create index needs_paid_by_cell
+  on needs (category, floor(rounded_lat * 5), floor(rounded_lng * 4), created_at desc)
+  where status = 'paid';
 
 create table need_photos (
   need_id uuid not null references needs,

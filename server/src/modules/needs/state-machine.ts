@@ -56,3 +56,11 @@ export function getPartyRole(
   if (need.clientId === userId) return 'client';
   return need.awardedProviderId === userId ? 'provider' : undefined;
 }
+
+/** The role of whoever caused an event. An actor who is not a party is a support agent. */
+export function getActorRole(
+  need: { clientId: string; awardedProviderId: string | null },
+  actorId: string | null,
+): ActorRole {
+  return actorId === null ? 'system' : (getPartyRole(need, actorId) ?? 'agent');
+}

@@ -33,3 +33,33 @@ export async function insertNeedEvent(
 ): Promise<void> {
   await database.insertInto('needEvents').values(event).execute();
 }
+
+/** Returns the accepted quote, or undefined when it is no longer active at `amountCents`. */
+export function acceptActiveQuote(
+  database: Database,
+  quote: { needId: string; id: string; amountCents: number },
+  now: Date,
+): Promise<{ providerId: string } | undefined> {
+  return database
+    .updateTable('quotes')
+    .set({ status: 'accepted', updatedAt: now })
+    .where((row) => row.and({ ...quote, status: 'active' }))
+    .returning('providerId')
+    .executeTakeFirst();
+}
+
+/** Returns the ids of the providers whose quotes were lost. */
+export async function loseActiveQuotes(
+  database: Database,
+  needId: string,
+  now: Date,
+): Promise<string[]> {
+  const rows = await database
+    .updateTable('quotes')
+    .set({ status: 'lost', updatedAt: now })
+    .where('needId', '=', needId)
+    .where('status', '=', 'active')
+    .returning('providerId')
+    .execute();
+  return rows.map((row) => row.providerId);
+}

@@ -1,8 +1,10 @@
 import type { PartyRole } from '../../database/generated/schema.js';
 import type { UnitOfWork } from '../../database/unit-of-work.js';
 import { ProblemError, requireFound } from '../../http/problem.js';
+import { scheduleErasureOfParties } from '../account/erasure-schedule.js';
 import {
   type ActorRole,
+  getEffectiveStatus,
   getPartyRole,
   isTransitionAllowed,
   type Transition,
@@ -57,6 +59,25 @@ export async function transitionNeed(
     actorId: actor.userId,
     createdAt: now,
   });
+  await scheduleErasureOfParties(unitOfWork, updatedNeed);
   unitOfWork.publishEvent({ type: 'need.changed', needId: need.id });
   return updatedNeed;
+}
+
+export function requireOpenNeed(need: NeedRow, now: Date): void {
+  const status = getEffectiveStatus(need, now);
+  if (status !== 'open') {
+    throw new ProblemError('need_not_open', `need ${need.id} has status ${status}`);
+  }
+}
+
+/** The awarded provider is the only other party, and a need with one is no longer open. */
+export async function lockOpenNeedForClient(
+  unitOfWork: UnitOfWork,
+  needId: string,
+  clientId: string,
+): Promise<{ need: NeedRow; actor: Actor }> {
+  const { need, actor } = await lockNeedForParty(unitOfWork, needId, clientId);
+  requireOpenNeed(need, unitOfWork.now);
+  return { need, actor };
 }

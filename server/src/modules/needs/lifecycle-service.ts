@@ -1,0 +1,115 @@
+import { addDays } from 'date-fns';
+import type { UnitOfWork } from '../../database/unit-of-work.js';
+import { ProblemError } from '../../http/problem.js';
+import { athensTime } from '../../utils/athens-time.js';
+import { notifyUsers } from '../notifications/notify.js';
+import { schedulePaymentReminders } from '../payments/settlement.js';
+import { AUTO_COMPLETION_DAYS, scheduleAutoCompletion } from './auto-completion.js';
+import { shouldSuggestHigherBudget } from './budget-suggestion.js';
+import { closeOpenNeed } from './closing.js';
+import type { Acceptance } from './input-schemas.js';
+import { hasNotification, listQuoteStatuses } from './posting-queries.js';
+import {
+  acceptActiveQuote,
+  lockNeed,
+  loseActiveQuotes,
+  type NeedRow,
+  updateNeed,
+} from './transition-queries.js';
+import {
+  lockNeedForParty,
+  lockOpenNeedForClient,
+  systemActor,
+  transitionNeed,
+} from './transitions.js';
+
+function getAwardedProviderIds(need: NeedRow): string[] {
+  return need.awardedProviderId === null ? [] : [need.awardedProviderId];
+}
+
+export async function acceptQuote(
+  unitOfWork: UnitOfWork,
+  clientId: string,
+  needId: string,
+  { quoteId, expectedAmountCents }: Acceptance,
+): Promise<void> {
+  const { database, now } = unitOfWork;
+  const { need, actor } = await lockOpenNeedForClient(unitOfWork, needId, clientId);
+  const expectedQuote = { needId, id: quoteId, amountCents: expectedAmountCents };
+  const quote = await acceptActiveQuote(database, expectedQuote, now);
+  if (!quote) {
+    throw new ProblemError(
+      'quote_changed',
+      `quote ${quoteId} is not active with amountCents ${expectedAmountCents}`,
+    );
+  }
+
+  await updateNeed(database, needId, {
+    awardedQuoteId: quoteId,
+    awardedProviderId: quote.providerId,
+    awardedAmountCents: expectedAmountCents,
+  });
+  await transitionNeed(unitOfWork, need, 'accept', actor);
+  const losingProviderIds = await loseActiveQuotes(database, needId, now);
+  await notifyUsers(unitOfWork, [quote.providerId], { kind: 'quote_won', needId });
+  await notifyUsers(unitOfWork, losingProviderIds, { kind: 'quote_lost', needId });
+}
+
+export async function cancelNeed(
+  unitOfWork: UnitOfWork,
+  clientId: string,
+  needId: string,
+): Promise<void> {
+  const { need, actor } = await lockOpenNeedForClient(unitOfWork, needId, clientId);
+  await closeOpenNeed(unitOfWork, need, 'cancel', actor);
+}
+
+export async function markDone(
+  unitOfWork: UnitOfWork,
+  providerId: string,
+  needId: string,
+): Promise<void> {
+  const { need, actor } = await lockNeedForParty(unitOfWork, needId, providerId);
+  await transitionNeed(unitOfWork, need, 'mark_done', actor);
+  const autoCompleteAt = addDays(unitOfWork.now, AUTO_COMPLETION_DAYS, { in: athensTime });
+  const doneNeed = await updateNeed(unitOfWork.database, needId, { autoCompleteAt });
+  await scheduleAutoCompletion(unitOfWork, doneNeed);
+  await notifyUsers(unitOfWork, [need.clientId], { kind: 'work_done', needId });
+}
+
+export async function markReceived(
+  unitOfWork: UnitOfWork,
+  clientId: string,
+  needId: string,
+): Promise<void> {
+  const { need, actor } = await lockNeedForParty(unitOfWork, needId, clientId);
+  const completedNeed = await transitionNeed(unitOfWork, need, 'mark_received', actor);
+  await schedulePaymentReminders(unitOfWork, completedNeed);
+  await notifyUsers(unitOfWork, getAwardedProviderIds(need), { kind: 'work_received', needId });
+}
+
+export async function expireNeedIfDue(unitOfWork: UnitOfWork, needId: string): Promise<void> {
+  const need = await lockNeed(unitOfWork.database, needId);
+  if (need?.status !== 'open' || need.deadline > unitOfWork.now) return;
+  await closeOpenNeed(unitOfWork, need, 'expire', systemActor);
+}
+
+export async function autoCompleteNeedIfDue(unitOfWork: UnitOfWork, needId: string): Promise<void> {
+  const need = await lockNeed(unitOfWork.database, needId);
+  if (need?.status !== 'done_by_provider') return;
+  if (need.autoCompleteAt === null || need.autoCompleteAt > unitOfWork.now) return;
+  const completedNeed = await transitionNeed(unitOfWork, need, 'auto_complete', systemActor);
+  await schedulePaymentReminders(unitOfWork, completedNeed);
+  const partyIds = [need.clientId, ...getAwardedProviderIds(need)];
+  await notifyUsers(unitOfWork, partyIds, { kind: 'auto_completed', needId });
+}
+
+export async function suggestHigherBudget(unitOfWork: UnitOfWork, needId: string): Promise<void> {
+  const { database, now } = unitOfWork;
+  const need = await lockNeed(database, needId);
+  const quotes = await listQuoteStatuses(database, needId);
+  const activeQuoteCount = quotes.filter((quote) => quote.status === 'active').length;
+  if (!need || !shouldSuggestHigherBudget(need, activeQuoteCount, now)) return;
+  if (await hasNotification(database, need.clientId, needId, 'no_quotes')) return;
+  await notifyUsers(unitOfWork, [need.clientId], { kind: 'no_quotes', needId });
+}

@@ -1,0 +1,14 @@
+import { z } from 'zod';
+
+export const needStatusSchema = z
+  .enum([
+    'open',
+    'awarded',
+    'done_by_provider',
+    'completed',
+    'paid',
+    'cancelled',
+    'expired',
+    'disputed',
+  ])
+  .meta({ id: 'NeedStatus' });
