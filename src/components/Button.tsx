@@ -17,6 +17,8 @@ export interface ButtonProps {
   variant?: ButtonVariant;
   size?: 'large' | 'small';
   icon?: LucideIcon;
+  /** In place of `icon`, for a mark with colours of its own. */
+  leading?: ReactElement;
   isLoading?: boolean;
   isDisabled?: boolean;
   accessibilityLabel?: string;
@@ -44,12 +46,14 @@ export function Button({
   variant = 'primary',
   size = 'large',
   icon,
+  leading,
   isLoading = false,
   isDisabled = false,
   accessibilityLabel,
   className,
 }: ButtonProps): ReactElement {
   const { className: variantClassName, color } = variants[variant];
+  const iconElement = icon ? <Icon icon={icon} size={18} color={color} /> : leading;
   return (
     <Pressable
       role="button"
@@ -65,7 +69,7 @@ export function Button({
         className,
       )}
     >
-      {isLoading ? <Spinner color={color} /> : icon && <Icon icon={icon} size={18} color={color} />}
+      {isLoading ? <Spinner color={color} /> : iconElement}
       <Text
         variant={sizes[size].textVariant}
         weight="semibold"

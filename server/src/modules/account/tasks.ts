@@ -1,3 +1,5 @@
-import type { Task } from '../../jobs/job.js';
+import { defineTask, type Task } from '../../jobs/job.js';
+import { advanceDeletion } from './deletion.js';
+import { advanceDeletionJob } from './jobs.js';
 
-export const accountTasks: Task[] = [];
+export const accountTasks: Task[] = [defineTask(advanceDeletionJob, advanceDeletion)];

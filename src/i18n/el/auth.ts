@@ -1,0 +1,32 @@
+import type { auth as english } from '../en/auth';
+
+export const auth: typeof english = {
+  welcome: {
+    headline: 'Εσύ ορίζεις το όριο. Οι\u00a0επαγγελματίες ρίχνουν την τιμή.',
+    example: {
+      budget: 'Παράδειγμα με όριο {{amount}}',
+      first: 'Πρώτη προσφορά',
+      second: 'Δεύτερη προσφορά',
+      lowest: 'Χαμηλότερη τιμή',
+    },
+    savings: 'Εξοικονόμησε έως 40%',
+    verified: 'Μόνο επαληθευμένοι επαγγελματίες',
+    payment: 'Πληρώνεις αφού γίνει η δουλειά',
+    signIn: 'Σύνδεση με Google',
+    consent:
+      'Συνεχίζοντας αποδέχεσαι τους <terms>Όρους</terms> και την <privacy>Πολιτική απορρήτου</privacy>.',
+    language: 'Γλώσσα',
+  },
+  onboarding: {
+    title: 'Καλώς ήρθες στο Timio',
+    subtitle: 'Δύο στοιχεία και ξεκινάς.',
+    submit: 'Ξεκίνα',
+    signOut: 'Σύνδεση με άλλο λογαριασμό',
+  },
+  contact: {
+    name: 'Ονοματεπώνυμο',
+    nameHint: 'Φαίνεται στα αιτήματα, τις προσφορές και τις αξιολογήσεις σου.',
+    phone: 'Τηλέφωνο',
+    phoneHint: 'Η άλλη πλευρά το βλέπει μόνο αφού γίνει δεκτή μια προσφορά.',
+  },
+};

@@ -1,0 +1,30 @@
+export const auth = {
+  welcome: {
+    headline: 'You set the budget. Professionals bring the price down.',
+    example: {
+      budget: 'Example: a budget of {{amount}}',
+      first: 'First quote',
+      second: 'Second quote',
+      lowest: 'Lowest quote',
+    },
+    savings: 'Save up to 40%',
+    verified: 'Verified professionals only',
+    payment: 'Pay after the work is done',
+    signIn: 'Sign in with Google',
+    consent:
+      'By continuing you accept the <terms>Terms</terms> and the <privacy>Privacy notice</privacy>.',
+    language: 'Language',
+  },
+  onboarding: {
+    title: 'Welcome to Timio',
+    subtitle: 'Two details and you’re in.',
+    submit: 'Get started',
+    signOut: 'Use another account',
+  },
+  contact: {
+    name: 'Full name',
+    nameHint: 'Shown with your requests, quotes and reviews.',
+    phone: 'Phone',
+    phoneHint: 'Shared with the other person only after a quote is accepted.',
+  },
+};

@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
+import FileText from 'lucide-react-native/icons/file-text';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import Settings from 'lucide-react-native/icons/settings';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { ListRow } from '../../components/ListRow';
+import { RowGroup } from '../../components/RowGroup';
+import { Screen } from '../../components/Screen';
+import { ScrollBody } from '../../components/ScrollBody';
+import { TabHeader } from '../../components/TabHeader';
+import { useRole } from '../../contexts/RoleContext';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { AccountNotices } from './AccountNotices';
+import { IdentityCard } from './IdentityCard';
+import { ProviderRows } from './ProviderRows';
+import { TextSection } from './TextSection';
+
+export function ProfileScreen(): ReactElement {
+  const { t } = useTranslation(['account', 'legal']);
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const user = useCurrentUser();
+  const isProviderRole = useRole().role === 'provider';
+  const canBecomeProvider =
+    !user.isProvider && user.suspensionReason === null && user.deletionRequestedAt === null;
+
+  return (
+    <Screen header={<TabHeader title={t('profile.title')} />}>
+      <ScrollBody onRefresh={() => queryClient.invalidateQueries()}>
+        <AccountNotices />
+        <IdentityCard />
+        {isProviderRole && <ProviderRows />}
+        {canBecomeProvider && (
+          <TextSection
+            icon={BriefcaseBusiness}
+            title={t('profile.becomeProvider.title')}
+            text={t('profile.becomeProvider.message')}
+          >
+            <Button
+              variant="secondary"
+              size="small"
+              label={t('profile.becomeProvider.action')}
+              onPress={() => navigation.navigate('ProviderProfileForm')}
+            />
+          </TextSection>
+        )}
+        <RowGroup title={t('profile.account')}>
+          <ListRow
+            icon={UserRound}
+            label={t('edit.title')}
+            onPress={() => navigation.navigate('EditAccount')}
+          />
+          <ListRow
+            icon={Settings}
+            label={t('settings.title')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </RowGroup>
+        <RowGroup title={t('profile.about')}>
+          <ListRow
+            icon={LifeBuoy}
+            label={t('legal:help.title')}
+            onPress={() => navigation.navigate('Help')}
+          />
+          <ListRow
+            icon={ShieldCheck}
+            label={t('legal:privacy.title')}
+            onPress={() => navigation.navigate('Privacy')}
+          />
+          <ListRow
+            icon={FileText}
+            label={t('legal:terms.title')}
+            onPress={() => navigation.navigate('Terms')}
+          />
+          <ListRow
+            icon={BookOpen}
+            label={t('legal:attributions.title')}
+            onPress={() => navigation.navigate('Attributions')}
+          />
+        </RowGroup>
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,36 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { useAuth } from '../../contexts/AuthContext';
+
+export function SignOutButton(): ReactElement {
+  const { t } = useTranslation('account');
+  const { signOut } = useAuth();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const confirmSignOut = (): void => {
+    setIsConfirming(false);
+    void signOut();
+  };
+  return (
+    <>
+      <Button
+        variant="outline"
+        icon={LogOut}
+        label={t('settings.signOut')}
+        onPress={() => setIsConfirming(true)}
+        className="mt-2"
+      />
+      <ConfirmSheet
+        isVisible={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        title={t('settings.signOutTitle')}
+        message={t('settings.signOutMessage')}
+        confirmLabel={t('settings.signOutConfirm')}
+        onConfirm={confirmSignOut}
+      />
+    </>
+  );
+}
