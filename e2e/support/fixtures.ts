@@ -70,7 +70,7 @@ export const test = baseTest.extend<AppOptions & TestFixtures, { workerServer: T
     await provide(i18n.getFixedT<AllNamespaces>(null, ['common']));
   },
 
-  openApp: async ({ browser, baseURL = '', server, language }, provide) => {
+  openApp: async ({ browser, baseURL, server, language }, provide) => {
     const contexts: BrowserContext[] = [];
     await provide(async (account, path, { role, beforeLoad } = {}) => {
       const url = new URL(path, baseURL);

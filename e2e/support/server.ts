@@ -31,7 +31,7 @@ export interface Account {
   api: ApiClient;
 }
 
-type PaymentBehavior = 'succeed' | 'decline' | 'timeout' | 'charge_then_timeout';
+type PaymentBehavior = 'succeed' | 'decline' | 'timeout' | 'charge_then_timeout' | 'stay_pending';
 
 /** The real server on a temporary database, with the controls of its stand-ins. */
 export class TestServer {
