@@ -4,7 +4,7 @@ import type { Adapters } from '../src/adapters/adapters';
 import { App } from '../src/App';
 import { AccountPicker } from './AccountPicker';
 import type { DevEnvironment } from './devEnvironment';
-import { fakeBillingGateway } from './fakeBillingGateway';
+import { useFakeStore } from './useFakeStore';
 
 interface SignInRequest {
   resolve: (idToken: string | null) => void;
@@ -13,16 +13,17 @@ interface SignInRequest {
 /** The app with an account picker in place of Google and a fake store. */
 export function DevApp({ apiUrl, adapters }: DevEnvironment): ReactElement {
   const [signInRequest, setSignInRequest] = useState<SignInRequest | null>(null);
+  const { billing, storeSheet } = useFakeStore();
 
   const devAdapters = useMemo<Adapters>(
     () => ({
       ...adapters,
-      billing: fakeBillingGateway,
+      billing,
       googleSignIn: {
         requestIdToken: () => new Promise((resolve) => setSignInRequest({ resolve })),
       },
     }),
-    [adapters],
+    [adapters, billing],
   );
 
   return (
@@ -36,6 +37,7 @@ export function DevApp({ apiUrl, adapters }: DevEnvironment): ReactElement {
           }}
         />
       )}
+      {storeSheet}
     </App>
   );
 }

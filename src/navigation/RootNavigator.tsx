@@ -36,12 +36,17 @@ import { DisputeFormScreen } from '../screens/trust/DisputeFormScreen';
 import { ReportScreen } from '../screens/trust/ReportScreen';
 import { VerificationScreen } from '../screens/trust/VerificationScreen';
 import { HomeTabs } from './HomeTabs';
+import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 import type { RootStackParamList } from './types';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 // Each screen draws its own header.
 const screenOptions = { headerShown: false };
+
+function renderScreenLayout({ children }: { children: ReactElement }): ReactElement {
+  return <ScreenErrorBoundary>{children}</ScreenErrorBoundary>;
+}
 
 const legalScreens = (
   <>
@@ -87,7 +92,7 @@ const mainScreens = (
 
 function SignedOutStack(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={screenOptions}>
+    <Stack.Navigator screenOptions={screenOptions} screenLayout={renderScreenLayout}>
       <Stack.Screen name="Welcome" component={WelcomeScreen} />
       {legalScreens}
     </Stack.Navigator>
@@ -101,7 +106,7 @@ function SignedInStack(): ReactElement {
 
   return (
     <LiveProvider>
-      <Stack.Navigator screenOptions={screenOptions}>
+      <Stack.Navigator screenOptions={screenOptions} screenLayout={renderScreenLayout}>
         {displayName && phone ? (
           mainScreens
         ) : (

@@ -31,7 +31,11 @@ export interface DateFormatters {
 
 const minuteMs = 60_000;
 const locales: Record<Language, Locale> = { el, en: enGB };
-const justNowLabels: Record<Language, string> = { el: 'μόλις τώρα', en: 'just now' };
+// date-fns would write "5 λεπτά πριν", which is not the usual Greek word order.
+const relativeTimeLabels: Record<Language, { now: string; past: string; future: string }> = {
+  el: { now: 'μόλις τώρα', past: 'πριν από %s', future: 'σε %s' },
+  en: { now: 'just now', past: '%s ago', future: 'in %s' },
+};
 const dayLabelsByOffset: Record<Language, Record<number, string>> = {
   el: { [-1]: 'Χθες', 0: 'Σήμερα', 1: 'Αύριο' },
   en: { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' },
@@ -61,10 +65,15 @@ export function createDateFormatters(language: Language): DateFormatters {
     formatDateTime: createFormatter('d MMM, HH:mm', 'd MMM yyyy, HH:mm'),
     formatMonth: createFormatter('LLL'),
     formatLongMonth: createFormatter('LLLL yyyy'),
-    formatRelativeTime: (value) =>
-      Math.abs(toDate(value).getTime() - Date.now()) < minuteMs
-        ? justNowLabels[language]
-        : formatDistanceStrict(toDate(value), Date.now(), { locale, addSuffix: true }),
+    formatRelativeTime: (value) => {
+      const offsetMs = toDate(value).getTime() - Date.now();
+      const { now, past, future } = relativeTimeLabels[language];
+      if (Math.abs(offsetMs) < minuteMs) {
+        return now;
+      }
+      const duration = formatDistanceStrict(offsetMs, 0, { locale });
+      return (offsetMs < 0 ? past : future).replace('%s', duration);
+    },
     formatTimeUntil: (value) => {
       const now = Date.now();
       return formatDistanceStrict(Math.max(toDate(value).getTime(), now + minuteMs), now, {

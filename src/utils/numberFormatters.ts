@@ -3,6 +3,8 @@ import type { Language } from '../i18n/language';
 export interface NumberFormatters {
   /** 1.250 € or €1,250. Cents appear only when there are some. */
   formatMoney: (cents: number) => string;
+  /** Always with cents, as on a receipt. */
+  formatExactMoney: (cents: number) => string;
   /** The text of an amount field: no currency sign and no grouping. */
   formatAmountInput: (cents: number) => string;
   formatRating: (average: number) => string;
@@ -12,6 +14,7 @@ export interface NumberFormatters {
 }
 
 const localeTags: Record<Language, string> = { el: 'el-GR', en: 'en-GB' };
+const euroOptions: Intl.NumberFormatOptions = { style: 'currency', currency: 'EUR' };
 const kilometreUnits: Record<Language, string> = { el: 'χλμ.', en: 'km' };
 
 export function createNumberFormatters(language: Language): NumberFormatters {
@@ -31,11 +34,13 @@ export function createNumberFormatters(language: Language): NumberFormatters {
     const fractionalFormat = createFormat(2, options);
     return (cents) => (cents % 100 === 0 ? wholeFormat : fractionalFormat).format(cents / 100);
   };
+  const exactMoneyFormat = createFormat(2, euroOptions);
   const integerFormat = createFormat(0);
   const ratingFormat = createFormat(1);
 
   return {
-    formatMoney: createAmountFormatter({ style: 'currency', currency: 'EUR' }),
+    formatMoney: createAmountFormatter(euroOptions),
+    formatExactMoney: (cents) => exactMoneyFormat.format(cents / 100),
     formatAmountInput: createAmountFormatter({ useGrouping: false }),
     formatRating: (average) => ratingFormat.format(average),
     formatNumber: (value) => integerFormat.format(value),
