@@ -1,5 +1,13 @@
 import type { BillingGateway } from '../src/adapters/billing';
 
-export function createFakeBilling(): BillingGateway {
-  return { isAvailable: true };
+export const testProof = 'test-proof';
+
+export function createFakeBilling(overrides: Partial<BillingGateway> = {}): BillingGateway {
+  return {
+    isAvailable: true,
+    purchase: jest.fn(async () => ({ status: 'succeeded' as const, proof: testProof })),
+    listUnfinishedTransactions: jest.fn(async () => []),
+    finishTransaction: jest.fn(async () => {}),
+    ...overrides,
+  };
 }

@@ -1,0 +1,3 @@
+export function BoostScreen(): null {
+  return null;
+}
