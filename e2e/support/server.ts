@@ -64,6 +64,22 @@ export class TestServer {
     return this.createAccount({ ...defaults, ...input });
   }
 
+  /** Loads the sample data of `npm run dev`. */
+  async seed(): Promise<void> {
+    await this.http.post('/seed');
+  }
+
+  /** Signs in as a seeded account, such as `client-1`. */
+  async signIn(authSubject: string): Promise<Account> {
+    const { data: body } = await this.http.post<{ idToken: string }>('/id-token', {
+      subject: authSubject,
+    });
+    const { token } = await createApiClient({ baseUrl: this.url }).post('/auth/google', { body });
+    const api = createApiClient({ baseUrl: this.url, token });
+    const user = await api.patch('/me', { body: { locale: this.locale } });
+    return { id: user.id, authSubject, token, user, api };
+  }
+
   async setPaymentBehavior(behavior: PaymentBehavior): Promise<void> {
     await this.http.put('/payment-gateway', { behavior });
   }

@@ -14,12 +14,16 @@ import { startDevServer } from './dev-server.js';
 import { runDueJobs } from './due-jobs.js';
 import { resetServer } from './reset.js';
 import { devContract } from './routes.js';
+import { seedDatabase } from './seed/seed.js';
 import { createStandIns, type StandIns } from './stand-ins.js';
 
 function createControlRoutes(standIns: StandIns, getServer: () => RunningServer): Route[] {
   return [
     defineRoute({ ...devContract, method: 'post', path: '/dev/reset' }, () =>
       resetServer(getServer().pool, standIns),
+    ),
+    defineRoute({ ...devContract, method: 'post', path: '/dev/seed' }, () =>
+      seedDatabase(getServer(), standIns.clock),
     ),
     defineRoute(
       {

@@ -1,13 +1,17 @@
+import { people, type Subject } from './people.js';
+
+const descriptions: [Subject, string][] = [
+  ['client-1', 'Client in Heraklion'],
+  ['provider-1', 'Verified provider'],
+  ['provider-2', 'Verified provider'],
+  ['provider-3', 'Verified provider'],
+  ['provider-pending', 'Provider awaiting verification'],
+  ['support-1', 'Support agent'],
+];
+
 /** The seeded accounts that the development sign-in offers. */
-export const featuredAccounts = [
-  { subject: 'client-1', displayName: 'Ελένη Μαρκάκη', description: 'Client in Heraklion' },
-  { subject: 'provider-1', displayName: 'Νίκος Παππάς', description: 'Verified provider' },
-  { subject: 'provider-2', displayName: 'Άννα Καραλή', description: 'Verified provider' },
-  { subject: 'provider-3', displayName: 'Γιώργος Μανάς', description: 'Verified provider' },
-  {
-    subject: 'provider-pending',
-    displayName: 'Στέλιος Βασιλάκης',
-    description: 'Provider awaiting verification',
-  },
-  { subject: 'support-1', displayName: 'Δήμητρα Αλεξίου', description: 'Support agent' },
-] as const;
+export const featuredAccounts = descriptions.map(([subject, description]) => ({
+  subject,
+  displayName: people[subject].displayName,
+  description,
+}));
