@@ -120,7 +120,7 @@ export async function startTestServer(): Promise<{ server: TestServer; stop(): P
   return {
     server: new TestServer(port),
     async stop() {
-      serverProcess.kill();
+      serverProcess.disconnect();
       await exit;
     },
   };
