@@ -80,9 +80,11 @@ create table reports (
   created_at timestamptz not null,
   decided_at timestamptz
 );
-create unique index reports_one_open_per_reporter on reports (reporter_id, target_type, target_id)
+create unique index reports_one_open_per_reporter on reports (target_type, target_id, reporter_id)
   where status = 'open';
 create index on reports (status, created_at, id);
+create index on reports (reporter_id);
+create index on reports (author_id);
 
 create table blocks (
   blocker_id uuid not null references users,
@@ -90,11 +92,13 @@ create table blocks (
   created_at timestamptz not null,
   primary key (blocker_id, blocked_id)
 );
+create index on blocks (blocker_id, created_at desc, blocked_id desc);
 create index on blocks (blocked_id);
 
 create table visits (
   need_id uuid primary key references needs,
   proposed_by uuid not null references users,
   scheduled_at timestamptz not null,
-  confirmed_at timestamptz
+  confirmed_at timestamptz,
+  reminded_at timestamptz
 );

@@ -1,0 +1,117 @@
+import type { ReportStatus } from '../../database/generated/schema.js';
+import type { UnitOfWork } from '../../database/unit-of-work.js';
+import { ProblemError, requireFound } from '../../http/problem.js';
+import { lockOpenNeeds } from '../account/deletion-queries.js';
+import { closeOpenNeed } from '../needs/closing.js';
+import { lockNeed, updateNeed } from '../needs/transition-queries.js';
+import type { Actor } from '../needs/transitions.js';
+import { notifyUsers } from '../notifications/notify.js';
+import { withdrawActiveQuotes } from '../quotes/withdrawal.js';
+import { hideReview } from '../reviews/service.js';
+import { requireImpartialAgent } from '../users/agent-rules.js';
+import { updateUser } from '../users/queries.js';
+import { findReport, lockOpenReports, type ReportRow, updateReports } from './queries.js';
+import { clearProviderBio, hideMessage } from './target-queries.js';
+
+interface Decision {
+  status: Exclude<ReportStatus, 'open'>;
+  reason?: string;
+}
+
+/** A dismissal decides one report. Hiding the content decides every open report of it. */
+async function decideReport(
+  { database, now }: UnitOfWork,
+  agentId: string,
+  reportId: string,
+  { status, reason }: Decision,
+): Promise<ReportRow> {
+  const report = requireFound(await findReport(database, reportId), `report ${reportId}`);
+  requireImpartialAgent(agentId, [report.reporterId, report.authorId]);
+  const openReportIds = await lockOpenReports(database, report);
+  if (!openReportIds.includes(reportId)) {
+    throw new ProblemError('case_already_decided', `report ${reportId} is not open`);
+  }
+  const decidedIds = status === 'dismissed' ? [reportId] : openReportIds;
+  await updateReports(database, decidedIds, { status, decisionReason: reason, decidedAt: now });
+  return report;
+}
+
+async function hideNeed(
+  unitOfWork: UnitOfWork,
+  agent: Actor,
+  needId: string,
+  hiddenReason: string,
+): Promise<void> {
+  const { database } = unitOfWork;
+  const need = requireFound(await lockNeed(database, needId), `need ${needId}`);
+  if (need.status === 'open') await closeOpenNeed(unitOfWork, need, 'cancel', agent);
+  await updateNeed(database, needId, { hiddenReason });
+  unitOfWork.publishEvent({ type: 'need.changed', needId });
+}
+
+async function hideContent(
+  unitOfWork: UnitOfWork,
+  agent: Actor,
+  { targetType, targetId }: ReportRow,
+  reason: string,
+): Promise<void> {
+  switch (targetType) {
+    case 'need':
+      return hideNeed(unitOfWork, agent, targetId, reason);
+    case 'review':
+      await hideReview(unitOfWork, targetId, reason);
+      return;
+    case 'profile':
+      await clearProviderBio(unitOfWork.database, targetId);
+      return unitOfWork.publishEvent({ type: 'user.changed', userId: targetId });
+    case 'message': {
+      const { needId } = await hideMessage(unitOfWork.database, targetId, reason);
+      return unitOfWork.publishEvent({ type: 'need.changed', needId });
+    }
+  }
+}
+
+export async function dismissReport(
+  unitOfWork: UnitOfWork,
+  agentId: string,
+  reportId: string,
+): Promise<void> {
+  await decideReport(unitOfWork, agentId, reportId, { status: 'dismissed' });
+}
+
+export async function hideReportedContent(
+  unitOfWork: UnitOfWork,
+  agentId: string,
+  reportId: string,
+  reason: string,
+): Promise<void> {
+  const decision: Decision = { status: 'content_hidden', reason };
+  const report = await decideReport(unitOfWork, agentId, reportId, decision);
+  await hideContent(unitOfWork, { role: 'agent', userId: agentId }, report, reason);
+  if (report.authorId === null) return;
+  await notifyUsers(unitOfWork, [report.authorId], { kind: 'content_hidden', note: reason });
+}
+
+/** Also hides the content. The author's awarded needs continue. */
+export async function suspendReportedAuthor(
+  unitOfWork: UnitOfWork,
+  agentId: string,
+  reportId: string,
+  reason: string,
+): Promise<void> {
+  const { database } = unitOfWork;
+  const agent: Actor = { role: 'agent', userId: agentId };
+  const decision: Decision = { status: 'author_suspended', reason };
+  const report = await decideReport(unitOfWork, agentId, reportId, decision);
+  const authorId = requireFound(report.authorId, `the author of report ${reportId}`);
+
+  await hideContent(unitOfWork, agent, report, reason);
+  for (const need of await lockOpenNeeds(database, authorId)) {
+    await closeOpenNeed(unitOfWork, need, 'cancel', agent);
+  }
+  await withdrawActiveQuotes(unitOfWork, authorId);
+  const author = await updateUser(database, authorId, { suspensionReason: reason });
+  requireFound(author, `user ${authorId}`);
+  await notifyUsers(unitOfWork, [authorId], { kind: 'account_suspended', note: reason });
+  unitOfWork.publishEvent({ type: 'user.changed', userId: authorId });
+}
