@@ -1,0 +1,25 @@
+export const location = {
+  useDevice: 'Use my location',
+  or: 'or',
+  addressLabel: 'Address or town',
+  addressPlaceholder: 'e.g. Dedalou 12, Heraklion',
+  addressRequired: 'Type an address or a town.',
+  addressTooLong: 'Use at most {{max}} characters.',
+  find: 'Find address',
+  required: 'Use your location or find an address.',
+  change: 'Change location',
+  alternatives: 'Did you mean another place?',
+  explanation: {
+    title: 'Use your location?',
+    note: 'Timio reads it only when you ask, never in the background.',
+    confirm: 'Continue',
+    cancel: 'Type an address',
+  },
+  failure: {
+    denied: 'Location access was not allowed. Type the address instead.',
+    blocked: 'Location is off for Timio. Allow it in Settings, or type the address.',
+    disabled: "Your phone's location is switched off. Switch it on, or type the address.",
+    timeout: 'Finding your location took too long. Try again, or type the address.',
+    failed: "We couldn't find your location. Try again, or type the address.",
+  },
+};
