@@ -33,6 +33,7 @@ import { ReviewScreen } from '../screens/review/ReviewScreen';
 import { BlockedUsersScreen } from '../screens/trust/BlockedUsersScreen';
 import { DisputeScreen } from '../screens/trust/DisputeScreen';
 import { DisputeFormScreen } from '../screens/trust/DisputeFormScreen';
+import { DisputeReplyScreen } from '../screens/trust/DisputeReplyScreen';
 import { ReportScreen } from '../screens/trust/ReportScreen';
 import { VerificationScreen } from '../screens/trust/VerificationScreen';
 import { HomeTabs } from './HomeTabs';
@@ -79,6 +80,7 @@ const mainScreens = (
     <Stack.Screen name="Notifications" component={NotificationsScreen} />
     <Stack.Screen name="DisputeForm" component={DisputeFormScreen} />
     <Stack.Screen name="Dispute" component={DisputeScreen} />
+    <Stack.Screen name="DisputeReply" component={DisputeReplyScreen} />
     <Stack.Screen name="Report" component={ReportScreen} />
     <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
     <Stack.Screen name="Settings" component={SettingsScreen} />

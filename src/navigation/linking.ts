@@ -30,6 +30,7 @@ export const screenPaths: PathConfigMap<RootStackParamList> = {
   Earnings: 'earnings',
   Verification: 'verification',
   Dispute: 'disputes/:disputeId',
+  DisputeReply: 'disputes/:disputeId/reply',
   Report: 'report/:targetType/:targetId',
   BlockedUsers: 'blocked-users',
   Notifications: 'notifications',

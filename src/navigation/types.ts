@@ -39,6 +39,7 @@ export type RootStackParamList = {
 
   DisputeForm: { needId: string };
   Dispute: { disputeId: string };
+  DisputeReply: { disputeId: string };
   Report: {
     targetType: 'need' | 'profile' | 'review' | 'message';
     targetId: string;

@@ -1,0 +1,193 @@
+export const trust = {
+  photos: {
+    uploading: 'Uploading photos…',
+    failed: 'A photo was not uploaded. Try it again or remove it.',
+  },
+  verification: {
+    title: 'Verification',
+    intro: {
+      title: 'Verify who you are',
+      message: 'Only verified professionals can quote. Clients see the badge beside your name.',
+    },
+    rejected: {
+      title: 'We could not verify you',
+      message: 'Read the reason and send your documents again.',
+    },
+    revoked: {
+      title: 'Your verification was revoked',
+      message: 'Your active quotes were withdrawn. Send your documents to quote again.',
+    },
+    reason: 'Reason from support',
+    idPhoto: 'ID card or passport',
+    idPhotoHint: 'The side with your photo, well lit, with all four corners showing.',
+    idPhotoRequired: 'Add a photo of your ID.',
+    certificates: 'Certificates (optional)',
+    certificatesHint: 'A trade licence, degree or training certificate.',
+    privacy: 'Only you and support can see your documents. Clients never do.',
+    submit: 'Send for review',
+    pending: {
+      title: 'We are checking your documents',
+      message: 'You will get a notification with the answer. Until then, see the jobs near you.',
+    },
+    verified: {
+      title: 'You are verified',
+      message: 'You can quote on any job, and clients see the badge beside your name.',
+    },
+    noProfile: {
+      title: 'Start with your profile',
+      message: 'Choose your services and your area first. Then you can send your documents.',
+      action: 'Create a professional profile',
+    },
+    steps: { sent: 'Documents sent', review: 'Review by support', verified: 'Ready to quote' },
+    documents: 'Your documents',
+    browse: 'Browse jobs',
+  },
+  disputeForm: {
+    title: 'Open a dispute',
+    notice: 'Payment is paused while support hears both sides and decides.',
+    reason: 'What went wrong?',
+    reasonRequired: 'Choose what went wrong.',
+    description: 'What happened?',
+    placeholder: 'What you agreed, what happened and what you are asking for.',
+    once: 'You can open one dispute for each job.',
+    submit: 'Open the dispute',
+    opened: 'The dispute is open.',
+    unavailable: {
+      title: 'You cannot open a dispute',
+      message: 'Each side can open one, between the award and the payment.',
+    },
+  },
+  evidence: {
+    hint: 'The other side and support will see it.',
+    photos: 'Photos (optional)',
+  },
+  reply: {
+    title: 'Your side',
+    text: 'What should support know?',
+    placeholder: 'Say what happened, with dates and amounts where you can.',
+    submit: 'Send',
+    sent: 'Added to the dispute.',
+  },
+  dispute: {
+    title: 'Dispute',
+    view: 'View the dispute',
+    viewNeed: 'View the job',
+    reasons: {
+      not_done: 'The work was not done',
+      quality: 'Quality of the work',
+      price: 'Disagreement on the price',
+      other: 'Something else',
+    },
+    status: {
+      open: {
+        title: 'Dispute open',
+        message: 'Payment is paused until support decides.',
+      },
+      in_review: {
+        title: 'Support is reviewing it',
+        message: 'You will get a notification with the decision.',
+      },
+      resolved_client: {
+        title: 'Resolved for the client',
+        message: 'The job is cancelled. Any charge is refunded.',
+      },
+      resolved_provider: {
+        title: 'Resolved for the professional',
+        message: 'The agreed price is due in full.',
+      },
+      closed: {
+        title: 'Dispute withdrawn',
+        message: 'The job continued from where it had stopped.',
+      },
+    },
+    note: 'Note from support',
+    escalated:
+      'One side asked to delete their account and the job is still unfinished, so support will close it.',
+    reason: 'Reason',
+    amount: 'Agreed price',
+    party: { client: 'Client', provider: 'Professional' },
+    you: 'You',
+    progress: 'Progress',
+    steps: {
+      opened: {
+        own: 'You opened the dispute',
+        client: 'The client opened it',
+        provider: 'The professional opened it',
+        system: 'Sent to support',
+      },
+      replied: {
+        own: 'You added details',
+        client: 'The client wrote',
+        provider: 'The professional wrote',
+      },
+      review: 'Review by support',
+      decision: 'Decision',
+    },
+    evidence: 'What each side says',
+    erasedText: 'The text was deleted with its author’s account.',
+    awaitingOther: 'The other side has not replied yet.',
+    awaitingOwn: 'Support has not heard your side yet.',
+    reply: 'Give your side',
+    addDetails: 'Add details',
+    withdraw: {
+      action: 'Withdraw the dispute',
+      title: 'Withdraw the dispute?',
+      message:
+        'The job continues from where it stopped, with the same deadlines. You cannot open another dispute for it.',
+      confirm: 'Withdraw',
+      cancel: 'Keep it open',
+      done: 'The dispute was withdrawn.',
+    },
+  },
+  report: {
+    action: 'Report',
+    title: {
+      need: 'Report this job',
+      profile: 'Report this profile',
+      review: 'Report this review',
+      message: 'Report this message',
+    },
+    reason: 'What is the problem?',
+    reasonRequired: 'Choose what the problem is.',
+    reasons: {
+      spam: { label: 'Spam', description: 'Advertising or unrelated content' },
+      offensive: { label: 'Offensive content', description: 'Insults, threats or harassment' },
+      fraud: { label: 'Scam', description: 'False details or an attempt to deceive' },
+      other: { label: 'Something else', description: 'Explain it below' },
+    },
+    description: 'Details (optional)',
+    privacy: 'The other person is not told who reported them.',
+    submit: 'Send report',
+    sent: {
+      title: 'Thanks for telling us',
+      message: 'Support will check it, and can hide the content or suspend the account.',
+    },
+    blockOffer: {
+      title: 'Want no more contact?',
+      message: 'Block this user to stop their messages and quotes.',
+    },
+  },
+  block: {
+    action: 'Block',
+    title: 'Block this user?',
+    message: 'They are not notified, and you can undo it in Settings.',
+    effects: {
+      quotes: 'Active quotes between you are withdrawn.',
+      needs: 'You no longer see each other’s open requests.',
+      chat: 'Your chat stops, except on a job already awarded.',
+    },
+    done: 'The user is blocked.',
+  },
+  blockedUsers: {
+    title: 'Blocked users',
+    unnamed: 'Client',
+    since: 'Since {{date}}',
+    unblock: 'Unblock',
+    unblockLabel: 'Unblock {{name}}',
+    unblocked: 'The user is unblocked.',
+    empty: {
+      title: 'You have not blocked anyone',
+      message: 'If someone bothers you, block them from the menu of their profile or chat.',
+    },
+  },
+};

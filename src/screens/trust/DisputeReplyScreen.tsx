@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { DiscardSheet } from '../../components/DiscardSheet';
+import { FormBody } from '../../components/FormBody';
+import { Screen } from '../../components/Screen';
+import { StackHeader } from '../../components/StackHeader';
+import { useToast } from '../../contexts/ToastContext';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useReplyToDispute } from '../../hooks/useDisputes';
+import { useFieldRules } from '../../hooks/useFieldRules';
+import { useFormDraft } from '../../hooks/useFormDraft';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useTextField } from '../../hooks/useTextField';
+import { useZodForm } from '../../hooks/useZodForm';
+import type { ScreenProps } from '../../navigation/types';
+import { limits } from '../../services/generated/limits';
+import { EvidenceFields } from './EvidenceFields';
+import { SubmitFooter } from './SubmitFooter';
+import { usePhotoField } from './usePhotoField';
+
+export function DisputeReplyScreen({
+  route,
+  navigation,
+}: ScreenProps<'DisputeReply'>): ReactElement {
+  const { disputeId } = route.params;
+  const { t } = useTranslation('trust');
+  const showToast = useToast();
+  const rules = useFieldRules();
+  const replyToDispute = useReplyToDispute(disputeId);
+  const form = useZodForm(
+    z.object({ text: rules.text(limits.disputeTextLength), photos: z.array(z.string()) }),
+    { text: '', photos: [] },
+  );
+  const text = useTextField(form.control, 'text');
+  const photoField = usePhotoField(form.control, 'photos', limits.disputePhotoCount.max);
+  const draft = useFormDraft(form, `disputeReply.${disputeId}`);
+  const guard = useDiscardGuard(form.formState.isDirty, draft.clear);
+  const submission = useFormSubmit(
+    form,
+    async (values) => {
+      await replyToDispute.mutateAsync(values);
+      draft.clear();
+      guard.allowLeave();
+      showToast(t('reply.sent'));
+      navigation.popTo('Dispute', { disputeId });
+    },
+    { photo_not_found: 'photos' },
+  );
+
+  return (
+    <Screen
+      header={<StackHeader title={t('reply.title')} subtitle={t('dispute.title')} />}
+      footer={<SubmitFooter {...submission} label={t('reply.submit')} photoFields={[photoField]} />}
+    >
+      <FormBody>
+        <EvidenceFields
+          {...text}
+          label={t('reply.text')}
+          placeholder={t('reply.placeholder')}
+          photoField={photoField}
+        />
+      </FormBody>
+      <DiscardSheet guard={guard} />
+    </Screen>
+  );
+}

@@ -1,0 +1,24 @@
+import {
+  useController,
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+} from 'react-hook-form';
+
+import { usePhotoUploads, type PhotoUploads } from '../../hooks/usePhotoUploads';
+
+export interface PhotoField {
+  uploads: PhotoUploads;
+  error: string | undefined;
+}
+
+/** Binds a form's list of photo ids to its uploads. Spread the result into PhotoPicker. */
+export function usePhotoField<Input extends FieldValues, Output>(
+  control: Control<Input, unknown, Output>,
+  name: FieldPathByValue<Input, string[]>,
+  limit: number,
+): PhotoField {
+  const { field, fieldState } = useController({ control, name });
+  const uploads = usePhotoUploads({ limit, photoIds: field.value, onChange: field.onChange });
+  return { uploads, error: fieldState.error?.message };
+}
