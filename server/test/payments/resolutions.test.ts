@@ -1,0 +1,134 @@
+import { afterEach, describe, expect, it, vi } from 'vitest';
+import { runInTransaction } from '../../src/database/unit-of-work.js';
+import { resolveDispute } from '../../src/modules/disputes/resolution.js';
+import { createAwardedNeed, getNeedStatus } from '../support/need-factories.js';
+import {
+  createAttemptedNeed,
+  listChargeStatuses,
+  listPaymentStatuses,
+  runJobsAfter,
+} from '../support/payment-factories.js';
+import { useTestServer } from '../support/test-server.js';
+import { createUser, type TestUser } from '../support/user-factories.js';
+
+const server = useTestServer();
+
+afterEach(() => vi.restoreAllMocks());
+
+interface Scenario {
+  client: TestUser;
+  needId: string;
+}
+
+async function openDispute({ client, needId }: Scenario): Promise<string> {
+  const input = { reason: 'quality', description: 'Ο θερμοσίφωνας στάζει ακόμα.', photos: [] };
+  return (await client.post(`/needs/${needId}/disputes`, input).expect(201)).body.id;
+}
+
+async function disputeAndResolve(
+  scenario: Scenario,
+  resolution: 'resolved_client' | 'resolved_provider',
+) {
+  const disputeId = await openDispute(scenario);
+  const agent = await createUser(server, { isAgent: true });
+  await runInTransaction(server.dependencies, (unitOfWork) =>
+    resolveDispute(unitOfWork, agent.id, disputeId, {
+      resolution,
+      note: 'Είδαμε τις φωτογραφίες.',
+    }),
+  );
+}
+
+describe('during a dispute', () => {
+  it('refuses a payment', async () => {
+    const scenario = await createAttemptedNeed(server, 'decline');
+    await openDispute(scenario);
+
+    await scenario.client.post(`/needs/${scenario.needId}/payments`).expect(409);
+  });
+
+  it('records a charge that succeeds, and keeps the need disputed', async () => {
+    const scenario = await createAttemptedNeed(server, 'charge_then_timeout');
+    await openDispute(scenario);
+
+    await runJobsAfter(server, { minutes: 1 });
+
+    expect(await listPaymentStatuses(server, scenario.needId)).toEqual(['succeeded']);
+    expect(await getNeedStatus(server, scenario.needId)).toBe('disputed');
+  });
+});
+
+describe('collection after a resolution for the provider', () => {
+  it('charges the accepted amount and pays the need', async () => {
+    const scenario = await createAwardedNeed(server, { amountCents: 18_000 });
+
+    await disputeAndResolve(scenario, 'resolved_provider');
+    await server.runDueJobs();
+
+    expect(server.paymentGateway.charges).toMatchObject([{ amountCents: 18_000 }]);
+    expect(await getNeedStatus(server, scenario.needId)).toBe('paid');
+  });
+
+  it('uses a charge that had already succeeded', async () => {
+    const scenario = await createAttemptedNeed(server, 'charge_then_timeout');
+    const charge = vi.spyOn(server.paymentGateway, 'charge');
+
+    await disputeAndResolve(scenario, 'resolved_provider');
+    await server.runDueJobs();
+
+    expect(charge).not.toHaveBeenCalled();
+    expect(await getNeedStatus(server, scenario.needId)).toBe('paid');
+  });
+
+  it('leaves the need completed after a decline', async () => {
+    const scenario = await createAwardedNeed(server);
+    server.paymentGateway.behavior = 'decline';
+
+    await disputeAndResolve(scenario, 'resolved_provider');
+    await server.runDueJobs();
+
+    expect(await getNeedStatus(server, scenario.needId)).toBe('completed');
+  });
+});
+
+describe('refund after a resolution for the client', () => {
+  it('returns a charge that succeeded', async () => {
+    const scenario = await createAttemptedNeed(server, 'charge_then_timeout');
+
+    await disputeAndResolve(scenario, 'resolved_client');
+    await server.runDueJobs();
+
+    expect(listChargeStatuses(server)).toEqual(['refunded']);
+    expect(await listPaymentStatuses(server, scenario.needId)).toEqual(['refunded']);
+  });
+
+  it('returns a charge that succeeds later', async () => {
+    const scenario = await createAttemptedNeed(server, 'stay_pending');
+    await disputeAndResolve(scenario, 'resolved_client');
+    await server.runDueJobs();
+
+    server.paymentGateway.resolvePendingCharges('succeeded');
+    await runJobsAfter(server, { minutes: 1 });
+
+    expect(listChargeStatuses(server)).toEqual(['refunded']);
+  });
+
+  it('is recorded when the response to the first refund call was lost', async () => {
+    const scenario = await createAttemptedNeed(server, 'charge_then_timeout');
+    await disputeAndResolve(scenario, 'resolved_client');
+    await server.paymentGateway.refundCharge(server.paymentGateway.charges[0]?.providerRef ?? '');
+
+    await runJobsAfter(server, { minutes: 1 });
+
+    expect(await listPaymentStatuses(server, scenario.needId)).toEqual(['refunded']);
+  });
+
+  it('does nothing for a need that was never charged', async () => {
+    const scenario = await createAwardedNeed(server);
+
+    await disputeAndResolve(scenario, 'resolved_client');
+    await server.runDueJobs();
+
+    expect(await listPaymentStatuses(server, scenario.needId)).toEqual([]);
+  });
+});
