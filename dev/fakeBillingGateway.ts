@@ -32,5 +32,3 @@ export function createFakeBillingGateway(
     },
   };
 }
-
-export const fakeBillingGateway = createFakeBillingGateway(async () => 'succeeded');

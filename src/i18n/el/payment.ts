@@ -14,11 +14,10 @@ export const payment: typeof english = {
   leaveReview: 'Γράψε αξιολόγηση',
   viewReceipt: 'Δες την απόδειξη',
   viewNeed: 'Πίσω στο αίτημα',
-  contactSupport: 'Επικοινωνία με υποστήριξη',
   confirm: {
     title: 'Πληρωμή {{amount}};',
     message:
-      'Η κάρτα σου θα χρεωθεί μία φορά, με δικαιούχο: {{name}}. Μετά δεν μπορείς να ανοίξεις διαφωνία.',
+      'Η κάρτα σου θα χρεωθεί μία φορά και η δουλειά θα εξοφληθεί. Μετά δεν μπορείς να ανοίξεις διαφωνία.',
     action: 'Επιβεβαίωση πληρωμής',
   },
   state: {
@@ -56,7 +55,6 @@ export const payment: typeof english = {
   },
   receipt: {
     title: 'Απόδειξη πληρωμής',
-    job: 'Δουλειά',
     date: 'Ημερομηνία',
     reference: 'Κωδικός συναλλαγής',
     saved: '{{amount}} κάτω από το όριό σου',

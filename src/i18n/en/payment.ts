@@ -12,10 +12,10 @@ export const payment = {
   leaveReview: 'Leave a review',
   viewReceipt: 'View receipt',
   viewNeed: 'Back to the request',
-  contactSupport: 'Contact support',
   confirm: {
     title: 'Pay {{amount}}?',
-    message: 'Your card is charged once and {{name}} is paid. After that you can’t open a dispute.',
+    message:
+      'Your card is charged once and the professional is paid. After that you can’t open a dispute.',
     action: 'Confirm payment',
   },
   state: {
@@ -51,7 +51,6 @@ export const payment = {
   },
   receipt: {
     title: 'Receipt',
-    job: 'Job',
     date: 'Date',
     reference: 'Transaction reference',
     saved: '{{amount}} less than your budget',
