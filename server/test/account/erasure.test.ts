@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import { describe, expect, it } from 'vitest';
+import { createMessages } from '../support/chat-factories.js';
 import { createPaidNeed, createQuoteInput, needInput } from '../support/need-factories.js';
 import { uploadPhoto } from '../support/photo-factories.js';
 import { useTestServer } from '../support/test-server.js';
@@ -79,6 +80,10 @@ async function createFullHistory() {
     .post(`${needPath}/accept`, { quoteId: quote.id, expectedAmountCents: quote.amountCents })
     .expect(200);
 
+  const reportTargets = {
+    client: { targetType: 'profile', targetId: provider.id },
+    provider: { targetType: 'need', targetId: need.id },
+  };
   for (const role of roles) {
     const disputePhotoId = await uploadPhoto(parties[role]);
     photoIds[role].push(disputePhotoId);
@@ -92,22 +97,12 @@ async function createFullHistory() {
     });
     await parties[role].post(`/disputes/${disputeId}/withdraw`).expect(200);
     await postOnce(parties[role], '/reports', {
-      targetType: 'profile',
-      targetId: parties[otherRole].id,
+      ...reportTargets[role],
       reason: 'other',
       description: createText(role),
     });
-    await server.database
-      .insertInto('messages')
-      .values({
-        needId: need.id,
-        providerId: provider.id,
-        senderId: parties[role].id,
-        clientMsgId: randomUUID(),
-        body: createText(role),
-        sentAt: server.clock.getTime(),
-      })
-      .execute();
+    const thread = { needId: need.id, providerId: provider.id };
+    await createMessages(server, thread, parties[role], [createText(role)]);
   }
 
   await provider.post(`${needPath}/mark-done`).expect(200);

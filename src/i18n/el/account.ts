@@ -26,7 +26,6 @@ export const account: typeof english = {
       message:
         'Μπορείς μόνο να ολοκληρώσεις δουλειές που έχουν ανατεθεί, να ανοίξεις διαφωνία ή να διαγράψεις τον λογαριασμό σου.',
       reason: 'Αιτία: {{reason}}',
-      action: 'Γράψε στην υποστήριξη',
     },
     deletionPending: {
       title: 'Ο λογαριασμός σου θα διαγραφεί',
@@ -43,7 +42,7 @@ export const account: typeof english = {
     switchTo: { client: 'Συνέχεια ως πελάτης', provider: 'Συνέχεια ως επαγγελματίας' },
     privacy: 'Απόρρητο και δεδομένα',
     blockedUsers: 'Αποκλεισμένοι χρήστες',
-    exportData: 'Εξαγωγή των δεδομένων μου',
+    exportData: 'Εξαγωγή δεδομένων',
     exportHint: 'Ένα αρχείο JSON με όσα έχεις καταχωρίσει',
     signOut: 'Αποσύνδεση',
     signOutTitle: 'Θέλεις να αποσυνδεθείς;',

@@ -18,7 +18,7 @@ export const auth: typeof english = {
     language: 'Γλώσσα',
   },
   onboarding: {
-    title: 'Καλώς ήρθες στο Timio',
+    title: 'Καλώς ήρθες',
     subtitle: 'Δύο στοιχεία και ξεκινάς.',
     submit: 'Ξεκίνα',
     signOut: 'Σύνδεση με άλλο λογαριασμό',

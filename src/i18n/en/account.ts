@@ -23,7 +23,6 @@ export const account = {
       title: 'Your account is suspended',
       message: 'You can only finish awarded jobs, open a dispute or delete your account.',
       reason: 'Reason: {{reason}}',
-      action: 'Contact support',
     },
     deletionPending: {
       title: 'Your account is being deleted',

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Band } from '../../components/Band';
 import { Button } from '../../components/Button';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { EmailSupportButton } from './EmailSupportButton';
 import { TextSection } from './TextSection';
 
 /** Explains why the account is restricted, if it is. */
@@ -24,12 +25,7 @@ export function AccountNotices(): ReactElement {
           text={t('profile.suspended.message')}
         >
           <Band tone="danger" text={t('profile.suspended.reason', { reason: suspensionReason })} />
-          <Button
-            variant="secondary"
-            size="small"
-            label={t('profile.suspended.action')}
-            onPress={() => navigation.navigate('Help')}
-          />
+          <EmailSupportButton />
         </TextSection>
       )}
       {deletionRequestedAt !== null && (

@@ -18,6 +18,8 @@ import { ScrollBody } from '../../components/ScrollBody';
 import { TabHeader } from '../../components/TabHeader';
 import { useRole } from '../../contexts/RoleContext';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { EarningsSummary } from '../payment/EarningsSummary';
+import { SavingsSummary } from '../payment/SavingsSummary';
 import { AccountNotices } from './AccountNotices';
 import { IdentityCard } from './IdentityCard';
 import { ProviderRows } from './ProviderRows';
@@ -37,6 +39,7 @@ export function ProfileScreen(): ReactElement {
       <ScrollBody onRefresh={() => queryClient.invalidateQueries()}>
         <AccountNotices />
         <IdentityCard />
+        {isProviderRole ? <EarningsSummary /> : <SavingsSummary />}
         {isProviderRole && <ProviderRows />}
         {canBecomeProvider && (
           <TextSection

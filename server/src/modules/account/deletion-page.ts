@@ -15,7 +15,8 @@ const translations = {
       'Τι μένει':
         'Τα ποσά των πληρωμών και τα αστέρια των αξιολογήσεων, χωρίς κανένα στοιχείο σου. Για λογαριασμό σε αναστολή μένει και ένας μη αναστρέψιμος κωδικός του αναγνωριστικού Google.',
     },
-    contact: 'Δεν έχεις πια την εφαρμογή; Ζήτησε τη διαγραφή με email στο',
+    contact:
+      'Δεν έχεις πια την εφαρμογή; Ζήτησε τη διαγραφή με email και γράψε μας το τηλέφωνο του λογαριασμού σου, για να την επιβεβαιώσουμε:',
   },
   en: {
     title: 'Delete your Timio account',
@@ -31,7 +32,8 @@ const translations = {
       'What stays':
         'Payment amounts and star ratings, with nothing that identifies you. For a suspended account, also a one-way code of its Google identifier.',
     },
-    contact: 'No longer have the app? Request deletion by email at',
+    contact:
+      'No longer have the app? Request deletion by email, with your account’s phone number so that we can confirm it:',
   },
 };
 
@@ -64,7 +66,7 @@ export function renderDeletionPage(operator: Config['operator']): string {
         ${Object.entries(sections)
           .map(([heading, text]) => `<h2>${heading}</h2><p>${text}</p>`)
           .join('')}
-        <p class="contact">${contact} <a href="mailto:${email}">${email}</a>.</p>
+        <p class="contact">${contact} <a href="mailto:${email}">${email}</a></p>
       </section>`,
   );
   return `<!doctype html>

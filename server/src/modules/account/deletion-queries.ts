@@ -90,3 +90,8 @@ export async function anonymizeReviews(database: Database, authorId: string): Pr
     .where('authorId', '=', authorId)
     .execute();
 }
+
+/** Scans the table, which is acceptable for a command that an operator runs by hand. */
+export function listUsersByPhone(database: Database, phone: string): Promise<{ id: string }[]> {
+  return database.selectFrom('users').select('id').where('phone', '=', phone).execute();
+}

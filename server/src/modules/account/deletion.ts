@@ -123,3 +123,15 @@ export async function requestDeletion(
   await advanceDeletion(dependencies, { userId });
   return getDeletionStatus(dependencies.database, userId);
 }
+
+/** For the operator, on behalf of a user without the app. Returns the user's id. */
+export async function recordDeletionRequestByPhone(
+  unitOfWork: UnitOfWork,
+  phone: string,
+): Promise<string> {
+  const users = await queries.listUsersByPhone(unitOfWork.database, phone);
+  const [user] = users;
+  if (!user || users.length > 1) throw new Error(`phone matches ${users.length} users, expected 1`);
+  await recordDeletionRequest(unitOfWork, user.id);
+  return user.id;
+}

@@ -85,7 +85,13 @@ export async function eraseReviewText(database: Database, userId: string): Promi
 
 /** Push tokens and verification documents follow by cascade. */
 export async function deletePrivateRows(database: Database, userId: string): Promise<void> {
-  const tables = ['authTokens', 'idempotentResponses', 'notifications', 'verifications'] as const;
+  const tables = [
+    'authTokens',
+    'idempotentResponses',
+    'mutedNotificationGroups',
+    'notifications',
+    'verifications',
+  ] as const;
   for (const table of tables) {
     await database.deleteFrom(table).where('userId', '=', userId).execute();
   }
@@ -112,7 +118,7 @@ export async function deleteCounterpartyResponses(
         eb.ref('threads.providerId'),
       ]),
     )
-    .where('responseJson', '~', sql<string>`threads.need_id::text || '|' || ${userId}`)
+    .where('responseJson', '~', sql<string>`concat(threads.need_id, '|', ${userId}::text)`)
     .execute();
 }
 

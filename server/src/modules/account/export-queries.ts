@@ -123,6 +123,11 @@ export const exportQueries: Record<string, ExportQuery> = {
       .select(['id', 'createdAt'])
       .where('ownerId', '=', userId)
       .orderBy('createdAt'),
+  mutedNotifications: (database, userId) =>
+    database
+      .selectFrom('mutedNotificationGroups')
+      .select('notificationGroup')
+      .where('userId', '=', userId),
   notifications: (database, userId) =>
     database
       .selectFrom('notifications')

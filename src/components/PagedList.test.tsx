@@ -1,0 +1,54 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import type { ReactElement } from 'react';
+
+import { renderWithProviders } from '../../test/renderScreen';
+import { usePagedQuery } from '../hooks/usePagedQuery';
+import { ApiError } from '../services/apiError';
+import { PagedList } from './PagedList';
+import { Text } from './Text';
+
+type FetchPage = (cursor?: string) => Promise<{ items: string[]; nextCursor: string | null }>;
+
+const firstPage = { items: ['First'], nextCursor: 'next' };
+const lastPage = { items: ['Second'], nextCursor: null };
+
+function NameList({ fetchPage }: { fetchPage: FetchPage }): ReactElement {
+  const query = usePagedQuery<string>({ queryKey: ['names'], fetchPage });
+  return (
+    <PagedList
+      query={query}
+      keyExtractor={(name) => name}
+      renderItem={({ item }) => <Text>{item}</Text>}
+      empty={<Text>Empty</Text>}
+    />
+  );
+}
+
+describe('PagedList', () => {
+  it('shows the empty state for an empty first page', async () => {
+    await renderWithProviders(
+      <NameList fetchPage={async () => ({ items: [], nextCursor: null })} />,
+    );
+    expect(await screen.findByText('Empty')).toBeOnTheScreen();
+  });
+
+  it('loads the next page when the end is in view', async () => {
+    await renderWithProviders(
+      <NameList fetchPage={async (cursor) => (cursor ? lastPage : firstPage)} />,
+    );
+    expect(await screen.findByText('Second')).toBeOnTheScreen();
+  });
+
+  it('loads a failed next page on Retry', async () => {
+    const fetchPage = jest
+      .fn()
+      .mockResolvedValueOnce(firstPage)
+      .mockRejectedValueOnce(new ApiError({ status: 429, code: 'rate_limited' }))
+      .mockResolvedValueOnce(lastPage);
+    await renderWithProviders(<NameList fetchPage={fetchPage} />);
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+
+    expect(await screen.findByText('Second')).toBeOnTheScreen();
+  });
+});
