@@ -45,7 +45,9 @@ async function authorizeUser(dependencies: Dependencies, request: Request): Prom
 async function authorizeAgent(dependencies: Dependencies, request: Request): Promise<SignedInUser> {
   const token = parseCookies(request.headers.cookie ?? '')[AGENT_COOKIE_NAME];
   const user = await authenticateToken(dependencies, token, 'backoffice');
-  if (!user.isAgent) throw new ProblemError('forbidden', `user ${user.id} is not an agent`);
+  if (!user.isAgent || user.suspensionReason !== null) {
+    throw new ProblemError('forbidden', `user ${user.id} is not an active agent`);
+  }
   // Another origin cannot set a custom header without a preflight, which the server never approves.
   if (request.method !== 'GET' && !request.get(CSRF_HEADER_NAME)) {
     throw new ProblemError('forbidden', `header ${CSRF_HEADER_NAME} is missing`);
