@@ -1,3 +1,82 @@
-export function NativeMap(): null {
-  return null;
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import MapView, { Circle, Marker, PROVIDER_GOOGLE } from 'react-native-maps';
+
+import { MapPinLabel } from '../components/MapPinLabel';
+import { useColorSchemeName, useThemeColors } from '../theme/useTheme';
+import { KM_PER_DEGREE, RADII_IN_VIEW, type MapPin, type MapProps } from './map';
+
+const markerRenderTimeMs = 500;
+const circleFillAlpha = '1a';
+
+function PinMarker({ pin, onPress }: { pin: MapPin; onPress: () => void }): ReactElement {
+  // Google Maps copies a marker's view to a bitmap on every frame while it tracks changes.
+  const [tracksViewChanges, setTracksViewChanges] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setTracksViewChanges(false), markerRenderTimeMs);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <Marker
+      coordinate={{ latitude: pin.lat, longitude: pin.lng }}
+      anchor={{ x: 0.5, y: 0.5 }}
+      zIndex={pin.isSelected ? 1 : 0}
+      tracksViewChanges={tracksViewChanges}
+      accessibilityLabel={pin.accessibilityLabel}
+      stopPropagation
+      onPress={onPress}
+    >
+      <MapPinLabel pin={pin} />
+    </Marker>
+  );
+}
+
+export function NativeMap(props: MapProps): ReactElement {
+  const { accessibilityLabel, center, radiusKm, pins, onSelectPin, onScaleChange } = props;
+  const colors = useThemeColors();
+  const schemeName = useColorSchemeName();
+  const [height, setHeight] = useState(0);
+  const coordinate = { latitude: center.lat, longitude: center.lng };
+  const latitudeDelta = (radiusKm * RADII_IN_VIEW) / KM_PER_DEGREE;
+  const longitudeDelta = latitudeDelta / Math.cos((center.lat * Math.PI) / 180);
+
+  return (
+    <MapView
+      // The map reads its colour scheme only when it is created.
+      key={schemeName}
+      provider={PROVIDER_GOOGLE}
+      style={StyleSheet.absoluteFill}
+      accessibilityLabel={accessibilityLabel}
+      userInterfaceStyle={schemeName}
+      initialRegion={{ ...coordinate, latitudeDelta, longitudeDelta }}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+      onPress={({ nativeEvent }) => {
+        if (nativeEvent.action !== 'marker-press') onSelectPin(null);
+      }}
+      onRegionChangeComplete={(region) => {
+        if (height > 0) onScaleChange((region.latitudeDelta * KM_PER_DEGREE) / height);
+      }}
+    >
+      <Circle
+        center={coordinate}
+        radius={radiusKm * 1000}
+        strokeWidth={2}
+        strokeColor={colors.accent}
+        fillColor={`${colors.accent}${circleFillAlpha}`}
+      />
+      {pins.map((pin) => (
+        <PinMarker
+          // A new key redraws the marker's bitmap.
+          key={[pin.id, pin.label, pin.count, pin.isSelected].join()}
+          pin={pin}
+          onPress={() => onSelectPin(pin.id)}
+        />
+      ))}
+    </MapView>
+  );
 }

@@ -24,7 +24,7 @@ export function selectDistanceKm(
 }
 
 /** A superset of the circle around `origin` that a B-tree index on `columns` can check. */
-export function isInsideBoundingBox(
+function isInsideBoundingBox(
   [latColumn, lngColumn]: CoordinateColumns,
   { lat, lng }: Coordinates,
   radiusKm: number,

@@ -6,12 +6,7 @@ import { isBlockedBetween } from '../blocks/block-queries.js';
 import type { NeedRow } from '../needs/transition-queries.js';
 import { selectCoveringProviders } from '../providers/coverage-queries.js';
 import { selectStanding, type Standing } from '../quotes/standing-queries.js';
-import {
-  type Coordinates,
-  isWithinRadius,
-  selectDistanceKm,
-  selectEarthPoint,
-} from './distance-queries.js';
+import { type Coordinates, isWithinRadius, selectDistanceKm } from './distance-queries.js';
 
 export interface BrowseFilter {
   providerId: string;
@@ -87,15 +82,14 @@ export function listNearestNeeds(
 ): Promise<BrowseRow[]> {
   const { origin, radiusKm, providerId } = filter;
   const distanceKm = selectDistanceKm(roundedPoint, origin);
-  const boundingCube = sql`cube_enlarge(${selectEarthPoint(origin)}, ${radiusKm}, 3)`;
   const isAfterDistanceCursor = cursor
     ? sql<SqlBool>`(${distanceKm}, id) > (${cursor.distanceKm}, ${cursor.id})`
     : sql.lit(true);
 
   // The index orders by distance alone. WITH TIES reads every need at the last distance, so that
-  // the outer query can order equal distances by id.
+  // the outer query can order equal distances by id. The radius is also checked outside, so that
+  // the index scan ends after one page even where no need is in range.
   const nearestNeeds = selectMatchingNeeds(database, filter)
-    .where(sql<SqlBool>`${selectEarthPoint(roundedPoint)} <@ ${boundingCube}`)
     .where(isAfterDistanceCursor)
     .orderBy('distanceKm')
     .modifyEnd(sql`fetch first ${sql.lit(rowCount)} rows with ties`);

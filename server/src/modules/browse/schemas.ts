@@ -45,6 +45,7 @@ const browseAreaSchema = z
     source: z.enum(['device', 'base']).meta({
       description: 'The saved base is used unless the query has a lat and lng inside Greece.',
     }),
+    isDeviceOutsideGreece: z.boolean(),
   })
   .meta({ id: 'BrowseArea' });
 export type BrowseArea = z.infer<typeof browseAreaSchema>;

@@ -31,13 +31,15 @@ function getBrowseArea(
   { lat, lng }: BrowseQuery,
   locale: Locale,
 ): BrowseArea {
-  const hasDevicePoint = lat !== undefined && lng !== undefined && isInsideGreece({ lat, lng });
-  const origin = hasDevicePoint ? { lat, lng } : { lat: profile.baseLat, lng: profile.baseLng };
+  const devicePoint = lat !== undefined && lng !== undefined ? { lat, lng } : undefined;
+  const usesDevicePoint = devicePoint !== undefined && isInsideGreece(devicePoint);
+  const origin = usesDevicePoint ? devicePoint : { lat: profile.baseLat, lng: profile.baseLng };
   return {
     ...origin,
     radiusKm: profile.radiusKm,
     regionName: findNearestTown(origin).name[locale],
-    source: hasDevicePoint ? 'device' : 'base',
+    source: usesDevicePoint ? 'device' : 'base',
+    isDeviceOutsideGreece: devicePoint !== undefined && !usesDevicePoint,
   };
 }
 

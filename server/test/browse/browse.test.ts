@@ -1,0 +1,191 @@
+import { beforeEach, describe, expect, it } from 'vitest';
+import {
+  createAwardedNeed,
+  createOpenNeed,
+  createQuotedNeed,
+  needInput,
+} from '../support/need-factories.js';
+import { addCompetingQuote, advanceClockHours } from '../support/quote-factories.js';
+import { useTestServer } from '../support/test-server.js';
+import { createUser, createVerifiedProvider, type TestUser } from '../support/user-factories.js';
+
+const server = useTestServer();
+const ARCHANES = { lat: 35.2367, lng: 25.1597 };
+const CHANIA = { lat: 35.5138, lng: 24.018 };
+// 35 km from Heraklion: inside the bounding box of a 30 km radius, outside the circle.
+const BOX_CORNER = { lat: 35.11, lng: 24.87 };
+
+let provider: TestUser;
+
+beforeEach(async () => {
+  provider = await createVerifiedProvider(server, { categories: ['technical', 'home'] });
+});
+
+async function createNeed(need: object = {}) {
+  advanceClockHours(server, 0.01);
+  return (await createOpenNeed(server, { need })).needId;
+}
+
+async function browse(query: object = {}) {
+  return (await provider.get('/needs').query(query).expect(200)).body;
+}
+
+async function browseIds(query: object = {}): Promise<string[]> {
+  const { items, nextCursor } = await browse(query);
+  const ids = items.map(({ id }: { id: string }) => id);
+  return nextCursor ? [...ids, ...(await browseIds({ ...query, cursor: nextCursor }))] : ids;
+}
+
+describe.each(['newest', 'nearest'])('GET /needs by %s', (sort) => {
+  it("lists only the provider's categories", async () => {
+    const needId = await createNeed({ category: 'home' });
+    await createNeed({ category: 'education' });
+
+    expect(await browseIds({ sort })).toEqual([needId]);
+  });
+
+  it('lists only needs within the radius', async () => {
+    const needId = await createNeed(ARCHANES);
+    await createNeed(BOX_CORNER);
+    await createNeed(CHANIA);
+
+    expect(await browseIds({ sort })).toEqual([needId]);
+  });
+
+  it('pages through needs that share a point', async () => {
+    const needIds = [];
+    for (let index = 0; index < 5; index++) needIds.push(await createNeed());
+
+    expect((await browseIds({ sort, limit: 2 })).sort()).toEqual(needIds.sort());
+  });
+
+  it('gives the quote count, the lowest amount and the own rank', async () => {
+    const { needId } = await createQuotedNeed(server, { provider, amountCents: 24_500 });
+    await addCompetingQuote(server, needId, 21_000);
+
+    expect((await browse({ sort })).items).toMatchObject([
+      { standing: { quoteCount: 2, lowestAmountCents: 21_000, rank: 2 } },
+    ]);
+  });
+
+  it('rejects a malformed cursor', async () => {
+    await provider.get('/needs').query({ sort, cursor: 'abc' }).expect(400);
+  });
+});
+
+describe('GET /needs', () => {
+  it('lists the newest first by default', async () => {
+    const olderId = await createNeed();
+    const newerId = await createNeed(ARCHANES);
+
+    expect(await browseIds()).toEqual([newerId, olderId]);
+  });
+
+  it('lists the nearest first on request', async () => {
+    const nearerId = await createNeed();
+    const fartherId = await createNeed(ARCHANES);
+
+    expect(await browseIds({ sort: 'nearest', limit: 1 })).toEqual([nearerId, fartherId]);
+  });
+
+  it('filters by category', async () => {
+    const needId = await createNeed({ category: 'home' });
+    await createNeed({ category: 'technical' });
+
+    expect(await browseIds({ category: 'home' })).toEqual([needId]);
+  });
+
+  it('lists nothing for a category that the provider does not serve', async () => {
+    await createNeed({ category: 'education' });
+
+    expect(await browseIds({ category: 'education' })).toEqual([]);
+  });
+
+  it("searches around the device's point", async () => {
+    await createNeed();
+    const id = await createNeed(CHANIA);
+
+    expect(await browse(CHANIA)).toMatchObject({
+      items: [{ id }],
+      area: { source: 'device', regionName: 'Χανιά' },
+    });
+  });
+
+  it('falls back to the saved base when the device is outside Greece', async () => {
+    const { area } = await browse({ lat: 51.5, lng: -0.12 });
+
+    expect(area).toMatchObject({ source: 'base', regionName: 'Ηράκλειο', radiusKm: 30 });
+  });
+
+  it('gives the rounded point, not the exact one', async () => {
+    await createNeed();
+
+    const [need] = (await browse()).items;
+
+    expect(need.lat).not.toBe(needInput.lat);
+    expect(need.lat).toBeCloseTo(needInput.lat, 1);
+  });
+
+  it("leaves out the provider's own needs", async () => {
+    await createOpenNeed(server, { client: provider });
+
+    expect(await browseIds()).toEqual([]);
+  });
+
+  it('leaves out the needs of a client who blocked the provider', async () => {
+    const { client } = await createOpenNeed(server);
+    await client.put(`/me/blocks/${provider.id}`);
+
+    expect(await browseIds()).toEqual([]);
+  });
+
+  it('leaves out a hidden need', async () => {
+    await createNeed();
+    await server.database.updateTable('needs').set({ hiddenReason: 'Spam' }).execute();
+
+    expect(await browseIds()).toEqual([]);
+  });
+
+  it('leaves out an awarded need', async () => {
+    await createAwardedNeed(server);
+
+    expect(await browseIds()).toEqual([]);
+  });
+
+  it('leaves out a need past its deadline before the expiry job has run', async () => {
+    await createNeed({ deadlineDays: 1 });
+    advanceClockHours(server, 26);
+
+    expect(await browseIds()).toEqual([]);
+  });
+
+  it('requires a provider profile', async () => {
+    const user = await createUser(server);
+
+    expect((await user.get('/needs')).body.code).toBe('provider_profile_required');
+  });
+});
+
+describe('GET /needs?search', () => {
+  it.each([
+    ['ΘΕΡΜΟΣΙΦΩΝΑΣ', 'Χαλασμένος θερμοσίφωνας'],
+    ['θερμοσιφωνασ', 'Χαλασμένος θερμοσίφωνας'],
+    ['thermosifonas', 'Χαλασμένος θερμοσίφωνας'],
+    ['επισκευ', 'Επισκευή ψυγείου'],
+    ['ψυγείου επισκευή', 'Επισκευή ψυγείου'],
+    ['CAFE', 'Wiring for a café'],
+    ['%', 'Υγρασία 90% στο υπόγειο'],
+    ['_', 'Ρύθμιση wifi_router'],
+    ['\\', 'Δίσκος C:\\ γεμάτος'],
+    ["' <script> {{name}}", "{{name}} ' <script>"],
+  ])('finds by %s only "%s"', async (search, title) => {
+    const needId = await createNeed({ title });
+    await createNeed({ title: 'Βάψιμο σαλονιού' });
+
+    expect(await browseIds({ search })).toEqual([needId]);
+  });
+
+  it('rejects a NUL character', async () => {
+    await provider.get('/needs?search=%00').expect(400);
+  });
+});

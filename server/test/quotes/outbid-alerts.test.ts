@@ -1,0 +1,58 @@
+import { describe, expect, it } from 'vitest';
+import { createQuotedNeed, listNotificationKinds } from '../support/need-factories.js';
+import { addCompetingQuote, advanceClockHours } from '../support/quote-factories.js';
+import { useTestServer } from '../support/test-server.js';
+
+const server = useTestServer();
+
+async function outbidTwice(hoursApart: number) {
+  const { provider, needId, quoteId } = await createQuotedNeed(server, { amountCents: 21_000 });
+  const competitor = await addCompetingQuote(server, needId, 20_000);
+  advanceClockHours(server, hoursApart);
+  await provider.patch(`/quotes/${quoteId}`, { amountCents: 19_000 }).expect(200);
+  await competitor.provider.patch(`/quotes/${competitor.quoteId}`, { amountCents: 18_000 });
+  return listNotificationKinds(server, provider);
+}
+
+describe('outbid alerts', () => {
+  it('alerts the provider who stops being the lowest', async () => {
+    const { provider, needId } = await createQuotedNeed(server, { amountCents: 21_000 });
+
+    await addCompetingQuote(server, needId, 20_999);
+
+    expect(await listNotificationKinds(server, provider)).toEqual(['outbid']);
+  });
+
+  it('sends no alert for an equal amount', async () => {
+    const { provider, needId } = await createQuotedNeed(server, { amountCents: 21_000 });
+
+    await addCompetingQuote(server, needId, 21_000);
+
+    expect(await listNotificationKinds(server, provider)).toEqual([]);
+  });
+
+  it('sends no alert to a provider who was not the lowest', async () => {
+    const { needId } = await createQuotedNeed(server, { amountCents: 21_000 });
+    const { provider } = await addCompetingQuote(server, needId, 25_000);
+
+    await addCompetingQuote(server, needId, 20_000);
+
+    expect(await listNotificationKinds(server, provider)).toEqual([]);
+  });
+
+  it('sends no alert to a provider who lowers their own quote', async () => {
+    const { provider, quoteId } = await createQuotedNeed(server, { amountCents: 21_000 });
+
+    await provider.patch(`/quotes/${quoteId}`, { amountCents: 19_000 }).expect(200);
+
+    expect(await listNotificationKinds(server, provider)).toEqual([]);
+  });
+
+  it('sends one alert within an hour', async () => {
+    expect(await outbidTwice(0.9)).toEqual(['outbid']);
+  });
+
+  it('sends another alert after an hour', async () => {
+    expect(await outbidTwice(1)).toEqual(['outbid', 'outbid']);
+  });
+});

@@ -1,0 +1,15 @@
+import { submitQuote } from './need-factories.js';
+import type { TestServer } from './test-server.js';
+import { createVerifiedProvider } from './user-factories.js';
+
+/** Adds a new provider's quote to a need. */
+export async function addCompetingQuote(server: TestServer, needId: string, amountCents: number) {
+  const provider = await createVerifiedProvider(server, {}, { displayName: 'Γιώργος Σφακιανάκης' });
+  const message = 'Τιμή με τα υλικά.';
+  const quoteId = await submitQuote(server, provider, needId, { amountCents, message });
+  return { provider, quoteId, amountCents, message };
+}
+
+export function advanceClockHours(server: TestServer, hours: number) {
+  server.clock.setTime(new Date(server.clock.getTime().getTime() + hours * 3_600_000));
+}

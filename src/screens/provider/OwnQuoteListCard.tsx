@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Band } from '../../components/Band';
+import { Card } from '../../components/Card';
+import { StatusPill } from '../../components/StatusPill';
+import { Text } from '../../components/Text';
+import { useNeedTitle } from '../../hooks/useNeedTitle';
+import type { OwnQuote } from '../../hooks/useQuotes';
+import { needStatusTones, quoteStatusTones } from '../../theme/statusTones';
+import type { Tone } from '../../theme/tones';
+import { NeedCardHeading } from './NeedCardHeading';
+import { StandingRow } from './StandingRow';
+import { useStandingText } from './useStandingText';
+
+function getTone({ status, group, need }: OwnQuote): Tone {
+  if (status === 'active' && group === 'action_required') return 'warning';
+  if (status === 'accepted' && need.status !== 'awarded') return needStatusTones[need.status];
+  return quoteStatusTones[status];
+}
+
+function QuoteProgress({ quote }: { quote: OwnQuote }): ReactElement {
+  const { t } = useTranslation('provider');
+  const { describeLoss } = useStandingText();
+  const { status, group, standing, need } = quote;
+  const needStatus = need.status;
+
+  if (status === 'active' && standing) {
+    return <StandingRow standing={standing} deadline={need.deadline} />;
+  }
+  const isClosedWithoutWork = needStatus === 'cancelled' || needStatus === 'expired';
+  if (group !== 'closed' && needStatus !== 'open' && !isClosedWithoutWork) {
+    return <Band tone={getTone(quote)} text={t(`myQuotes.next.${needStatus}`)} />;
+  }
+  const lossText = status === 'lost' && standing && describeLoss(standing);
+  return (
+    <View className="gap-2">
+      {status === 'accepted' || (status === 'lost' && isClosedWithoutWork) ? (
+        <StatusPill kind="need" status={needStatus} />
+      ) : (
+        <StatusPill kind="quote" status={status} />
+      )}
+      {lossText ? (
+        <Text variant="caption" color="secondary">
+          {lossText}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+export const OwnQuoteListCard = memo(function OwnQuoteListCard({
+  quote,
+}: {
+  quote: OwnQuote;
+}): ReactElement {
+  const { t } = useTranslation('provider');
+  const getNeedTitle = useNeedTitle();
+  const navigation = useNavigation();
+  const { need } = quote;
+  return (
+    <Card
+      stripTone={getTone(quote)}
+      onPress={() => navigation.navigate('NeedDetail', { needId: need.id })}
+    >
+      <NeedCardHeading
+        category={need.category}
+        title={getNeedTitle(need)}
+        location={need.regionName}
+        amountCents={quote.amountCents}
+        amountLabel={t('myQuotes.yourPrice')}
+      />
+      <QuoteProgress quote={quote} />
+    </Card>
+  );
+});
