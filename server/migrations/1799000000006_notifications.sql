@@ -8,6 +8,9 @@ create type notification_kind as enum (
   'content_hidden', 'account_suspended', 'deletion_requested'
 );
 
+create type notification_group as enum
+  ('messages', 'new_needs', 'quotes', 'progress', 'visits', 'payments', 'support');
+
 create table notifications (
   id uuid primary key default gen_random_uuid(),
   user_id uuid not null references users,
@@ -16,10 +19,18 @@ create table notifications (
   -- The reason that support gave, for the kinds that have one.
   note text,
   read boolean not null default false,
+  is_pushed boolean not null default false,
   created_at timestamptz not null
 );
 create index on notifications (user_id, created_at desc, id desc);
 create index on notifications (user_id) where not read;
+
+-- A muted group gets no pushes. Its notifications are still listed in the app.
+create table muted_notification_groups (
+  user_id uuid not null references users,
+  notification_group notification_group not null,
+  primary key (user_id, notification_group)
+);
 
 create table push_tokens (
   token text primary key,

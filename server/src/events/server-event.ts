@@ -6,4 +6,15 @@ export type ServerEvent =
   | { type: 'user.changed'; userId: string }
   | { type: 'notifications.changed'; userId: string }
   /** Without `authTokenId`, every token of the user was revoked. */
-  | { type: 'tokens.revoked'; userId: string; authTokenId?: string };
+  | { type: 'tokens.revoked'; userId: string; authTokenId?: string }
+  /** `connectionId` is the socket that sent it, which gets an ack instead. */
+  | { type: 'message.stored'; messageId: string; userIds: string[]; connectionId: string }
+  | {
+      type: 'thread.read';
+      needId: string;
+      providerId: string;
+      readerId: string;
+      senderId: string;
+      sequence: number;
+      readAt: string;
+    };

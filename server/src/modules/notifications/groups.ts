@@ -1,0 +1,33 @@
+import type { NotificationGroup, NotificationKind } from '../../database/generated/schema.js';
+
+/** The preference that decides whether a kind is pushed. */
+export const groupByKind: Record<NotificationKind, NotificationGroup> = {
+  new_need: 'new_needs',
+  new_quote: 'quotes',
+  outbid: 'quotes',
+  budget_raised: 'quotes',
+  no_quotes: 'quotes',
+  quote_won: 'progress',
+  quote_lost: 'progress',
+  need_expired: 'progress',
+  need_cancelled: 'progress',
+  work_done: 'progress',
+  work_received: 'progress',
+  auto_completed: 'progress',
+  review_received: 'progress',
+  deletion_requested: 'progress',
+  payment_reminder: 'payments',
+  paid: 'payments',
+  visit_proposed: 'visits',
+  visit_confirmed: 'visits',
+  visit_reminder: 'visits',
+  dispute_opened: 'support',
+  dispute_updated: 'support',
+  dispute_resolved: 'support',
+  dispute_withdrawn: 'support',
+  verification_approved: 'support',
+  verification_rejected: 'support',
+  verification_revoked: 'support',
+  content_hidden: 'support',
+  account_suspended: 'support',
+};

@@ -1,0 +1,7 @@
+import { FakePushGateway } from '../../dev/fake-push-gateway.js';
+import { describePushGatewayContract } from '../support/push-gateway-contract.js';
+
+describePushGatewayContract('FakePushGateway', () => {
+  const gateway = new FakePushGateway();
+  return { gateway, listPushes: async () => gateway.sends };
+});
