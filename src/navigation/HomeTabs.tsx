@@ -2,9 +2,11 @@ import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigat
 import type { ReactElement } from 'react';
 
 import { useRole } from '../contexts/RoleContext';
+import { usePushRegistration } from '../hooks/usePush';
 import { ProfileScreen } from '../screens/account/ProfileScreen';
 import { MessagesScreen } from '../screens/chat/MessagesScreen';
 import { MyNeedsScreen } from '../screens/client/MyNeedsScreen';
+import { usePushTaps } from '../screens/notifications/usePushTaps';
 import { BrowseScreen } from '../screens/provider/BrowseScreen';
 import { MyQuotesScreen } from '../screens/provider/MyQuotesScreen';
 import { TabBar } from './TabBar';
@@ -19,6 +21,8 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 /** The first two tabs depend on the role. Messages and Profile are common to both. */
 export function HomeTabs({ navigation }: ScreenProps<'Home'>): ReactElement {
   const { role } = useRole();
+  usePushRegistration();
+  usePushTaps();
 
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>

@@ -1,0 +1,40 @@
+import { expect, test } from '../support/fixtures';
+import { createDoneNeed, createPaidNeed } from '../support/needs';
+import { captureScreenshot, scrollToEnd } from './capture';
+
+test('notifications', { tag: '@filled' }, async ({ server, openApp, t }) => {
+  const user = await server.createProvider();
+  const { page, network } = await openApp(user, '/notifications');
+  await expect(page.getByText(t('notifications:empty.title'))).toBeVisible();
+  await captureScreenshot(page, 'notifications-empty');
+
+  await server.advanceClock(-26);
+  await createPaidNeed(server, { provider: user });
+  await user.api.post('/me/notifications/read', { body: {} });
+  await server.advanceClock(25);
+  await createDoneNeed(server, { client: user, need: { title: 'Βάψιμο σαλονιού και διαδρόμου' } });
+  await expect(page.getByText(t('notifications:kind.work_done'))).toBeVisible();
+  await captureScreenshot(page, 'notifications-filled');
+
+  await page.getByRole('button', { name: t('notifications:settings.open') }).click();
+  await page.getByRole('switch', { name: t('notifications:settings.group.quotes.label') }).click();
+  await captureScreenshot(page, 'notification-settings');
+  await scrollToEnd(page);
+  await captureScreenshot(page, 'notification-settings-end');
+
+  await page.getByRole('button', { name: t('common:action.back') }).click();
+  await network.goOffline();
+  await captureScreenshot(page, 'notifications-offline');
+});
+
+test('notifications without data', async ({ server, openApp, t }) => {
+  const { page, network } = await openApp(await server.createAccount(), '/notifications', {
+    beforeLoad: (app) => app.network.failRequests(/notifications/),
+  });
+  await expect(page.getByRole('button', { name: t('common:action.retry') })).toBeVisible();
+  await captureScreenshot(page, 'notifications-error');
+
+  await network.stallRequests(/notification/);
+  await page.getByRole('button', { name: t('notifications:settings.open') }).click();
+  await captureScreenshot(page, 'notification-settings-loading');
+});
