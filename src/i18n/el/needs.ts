@@ -122,7 +122,7 @@ export const needs: typeof english = {
     markReceived: 'Παρέλαβα τη δουλειά',
     pay: 'Πληρωμή {{amount}}',
     review: 'Γράψε αξιολόγηση',
-    editReview: 'Αλλαγή αξιολόγησης',
+    editReview: 'Αλλαγή',
     receipt: 'Δες την απόδειξη',
     dispute: 'Αναφορά προβλήματος',
     help: 'Βοήθεια',
@@ -177,6 +177,8 @@ export const needs: typeof english = {
   },
   raise: {
     label: 'Νέο όριο',
+    tooLow: 'Βάλε ποσό πάνω από {{amount}}.',
+    confirm: 'Αποθήκευση νέου ορίου',
     hint: 'Τώρα είναι {{amount}}. Από την πρώτη προσφορά και μετά δεν μειώνεται.',
     success: 'Το όριό σου είναι πλέον {{amount}}',
   },

@@ -117,7 +117,7 @@ export const needs = {
     markReceived: 'Mark received',
     pay: 'Pay {{amount}}',
     review: 'Leave a review',
-    editReview: 'Edit your review',
+    editReview: 'Edit',
     receipt: 'View receipt',
     dispute: 'Report a problem',
     help: 'Help',
@@ -172,6 +172,8 @@ export const needs = {
   },
   raise: {
     label: 'New budget',
+    tooLow: 'Enter more than {{amount}}.',
+    confirm: 'Save new budget',
     hint: 'It is {{amount}} now. After a quote arrives it cannot be lowered.',
     success: 'Your budget is now {{amount}}',
   },

@@ -127,13 +127,14 @@ export const needDetailSchema = needSummarySchema
     client: needClientSchema,
     awardedProvider: needProviderSchema.extend({ phone: z.string().nullable() }).nullable(),
     quotes: z.array(receivedQuoteSchema).describe('Client only. Boosted first, then by price'),
-    ownQuote: quoteSchema.nullable(),
-    standing: standingSchema.nullable(),
-    payment: paymentSchema.nullable(),
-    ownReview: reviewSchema.nullable(),
-    receivedReview: reviewSchema.nullable(),
+    // nullable() on a named schema would make that schema nullable everywhere in openapi.json.
+    ownQuote: quoteSchema.or(z.null()),
+    standing: standingSchema.or(z.null()),
+    payment: paymentSchema.or(z.null()),
+    ownReview: reviewSchema.or(z.null()),
+    receivedReview: reviewSchema.or(z.null()),
     dispute: z.object({ id: z.uuid(), status: disputeStatusSchema }).nullable(),
-    visit: visitSchema.nullable(),
+    visit: visitSchema.or(z.null()),
     allowedActions: z.array(needActionSchema),
   })
   .meta({ id: 'NeedDetail' });

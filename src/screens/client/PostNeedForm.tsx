@@ -1,0 +1,118 @@
+import Lock from 'lucide-react-native/icons/lock';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { DiscardSheet } from '../../components/DiscardSheet';
+import { FormBody } from '../../components/FormBody';
+import { FormError } from '../../components/FormError';
+import { IconText } from '../../components/IconText';
+import { Screen } from '../../components/Screen';
+import { StackHeader } from '../../components/StackHeader';
+import { StepProgress } from '../../components/StepProgress';
+import { useToast } from '../../contexts/ToastContext';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useFormDraft } from '../../hooks/useFormDraft';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { usePostNeed } from '../../hooks/useNeeds';
+import { hasErrorCode } from '../../services/apiError';
+import { DraftNotice } from './DraftNotice';
+import { NeedBudgetFields } from './NeedBudgetFields';
+import { NeedFormSummary } from './NeedFormSummary';
+import { NeedLocationFields } from './NeedLocationFields';
+import { NeedWorkFields } from './NeedWorkFields';
+import { useFormSteps } from './useFormSteps';
+import { needFieldNames, useNeedForm, type NeedFormValues } from './useNeedForm';
+
+interface PostNeedFormProps {
+  initialValues: NeedFormValues;
+  /** Null for a repost, which must neither read nor replace the draft of a new need. */
+  draftName: string | null;
+  onPosted: (needId: string) => void;
+}
+
+export function PostNeedForm({
+  initialValues,
+  draftName,
+  onPosted,
+}: PostNeedFormProps): ReactElement {
+  const { t } = useTranslation(['needs', 'common']);
+  const showToast = useToast();
+  const postNeed = usePostNeed();
+  const needForm = useNeedForm(initialValues);
+  const { form, locationPicker, uploadMessage } = needForm;
+  const { step, stepNumber, stepCount, showStep, showNextStep } = useFormSteps(form);
+  const draft = useFormDraft(form, draftName);
+  const { isDirty, submitCount } = form.formState;
+  const guard = useDiscardGuard(isDirty && step === 'what', draft.clear);
+  const [isDraftDismissed, setIsDraftDismissed] = useState(false);
+
+  function showRefusedStep(error: Error): void {
+    if (hasErrorCode(error, 'photo_not_found')) showStep('what');
+    if (hasErrorCode(error, 'outside_greece')) showStep('where');
+  }
+
+  const { submit, isSubmitting, errorMessage } = useFormSubmit(
+    form,
+    async (input) => {
+      if (uploadMessage !== null) return;
+      const need = await postNeed.mutateAsync(input, { onError: showRefusedStep });
+      draft.clear();
+      guard.allowLeave();
+      showToast(t('form.posted'));
+      onPosted(need.id);
+    },
+    needFieldNames,
+  );
+
+  function continueForm(): void {
+    const hasUnresolvedAddress = !locationPicker.value && locationPicker.query.trim() !== '';
+    if (step === 'where' && hasUnresolvedAddress) locationPicker.resolveQuery();
+    else void showNextStep();
+  }
+
+  function discardDraft(): void {
+    form.reset();
+    draft.clear();
+    setIsDraftDismissed(true);
+  }
+
+  const header = (
+    <StackHeader
+      title={t('form.newTitle')}
+      subtitle={`${t('common:step', { step: stepNumber, stepCount })} · ${t(`form.step.${step}`)}`}
+    >
+      <StepProgress step={stepNumber} stepCount={stepCount} />
+    </StackHeader>
+  );
+  const footer =
+    step === 'budget' ? (
+      <>
+        <FormError message={errorMessage ?? (submitCount > 0 ? uploadMessage : null)} />
+        <Button label={t('form.publish')} isLoading={isSubmitting} onPress={submit} />
+      </>
+    ) : (
+      <Button label={t('common:action.continue')} onPress={continueForm} />
+    );
+
+  return (
+    <Screen header={header} footer={footer}>
+      {/* The key starts each step scrolled to the top. */}
+      <FormBody key={step}>
+        {step === 'what' && draft.wasRestored && isDirty && !isDraftDismissed && (
+          <DraftNotice onDiscard={discardDraft} />
+        )}
+        {step === 'what' && <NeedWorkFields needForm={needForm} />}
+        {step === 'where' && <NeedLocationFields needForm={needForm} />}
+        {step === 'budget' && (
+          <>
+            <NeedFormSummary values={form.getValues()} onEdit={() => showStep('what')} />
+            <NeedBudgetFields needForm={needForm} />
+          </>
+        )}
+        {step !== 'what' && <IconText icon={Lock} text={t('form.privacy')} className="px-1" />}
+      </FormBody>
+      <DiscardSheet guard={guard} />
+    </Screen>
+  );
+}
