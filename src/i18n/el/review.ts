@@ -9,7 +9,13 @@ export const review: typeof english = {
   star_other: '{{count}} αστέρια',
   starsPrompt: 'Πάτησε ένα αστέρι',
   starsRequired: 'Διάλεξε από 1 έως 5 αστέρια.',
-  verdict: { 1: 'Κακή', 2: 'Μέτρια', 3: 'Καλή', 4: 'Πολύ καλή', 5: 'Εξαιρετική' },
+  verdict: {
+    poor: 'Κακή',
+    fair: 'Μέτρια',
+    good: 'Καλή',
+    veryGood: 'Πολύ καλή',
+    excellent: 'Εξαιρετική',
+  },
   textLabel: 'Το σχόλιό σου (προαιρετικό)',
   placeholder: {
     client: 'Τηρήθηκε η ώρα; Έγινε η δουλειά όπως συμφωνήσατε;',

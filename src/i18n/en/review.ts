@@ -7,7 +7,13 @@ export const review = {
   star_other: '{{count}} stars',
   starsPrompt: 'Tap a star',
   starsRequired: 'Choose from 1 to 5 stars.',
-  verdict: { 1: 'Poor', 2: 'Fair', 3: 'Good', 4: 'Very good', 5: 'Excellent' },
+  verdict: {
+    poor: 'Poor',
+    fair: 'Fair',
+    good: 'Good',
+    veryGood: 'Very good',
+    excellent: 'Excellent',
+  },
   textLabel: 'Your comment (optional)',
   placeholder: {
     client: 'Were they on time? Was the work what you agreed?',

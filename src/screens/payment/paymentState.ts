@@ -15,8 +15,8 @@ export type PaymentState =
 function isOutcomeUnknown(error: unknown): boolean {
   return (
     error instanceof ApiError &&
-    !isRefusal(error) &&
-    !['offline', 'payments_unavailable'].includes(error.code)
+    !['offline', 'payments_unavailable'].includes(error.code) &&
+    !isRefusal(error)
   );
 }
 

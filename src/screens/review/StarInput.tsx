@@ -9,7 +9,8 @@ import { getSelectionProps } from '../../components/selectionProps';
 import { Text } from '../../components/Text';
 import { useAdapters } from '../../contexts/AdaptersContext';
 
-const STAR_COUNTS = [1, 2, 3, 4, 5] as const;
+const STAR_COUNTS = [1, 2, 3, 4, 5];
+const VERDICTS = ['poor', 'fair', 'good', 'veryGood', 'excellent'] as const;
 
 interface StarInputProps {
   /** 0 until the user chooses. */
@@ -21,7 +22,7 @@ interface StarInputProps {
 export function StarInput({ value, onChange, error }: StarInputProps): ReactElement {
   const { t } = useTranslation('review');
   const { haptics } = useAdapters();
-  const selectedCount = STAR_COUNTS.find((count) => count === value);
+  const verdict = VERDICTS[value - 1];
 
   function selectStars(count: number): void {
     haptics.notifySelection();
@@ -51,11 +52,8 @@ export function StarInput({ value, onChange, error }: StarInputProps): ReactElem
       {error ? (
         <FieldError message={error} />
       ) : (
-        <Text
-          weight={selectedCount ? 'semibold' : 'regular'}
-          color={selectedCount ? 'text' : 'secondary'}
-        >
-          {selectedCount ? t(`verdict.${selectedCount}`) : t('starsPrompt')}
+        <Text weight={verdict ? 'semibold' : 'regular'} color={verdict ? 'text' : 'secondary'}>
+          {verdict ? t(`verdict.${verdict}`) : t('starsPrompt')}
         </Text>
       )}
     </View>

@@ -1,0 +1,4 @@
+import { createFakeBillingGateway } from '../dev/fakeBillingGateway';
+import { describeBillingContract } from './billingContract';
+
+describeBillingContract('The fake store', (status) => createFakeBillingGateway(async () => status));
