@@ -25,14 +25,14 @@ export class Network {
     await this.routeRequests(/./, (route) => route.abort('internetdisconnected'));
     await Promise.all([...this.sockets].map((socket) => socket.close()));
     this.sockets.clear();
-    await this.page.evaluate(() => window.dispatchEvent(new Event('offline')));
+    await this.announceConnectionChange();
   }
 
   /** Also ends `stallRequests` and `failRequests`. */
   async goOnline(): Promise<void> {
     this.isOffline = false;
     await this.page.unrouteAll({ behavior: 'ignoreErrors' });
-    await this.page.evaluate(() => window.dispatchEvent(new Event('online')));
+    await this.announceConnectionChange();
   }
 
   async stallRequests(pathPattern: RegExp): Promise<void> {
@@ -47,6 +47,11 @@ export class Network {
         json: { status: 500, code: 'internal_error', detail: 'injected failure' },
       }),
     );
+  }
+
+  // NetInfo listens for this event in Chromium, and then probes the server again.
+  private async announceConnectionChange(): Promise<void> {
+    await this.page.evaluate("navigator.connection.dispatchEvent(new Event('change'))");
   }
 
   private async routeRequests(
