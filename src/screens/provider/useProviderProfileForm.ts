@@ -14,10 +14,13 @@ const defaultRadiusKm = 30;
 
 export function useProviderProfileForm(
   profile: OwnProviderProfile | undefined,
-): ZodForm<ProfileFields<PickedLocation | null>, ProfileFields<{ lat: number; lng: number }>> {
+): ZodForm<ProfileFields<PickedLocation | null>, ProfileFields<PickedLocation>> {
   const { t } = useTranslation('provider');
   const rules = useFieldRules();
-  const pointSchema = z.object({ lat: z.number(), lng: z.number() }, t('profileForm.baseRequired'));
+  const pointSchema = z.object(
+    { lat: z.number(), lng: z.number(), regionName: z.string() },
+    t('profileForm.baseRequired'),
+  );
 
   return useZodForm(
     z.object({

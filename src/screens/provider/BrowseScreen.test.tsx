@@ -1,0 +1,141 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { createUser } from '../../../test/factories';
+import { createFakeApi, type FakeApi } from '../../../test/fakeApi';
+import {
+  createBrowseNeed,
+  createBrowsePage,
+  createOwnProviderProfile,
+  secondOfThree,
+} from '../../../test/providerFactories';
+import { renderScreen, type RenderOptions, type RenderResult } from '../../../test/renderScreen';
+import { BrowseScreen } from './BrowseScreen';
+
+let api: FakeApi;
+
+beforeEach(() => {
+  api = createFakeApi();
+  api.on('get', '/me/provider-profile', createOwnProviderProfile());
+  api.on('get', '/needs', createBrowsePage([createBrowseNeed()]));
+  api.on('get', '/me/notifications', { items: [], nextCursor: null, unreadCount: 0 });
+});
+
+function renderBrowse(options: RenderOptions = {}): Promise<RenderResult> {
+  return renderScreen(BrowseScreen, { api, user: createUser({ isProvider: true }), ...options });
+}
+
+async function pressButton(name: string | RegExp): Promise<void> {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+function waitForQuery(expectedQuery: object): Promise<void> {
+  return waitFor(() =>
+    expect(api.getRequests('get', '/needs').at(-1)?.query).toMatchObject(expectedQuery),
+  );
+}
+
+test('opens a need from its card', async () => {
+  const { getCurrentRoute } = await renderBrowse();
+
+  await pressButton(/Replace a water heater/);
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'NeedDetail', params: { needId: 'need-1' } });
+});
+
+test.each([
+  ['en', 'You are 2nd of 3 · from €210'],
+  ['el', '2η θέση στις 3 · από 210 €'],
+] as const)('shows the own rank in %s', async (language, expectedText) => {
+  api.on('get', '/needs', createBrowsePage([createBrowseNeed({ standing: secondOfThree })]));
+
+  await renderBrowse({ language, user: createUser({ isProvider: true, locale: language }) });
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('filters by category', async () => {
+  await renderBrowse();
+
+  await userEvent.press(await screen.findByRole('radio', { name: 'Home' }));
+
+  await waitForQuery({ category: 'home' });
+});
+
+test('sorts by nearest', async () => {
+  await renderBrowse();
+
+  await pressButton('Newest');
+  await pressButton('Nearest');
+
+  await waitForQuery({ sort: 'nearest' });
+});
+
+test('searches for the trimmed text', async () => {
+  await renderBrowse();
+
+  await userEvent.paste(screen.getByLabelText('Search jobs'), ' heater ');
+
+  await waitForQuery({ search: 'heater' });
+});
+
+test('explains the location before the system prompts for it', async () => {
+  const { adapters } = await renderBrowse();
+
+  await screen.findByRole('button', { name: 'Use my location' });
+
+  expect(adapters.location.getPosition).not.toHaveBeenCalled();
+});
+
+test("searches around the device's rounded position once it is allowed", async () => {
+  await renderBrowse();
+
+  await pressButton('Use my location');
+
+  await waitForQuery({ lat: 35.34, lng: 25.14 });
+});
+
+test('falls back to the saved base when the location is denied', async () => {
+  await renderBrowse({
+    adapters: {
+      location: {
+        getPermission: async () => 'undetermined',
+        getPosition: async () => ({ status: 'denied' }),
+      },
+    },
+  });
+
+  await pressButton('Use my location');
+
+  expect(await screen.findByText(/so you see jobs around your base/)).toBeOnTheScreen();
+  expect(api.getRequests('get', '/needs').at(-1)?.query).not.toHaveProperty('lat');
+});
+
+test('leads an unverified provider to Verification', async () => {
+  api.on('get', '/me/provider-profile', createOwnProviderProfile({ verification: 'none' }));
+  const { getCurrentRoute } = await renderBrowse();
+
+  await pressButton(/Get verified to quote/);
+
+  expect(getCurrentRoute()?.name).toBe('Verification');
+});
+
+test('offers to widen the area when it has no needs', async () => {
+  api.on('get', '/needs', createBrowsePage([]));
+  const { getCurrentRoute } = await renderBrowse();
+
+  await pressButton('Edit area and categories');
+
+  expect(getCurrentRoute()?.name).toBe('ProviderProfileForm');
+});
+
+test('steps through the needs that share a map pin', async () => {
+  const tap = createBrowseNeed({ id: 'need-2', title: 'Fix a tap', budgetCents: 6000 });
+  api.on('get', '/needs', createBrowsePage([createBrowseNeed(), tap]));
+  await renderBrowse();
+
+  await pressButton('Show map');
+  await pressButton('2 jobs, budget up to €300');
+  await pressButton('Next job');
+
+  expect(screen.getByRole('button', { name: /Fix a tap/ })).toBeOnTheScreen();
+});
