@@ -30,7 +30,8 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: brandColor,
     },
-    // The template and the libraries declare these, and Timio uses none of them.
+    // The template declares these, and Timio uses neither. WRITE_EXTERNAL_STORAGE stays, because
+    // the camera needs it below Android 10.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',

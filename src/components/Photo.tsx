@@ -2,10 +2,11 @@ import { Image } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '../hooks/useIsOnline';
 import { usePhotoSource, type PhotoSize } from '../hooks/usePhotoSource';
+import { useThemeColors } from '../theme/useTheme';
 import { Icon } from './Icon';
 
 interface PhotoProps {
@@ -16,9 +17,10 @@ interface PhotoProps {
 function PhotoImage({ photoId, size }: PhotoProps): ReactElement {
   const { t } = useTranslation('photos');
   const source = usePhotoSource(photoId, size);
-  const [hasFailed, setHasFailed] = useState(false);
+  const colors = useThemeColors();
+  const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
 
-  if (hasFailed) {
+  if (status === 'failed') {
     return (
       <View
         accessible
@@ -31,14 +33,20 @@ function PhotoImage({ photoId, size }: PhotoProps): ReactElement {
     );
   }
   return (
-    <Image
-      source={source}
-      contentFit={size === 'full' ? 'contain' : 'cover'}
-      transition={150}
-      accessibilityLabel=""
-      style={StyleSheet.absoluteFill}
-      onError={() => setHasFailed(true)}
-    />
+    <>
+      {size === 'full' && status === 'loading' && (
+        <ActivityIndicator color={colors.white} style={StyleSheet.absoluteFill} />
+      )}
+      <Image
+        source={source}
+        contentFit={size === 'full' ? 'contain' : 'cover'}
+        transition={150}
+        accessibilityLabel=""
+        style={StyleSheet.absoluteFill}
+        onLoad={() => setStatus('loaded')}
+        onError={() => setStatus('failed')}
+      />
+    </>
   );
 }
 

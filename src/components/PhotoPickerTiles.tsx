@@ -46,6 +46,7 @@ interface UploadStatusProps {
 
 export function UploadStatus({ photo, number, onRetry }: UploadStatusProps): ReactElement {
   const { t } = useTranslation('photos');
+  const colors = useThemeColors();
   const percent = Math.round(photo.progress * 100);
 
   return (
@@ -59,8 +60,9 @@ export function UploadStatus({ photo, number, onRetry }: UploadStatusProps): Rea
           aria-valuemin={0}
           aria-valuemax={100}
           aria-valuenow={percent}
-          className="flex-1 justify-end bg-scrim p-2"
+          className="flex-1 justify-end gap-2.5 bg-scrim p-2"
         >
+          <ActivityIndicator color={colors.white} />
           <View className="h-1.5 overflow-hidden rounded-full bg-overlay">
             <View className="h-full bg-white" style={{ width: `${percent}%` }} />
           </View>

@@ -2,13 +2,14 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useQuery } from '@tanstack/react-query';
 import { renderAsync, screen, userEvent, waitFor } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
-import { Button, Text } from 'react-native';
+import { Text } from 'react-native';
 
 import { createUser } from '../../test/factories';
 import { createFakeApi } from '../../test/fakeApi';
 import { setOnline } from '../../test/connectivity';
 import { prepareDevice, testApiUrl, type RenderOptions } from '../../test/renderScreen';
 import type { Adapters } from '../adapters/adapters';
+import { Button } from '../components/Button';
 import { useSignIn } from '../hooks/useSignIn';
 import { getAccountStorageKey } from '../services/accountStorage';
 import { loadSession } from '../services/sessionStorage';
@@ -26,7 +27,7 @@ function SignedInView(): ReactElement {
     <>
       <Text>{session?.user.displayName}</Text>
       <Text>{data}</Text>
-      <Button title="Sign out" onPress={signOut} />
+      <Button label="Sign out" onPress={signOut} />
     </>
   );
 }
@@ -36,7 +37,7 @@ function SessionView(): ReactElement {
   return useAuth().session ? (
     <SignedInView />
   ) : (
-    <Button title="Sign in" onPress={() => signIn.mutate()} />
+    <Button label="Sign in" onPress={() => signIn.mutate()} />
   );
 }
 

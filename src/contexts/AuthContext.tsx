@@ -1,4 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
+import { Image } from 'expo-image';
 import {
   createContext,
   useCallback,
@@ -50,6 +51,8 @@ export function AuthProvider({
     setSession((current) => (current?.token === token ? null : current));
     if (token !== undefined && (await tokenStorage.getToken()) === token) {
       await removeSession(tokenStorage);
+      // The image cache can hold identity documents.
+      await Image.clearDiskCache();
     }
   }, [token, tokenStorage]);
 

@@ -82,25 +82,30 @@ export function usePhotoUploads({ limit, photoIds, onChange }: PhotoUploadsOptio
     }
   }
 
-  const uploadPhoto = useEffectEvent(async (uri: string, signal: AbortSignal): Promise<void> => {
-    try {
-      const body = await createPhotoForm(uri);
-      if (!onlineManager.isOnline()) {
-        throw new ApiError({ code: 'offline' });
-      }
-      const { id } = await api.post('/photos', {
-        body,
-        signal,
-        timeoutMs: uploadTimeoutMs,
-        onUploadProgress: (progress) => updatePendingPhoto(uri, { progress }),
-      });
-      removePendingPhoto(uri);
-      latestField.current.onChange([...latestField.current.photoIds, id]);
-    } catch (error) {
-      if (!signal.aborted) {
-        updatePendingPhoto(uri, { errorMessage: getErrorMessage(error) });
-      }
+  async function uploadPhoto(uri: string, signal: AbortSignal): Promise<{ id: string }> {
+    if (!onlineManager.isOnline()) {
+      throw new ApiError({ code: 'offline' });
     }
+    return api.post('/photos', {
+      body: await createPhotoForm(uri),
+      signal,
+      timeoutMs: uploadTimeoutMs,
+      onUploadProgress: (progress) => updatePendingPhoto(uri, { progress }),
+    });
+  }
+
+  const startUpload = useEffectEvent((uri: string, signal: AbortSignal): void => {
+    uploadPhoto(uri, signal).then(
+      ({ id }) => {
+        removePendingPhoto(uri);
+        latestField.current.onChange([...latestField.current.photoIds, id]);
+      },
+      (error: unknown) => {
+        if (!signal.aborted) {
+          updatePendingPhoto(uri, { errorMessage: getErrorMessage(error) });
+        }
+      },
+    );
   });
 
   // One upload at a time keeps the order of the photos and suits a weak signal.
@@ -110,7 +115,7 @@ export function usePhotoUploads({ limit, photoIds, onChange }: PhotoUploadsOptio
       return undefined;
     }
     const controller = new AbortController();
-    void uploadPhoto(nextUri, controller.signal);
+    startUpload(nextUri, controller.signal);
     return () => controller.abort();
   }, [nextUri]);
 

@@ -20,6 +20,7 @@ export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewe
   const insets = useSafeAreaInsets();
   const pager = useRef<FlatList<string>>(null);
   const [index, setIndex] = useState(initialIndex);
+  const [pageHeight, setPageHeight] = useState(width);
   const [isZoomed, setIsZoomed] = useState(false);
 
   return (
@@ -45,6 +46,7 @@ export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewe
         </Text>
       </View>
       <FlatList
+        className="flex-1"
         ref={pager}
         data={photoIds}
         horizontal
@@ -53,7 +55,8 @@ export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewe
         showsHorizontalScrollIndicator={false}
         initialScrollIndex={initialIndex}
         windowSize={3}
-        contentContainerClassName="h-full"
+        extraData={pageHeight}
+        onLayout={({ nativeEvent }) => setPageHeight(nativeEvent.layout.height)}
         keyExtractor={(photoId) => photoId}
         getItemLayout={(_photoIds, itemIndex) => ({
           index: itemIndex,
@@ -61,7 +64,12 @@ export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewe
           offset: width * itemIndex,
         })}
         renderItem={({ item }) => (
-          <ZoomablePhoto photoId={item} width={width} onZoomChange={setIsZoomed} />
+          <ZoomablePhoto
+            photoId={item}
+            width={width}
+            height={pageHeight}
+            onZoomChange={setIsZoomed}
+          />
         )}
         onScroll={({ nativeEvent }) => setIndex(Math.round(nativeEvent.contentOffset.x / width))}
       />

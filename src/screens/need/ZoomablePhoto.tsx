@@ -14,6 +14,7 @@ import { Photo } from '../../components/Photo';
 interface ZoomablePhotoProps {
   photoId: string;
   width: number;
+  height: number;
   onZoomChange: (isZoomed: boolean) => void;
 }
 
@@ -21,7 +22,12 @@ const maxScale = 4;
 const doubleTapScale = 2.5;
 
 /** A full-size photo that zooms on a pinch or a double tap, and pans while zoomed. */
-export function ZoomablePhoto({ photoId, width, onZoomChange }: ZoomablePhotoProps): ReactElement {
+export function ZoomablePhoto({
+  photoId,
+  width,
+  height,
+  onZoomChange,
+}: ZoomablePhotoProps): ReactElement {
   const [isZoomed, setIsZoomed] = useState(false);
   const scale = useSharedValue(1);
   const offset = useSharedValue({ x: 0, y: 0 });
@@ -50,7 +56,7 @@ export function ZoomablePhoto({ photoId, width, onZoomChange }: ZoomablePhotoPro
       const { x, y } = offset.get();
       offset.set({
         x: clamp(x + changeX / overflow, -1, 1),
-        y: clamp(y + changeY / overflow, -2, 2),
+        y: clamp(y + changeY / overflow, -height / width, height / width),
       });
     });
 
@@ -67,7 +73,7 @@ export function ZoomablePhoto({ photoId, width, onZoomChange }: ZoomablePhotoPro
 
   return (
     <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)} touchAction="pan-x">
-      <View collapsable={false} className="h-full overflow-hidden" style={{ width }}>
+      <View collapsable={false} className="overflow-hidden" style={{ width, height }}>
         <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>
           <Photo photoId={photoId} size="full" />
         </Animated.View>
