@@ -59,7 +59,7 @@ export function MyNeedsScreen(): ReactElement {
         />
       }
     >
-      <PagedList
+      <PagedList<NeedListRow>
         query={query}
         items={rows}
         keyExtractor={({ type, need }) => `${type}-${need.id}`}

@@ -1,0 +1,108 @@
+import { describe, expect, it } from 'vitest';
+import { enqueueJob } from '../../src/jobs/job.js';
+import { autoCompleteNeedJob, expireNeedJob } from '../../src/modules/needs/jobs.js';
+import {
+  createAwardedNeed,
+  createDoneNeed,
+  createOpenNeed,
+  getNeedStatus,
+  listNotificationKinds,
+} from '../support/need-factories.js';
+import { useTestServer } from '../support/test-server.js';
+import { needFactories } from './status-factories.js';
+
+const server = useTestServer();
+
+async function runJobsAfter(hours: number) {
+  server.clock.advanceTime({ hours });
+  await server.runDueJobs();
+}
+
+describe('expiry', () => {
+  it('expires an open need at its deadline', async () => {
+    const { needId } = await createOpenNeed(server);
+
+    await runJobsAfter(74);
+
+    expect(await getNeedStatus(server, needId)).toBe('expired');
+  });
+
+  it('reports a need past its deadline as expired before the job has run', async () => {
+    const { client, needId } = await createOpenNeed(server);
+
+    server.clock.advanceTime({ hours: 74 });
+
+    const { body } = await client.get(`/needs/${needId}`);
+    expect(body).toMatchObject({ status: 'expired', allowedActions: ['repost'] });
+  });
+
+  it('leaves an awarded need as it is', async () => {
+    const { needId } = await createAwardedNeed(server);
+
+    await runJobsAfter(74);
+
+    expect(await getNeedStatus(server, needId)).toBe('awarded');
+  });
+
+  it('ignores a job that runs before the deadline', async () => {
+    const { needId } = await createOpenNeed(server);
+    await enqueueJob(server.database, expireNeedJob, { needId });
+
+    await server.runDueJobs();
+
+    expect(await getNeedStatus(server, needId)).toBe('open');
+  });
+
+  it('notifies once when the job runs twice', async () => {
+    const { client, needId } = await needFactories.expired(server);
+    await enqueueJob(server.database, expireNeedJob, { needId });
+
+    await server.runDueJobs();
+
+    expect(await listNotificationKinds(server, client)).toEqual(['new_quote', 'need_expired']);
+  });
+});
+
+describe('auto-completion', () => {
+  it('completes a need seven days after the work was marked done', async () => {
+    const { client, needId } = await createDoneNeed(server);
+
+    await runJobsAfter(7 * 24 + 2);
+
+    const { body } = await client.get(`/needs/${needId}`);
+    expect(body.events.at(-1)).toMatchObject({ status: 'completed', actorRole: 'system' });
+  });
+
+  it('ignores a job that runs before the seventh day', async () => {
+    const { needId } = await createDoneNeed(server);
+    await enqueueJob(server.database, autoCompleteNeedJob, { needId });
+
+    await runJobsAfter(7 * 24 - 2);
+
+    expect(await getNeedStatus(server, needId)).toBe('done_by_provider');
+  });
+
+  it('notifies the client', async () => {
+    const { client } = await createDoneNeed(server);
+
+    await runJobsAfter(7 * 24 + 2);
+
+    expect(await listNotificationKinds(server, client)).toContain('auto_completed');
+  });
+
+  it('charges nothing', async () => {
+    const { client, needId } = await createDoneNeed(server);
+
+    await runJobsAfter(7 * 24 + 2);
+
+    expect((await client.get(`/needs/${needId}`)).body.payment).toBeNull();
+  });
+
+  it('leaves a disputed need as it is', async () => {
+    const { needId } = await needFactories.disputed(server);
+
+    await runJobsAfter(7 * 24 + 2);
+
+    expect(await getNeedStatus(server, needId)).toBe('disputed');
+  });
+});
