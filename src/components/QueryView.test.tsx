@@ -46,8 +46,8 @@ describe('QueryView', () => {
     expect(screen.getByText('Cached')).toBeOnTheScreen();
   });
 
-  it('says that a resource is gone after a 404', async () => {
-    await renderQuery({ error: new ApiError({ status: 404, code: 'not_found' }) });
+  it('replaces cached data after a 404', async () => {
+    await renderQuery({ data: 'Cached', error: new ApiError({ status: 404, code: 'not_found' }) });
     expect(screen.getByText('No longer available')).toBeOnTheScreen();
   });
 

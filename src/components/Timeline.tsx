@@ -55,16 +55,16 @@ function TimelineRow({
         )}
       </View>
       <View className={clsx('flex-1 gap-0.5 pt-px', nextStep && 'pb-3.5')}>
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <View className="flex-row gap-3">
           <Text
             weight={isUpcoming ? 'regular' : 'semibold'}
             color={isUpcoming ? 'secondary' : 'text'}
-            className="shrink"
+            className="flex-1"
           >
             {step.label}
           </Text>
           {step.time ? (
-            <Text variant="caption" color="secondary">
+            <Text variant="caption" color="secondary" className="max-w-[50%] pt-0.5 text-right">
               {step.time}
             </Text>
           ) : null}

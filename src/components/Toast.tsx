@@ -37,11 +37,11 @@ export function Toast({ message, tone, onDismiss }: ToastProps): ReactElement {
       <Pressable
         role="alert"
         onPress={onDismiss}
-        className="flex-row items-center gap-3 rounded-card border border-border bg-surface p-2.5"
+        className="flex-row items-center gap-3 rounded-card bg-text p-2.5"
         style={floatingShadow}
       >
         <IconTile {...tiles[tone]} size="small" />
-        <Text weight="medium" className="flex-1">
+        <Text weight="medium" color="surface" className="flex-1">
           {message}
         </Text>
       </Pressable>

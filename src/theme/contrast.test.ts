@@ -35,6 +35,7 @@ const backgroundsByTextToken: Partial<Record<ColorToken, ColorToken[]>> = {
   danger: ['surface', 'background', 'dangerTint'],
   white: ['primary', 'successFill', 'dangerFill', 'badge'],
   primary: ['white'],
+  surface: ['text'],
 };
 
 const textPairs = Object.entries(backgroundsByTextToken).flatMap(([textToken, backgrounds]) =>

@@ -30,8 +30,9 @@ const personalData = {
   },
 };
 const roles = ['client', 'provider'] as const;
+type Role = (typeof roles)[number];
 
-function createText(role: keyof typeof personalData) {
+function createText(role: Role) {
   return `Κείμενο με τη λέξη ${personalData[role].text}`;
 }
 
@@ -39,14 +40,18 @@ function postOnce(user: TestUser, path: string, body?: object) {
   return user.post(path, body).set('Idempotency-Key', randomUUID()).expect(201);
 }
 
+function getUserColumns(role: Role) {
+  const { authSubject, displayName, phone } = personalData[role];
+  return { authSubject, displayName, phone };
+}
+
 async function createParties() {
-  const { text: _clientText, lat: _lat, lng: _lng, ...clientColumns } = personalData.client;
-  const { text: bio, lat: baseLat, lng: baseLng, ...providerColumns } = personalData.provider;
-  const client = await createUser(server, clientColumns);
+  const { text: bio, lat: baseLat, lng: baseLng } = personalData.provider;
+  const client = await createUser(server, getUserColumns('client'));
   const provider = await createVerifiedProvider(
     server,
     { bio, baseLat, baseLng, verification: 'none' },
-    providerColumns,
+    getUserColumns('provider'),
   );
   const idPhoto = await uploadPhoto(provider);
   await postOnce(provider, '/me/verification', { idPhoto, certificatePhotos: [] });

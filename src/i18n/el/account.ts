@@ -43,7 +43,7 @@ export const account: typeof english = {
     privacy: 'Απόρρητο και δεδομένα',
     blockedUsers: 'Αποκλεισμένοι χρήστες',
     exportData: 'Εξαγωγή δεδομένων',
-    exportHint: 'Ένα αρχείο JSON με όσα έχεις καταχωρίσει',
+    exportHint: 'Αντίγραφο σε αρχείο JSON',
     signOut: 'Αποσύνδεση',
     signOutTitle: 'Θέλεις να αποσυνδεθείς;',
     signOutConfirm: 'Ναι, αποσύνδεση',

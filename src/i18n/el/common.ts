@@ -86,7 +86,7 @@ export const common: typeof english = {
     from: 'Από {{amount}}',
     lowest: 'Χαμηλότερη {{amount}}',
     budget: 'Όριο {{amount}}',
-    noQuotes: 'Καμία προσφορά ακόμη',
+    noQuotes: 'Καμία προσφορά ακόμα',
   },
   rating: {
     none: 'Χωρίς αξιολογήσεις',
@@ -106,7 +106,7 @@ export const common: typeof english = {
   offline: {
     banner: 'Εκτός σύνδεσης',
     title: 'Είσαι εκτός σύνδεσης',
-    message: 'Αυτό δεν έχει αποθηκευτεί ακόμη στο κινητό σου. Θα φορτώσει μόλις συνδεθείς.',
+    message: 'Αυτό δεν έχει αποθηκευτεί ακόμα στο κινητό σου. Θα φορτώσει μόλις συνδεθείς.',
   },
   deletedUser: 'Διαγραμμένος χρήστης',
   verifiedProvider: 'Επαληθευμένο προφίλ',

@@ -40,7 +40,7 @@ export const account = {
     privacy: 'Privacy and data',
     blockedUsers: 'Blocked users',
     exportData: 'Export my data',
-    exportHint: 'A JSON file with everything you’ve entered',
+    exportHint: 'A copy as a JSON file',
     signOut: 'Sign out',
     signOutTitle: 'Sign out?',
     signOutConfirm: 'Yes, sign out',

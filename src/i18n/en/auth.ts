@@ -12,7 +12,7 @@ export const auth = {
     payment: 'Pay after the work is done',
     signIn: 'Sign in with Google',
     consent:
-      'By continuing you accept the <terms>Terms</terms> and the <privacy>Privacy notice</privacy>.',
+      'By continuing you accept the <terms>Terms</terms> and the <privacy>Privacy\u00a0notice</privacy>.',
     language: 'Language',
   },
   onboarding: {
@@ -23,7 +23,7 @@ export const auth = {
   },
   contact: {
     name: 'Full name',
-    nameHint: 'Shown with your requests, quotes and reviews.',
+    nameHint: 'Shown to the people you work with, and on your reviews.',
     phone: 'Phone',
     phoneHint: 'Shared with the other person only after a quote is accepted.',
   },

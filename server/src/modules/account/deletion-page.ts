@@ -41,6 +41,7 @@ const styles = `
   :root { color-scheme: light dark; font: 16px/1.5 Inter, system-ui, sans-serif; }
   body { margin: 0; background: light-dark(#f3f4f6, #0b0f1a); color: light-dark(#111827, #f3f4f6); }
   header { padding: 32px 16px 72px; background: #4f46e5; color: #fff; font-size: 28px; font-weight: 700; text-align: center; }
+  header nav, header a { color: inherit; font-size: 16px; font-weight: 400; }
   main { display: flex; flex-wrap: wrap; gap: 16px; max-width: 960px; margin: -48px auto 0; padding: 0 16px; }
   section { flex: 1 1 320px; padding: 24px; border-radius: 16px; background: light-dark(#fff, #171c2c); }
   h1 { margin: 0; font-size: 22px; line-height: 1.3; }
@@ -60,7 +61,7 @@ export function renderDeletionPage(operator: Config['operator']): string {
   const email = escapeHtml(operator.email);
   const columns = Object.entries(translations).map(
     ([language, { title, steps, sections, contact }]) => `
-      <section lang="${language}">
+      <section id="${language}" lang="${language}">
         <h1>${title}</h1>
         <ol>${steps.map((step) => `<li>${step}</li>`).join('')}</ol>
         ${Object.entries(sections)
@@ -78,7 +79,7 @@ export function renderDeletionPage(operator: Config['operator']): string {
         <style>${styles}</style>
       </head>
       <body>
-        <header>Timio</header>
+        <header>Timio<nav><a href="#el">Ελληνικά</a> · <a href="#en" lang="en">English</a></nav></header>
         <main>${columns.join('')}</main>
         <footer>${escapeHtml(operator.name)}</footer>
       </body>
