@@ -59,8 +59,10 @@ export function DisputeScreen({ route }: ScreenProps<'Dispute'>): ReactElement {
         {(dispute) => (
           <ScrollBody onRefresh={query.refetch}>
             <DisputeSummary dispute={dispute} />
+            {/* A party who has yet to answer needs the complaint before the timeline. */}
+            {!hasOwnStatement(dispute) && <DisputeEvidence dispute={dispute} />}
             <DisputeTimeline dispute={dispute} />
-            <DisputeEvidence dispute={dispute} />
+            {hasOwnStatement(dispute) && <DisputeEvidence dispute={dispute} />}
           </ScrollBody>
         )}
       </QueryView>

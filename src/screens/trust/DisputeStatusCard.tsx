@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card';
 import type { Dispute } from '../../hooks/useDisputes';
-import { disputeStatusTones } from '../../theme/statusTones';
+import type { Tone } from '../../theme/tones';
 import { SummaryRow } from './SummaryRow';
 
 interface DisputeStatusCardProps {
@@ -16,21 +16,22 @@ interface DisputeStatusCardProps {
   children: ReactNode;
 }
 
-const statusIcons: Record<Dispute['status'], LucideIcon> = {
-  open: ShieldAlert,
-  in_review: Scale,
-  resolved_client: Gavel,
-  resolved_provider: Gavel,
-  closed: Undo2,
+// A resolution is not green, because one of the two parties who see it has lost.
+const statusStyles: Record<Dispute['status'], { icon: LucideIcon; tone: Tone }> = {
+  open: { icon: ShieldAlert, tone: 'danger' },
+  in_review: { icon: Scale, tone: 'warning' },
+  resolved_client: { icon: Gavel, tone: 'primary' },
+  resolved_provider: { icon: Gavel, tone: 'primary' },
+  closed: { icon: Undo2, tone: 'neutral' },
 };
 
 export function DisputeStatusCard({ status, children }: DisputeStatusCardProps): ReactElement {
   const { t } = useTranslation('trust');
-  const tone = disputeStatusTones[status];
+  const { icon, tone } = statusStyles[status];
   return (
     <Card stripTone={tone}>
       <SummaryRow
-        icon={statusIcons[status]}
+        icon={icon}
         tone={tone}
         title={t(`dispute.status.${status}.title`)}
         message={t(`dispute.status.${status}.message`)}

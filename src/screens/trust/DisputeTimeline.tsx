@@ -25,10 +25,10 @@ export function DisputeTimeline({ dispute }: { dispute: Dispute }): ReactElement
     key: String(event.id),
     label: getEventLabel(t, event, dispute),
     state: 'done',
-    time: formatDateTime(event.createdAt),
+    description: formatDateTime(event.createdAt),
   }));
   if (dispute.status === 'open') {
-    steps.push({ key: 'review', label: t('dispute.steps.review'), state: 'current' });
+    steps.push({ key: 'waiting', label: t('dispute.steps.waiting'), state: 'current' });
   }
   if (isUnresolved(dispute)) {
     const state = dispute.status === 'in_review' ? 'current' : 'upcoming';

@@ -79,6 +79,8 @@ export function VerificationForm({ header, verification }: VerificationFormProps
         <SubmitFooter
           {...submission}
           label={t('verification.submit')}
+          // On a small phone the field's own error can be below the visible area.
+          errorMessage={idField.error ? t('verification.idPhotoMissing') : submission.errorMessage}
           photoFields={[idField, certificatesField]}
         />
       }
