@@ -140,6 +140,19 @@ test('my quotes and awarded needs', { tag: '@filled' }, async ({ server, openApp
   }
 });
 
+test('first quote on a need with a long title', async ({ server, openApp, t }) => {
+  const needId = await postNeed(await server.createAccount(), {
+    title: 'Ολική ανακατασκευή ηλεκτρολογικής εγκατάστασης σε διώροφη μονοκατοικία του 1970',
+    budgetCents: 10_000_000,
+  });
+  const { page } = await openApp(await server.createProvider(), `/needs/${needId}`);
+  await expect(page.getByText(t('provider:client.new'))).toBeVisible();
+  await captureScreenshot(page, 'need-provider-long-title');
+
+  await pressButton(page, t('provider:detail.quote'));
+  await captureScreenshot(page, 'quote-form-new');
+});
+
 test('unverified provider', async ({ server, openApp, t }) => {
   const provider = await server.createProvider({ provider: { verification: 'pending' } });
   await postNeed(await server.createAccount());

@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import MapView, { Circle, Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 
 import { MapPinLabel } from '../components/MapPinLabel';
@@ -33,13 +33,15 @@ function PinMarker({ pin, onPress }: { pin: MapPin; onPress: () => void }): Reac
 }
 
 export function NativeMap(props: MapProps): ReactElement {
-  const { accessibilityLabel, center, radiusKm, pins, onSelectPin, onScaleChange } = props;
+  const { accessibilityLabel, center, radiusKm, pins, bottomInset, onSelectPin, onScaleChange } =
+    props;
   const colors = useThemeColors();
   const schemeName = useColorSchemeName();
-  const [height, setHeight] = useState(0);
+  const { width } = useWindowDimensions();
   const coordinate = { latitude: center.lat, longitude: center.lng };
   const latitudeDelta = (radiusKm * RADII_IN_VIEW) / KM_PER_DEGREE;
-  const longitudeDelta = latitudeDelta / Math.cos((center.lat * Math.PI) / 180);
+  const kmPerLongitudeDegree = KM_PER_DEGREE * Math.cos((center.lat * Math.PI) / 180);
+  const longitudeDelta = (radiusKm * RADII_IN_VIEW) / kmPerLongitudeDegree;
 
   return (
     <MapView
@@ -53,14 +55,13 @@ export function NativeMap(props: MapProps): ReactElement {
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}
-      moveOnMarkerPress={false}
-      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+      mapPadding={{ top: 0, right: 0, bottom: bottomInset, left: 0 }}
       onPress={({ nativeEvent }) => {
         if (nativeEvent.action !== 'marker-press') onSelectPin(null);
       }}
-      onRegionChangeComplete={(region) => {
-        if (height > 0) onScaleChange((region.latitudeDelta * KM_PER_DEGREE) / height);
-      }}
+      onRegionChangeComplete={(region) =>
+        onScaleChange((region.longitudeDelta * kmPerLongitudeDegree) / width)
+      }
     >
       <Circle
         center={coordinate}

@@ -18,6 +18,8 @@ export interface MapProps {
   /** Drawn as a circle around `center`. The map opens with all of it in view. */
   radiusKm: number;
   pins: MapPin[];
+  /** The height of what covers the map's lower edge. A tapped pin moves to the middle of the rest. */
+  bottomInset: number;
   /** Called with null for a tap outside every pin. */
   onSelectPin: (pinId: string | null) => void;
   onScaleChange: (kmPerPoint: number) => void;

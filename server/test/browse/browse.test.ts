@@ -5,7 +5,7 @@ import {
   createQuotedNeed,
   needInput,
 } from '../support/need-factories.js';
-import { addCompetingQuote, advanceClockHours } from '../support/quote-factories.js';
+import { addCompetingQuote } from '../support/quote-factories.js';
 import { useTestServer } from '../support/test-server.js';
 import { createUser, createVerifiedProvider, type TestUser } from '../support/user-factories.js';
 
@@ -22,7 +22,7 @@ beforeEach(async () => {
 });
 
 async function createNeed(need: object = {}) {
-  advanceClockHours(server, 0.01);
+  server.clock.advanceTime({ minutes: 1 });
   return (await createOpenNeed(server, { need })).needId;
 }
 
@@ -154,7 +154,7 @@ describe('GET /needs', () => {
 
   it('leaves out a need past its deadline before the expiry job has run', async () => {
     await createNeed({ deadlineDays: 1 });
-    advanceClockHours(server, 26);
+    server.clock.advanceTime({ hours: 26 });
 
     expect(await browseIds()).toEqual([]);
   });

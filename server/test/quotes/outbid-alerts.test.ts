@@ -1,14 +1,14 @@
 import { describe, expect, it } from 'vitest';
 import { createQuotedNeed, listNotificationKinds } from '../support/need-factories.js';
-import { addCompetingQuote, advanceClockHours } from '../support/quote-factories.js';
+import { addCompetingQuote } from '../support/quote-factories.js';
 import { useTestServer } from '../support/test-server.js';
 
 const server = useTestServer();
 
-async function outbidTwice(hoursApart: number) {
+async function outbidTwice(minutesApart: number) {
   const { provider, needId, quoteId } = await createQuotedNeed(server, { amountCents: 21_000 });
   const competitor = await addCompetingQuote(server, needId, 20_000);
-  advanceClockHours(server, hoursApart);
+  server.clock.advanceTime({ minutes: minutesApart });
   await provider.patch(`/quotes/${quoteId}`, { amountCents: 19_000 }).expect(200);
   await competitor.provider.patch(`/quotes/${competitor.quoteId}`, { amountCents: 18_000 });
   return listNotificationKinds(server, provider);
@@ -49,10 +49,10 @@ describe('outbid alerts', () => {
   });
 
   it('sends one alert within an hour', async () => {
-    expect(await outbidTwice(0.9)).toEqual(['outbid']);
+    expect(await outbidTwice(59)).toEqual(['outbid']);
   });
 
   it('sends another alert after an hour', async () => {
-    expect(await outbidTwice(1)).toEqual(['outbid', 'outbid']);
+    expect(await outbidTwice(60)).toEqual(['outbid', 'outbid']);
   });
 });

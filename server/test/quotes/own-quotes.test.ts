@@ -7,7 +7,7 @@ import {
   createQuotedNeed,
   submitQuote,
 } from '../support/need-factories.js';
-import { addCompetingQuote, advanceClockHours } from '../support/quote-factories.js';
+import { addCompetingQuote } from '../support/quote-factories.js';
 import { useTestServer } from '../support/test-server.js';
 import { createVerifiedProvider, type TestUser } from '../support/user-factories.js';
 
@@ -83,7 +83,7 @@ describe('GET /me/quotes', () => {
 
   it('shows a quote as lost from the deadline on', async () => {
     const { provider } = await createQuotedNeed(server, { need: { deadlineDays: 1 } });
-    advanceClockHours(server, 26);
+    server.clock.advanceTime({ hours: 26 });
 
     expect(await listQuotes(provider)).toMatchObject([
       { status: 'lost', group: 'closed', need: { status: 'expired' } },
@@ -117,7 +117,7 @@ describe('GET /me/quote-messages', () => {
     const provider = await createVerifiedProvider(server);
     for (const message of ['Με υλικά.', 'Με εγγύηση.', '', 'Με υλικά.']) {
       const { needId } = await createOpenNeed(server);
-      advanceClockHours(server, 1);
+      server.clock.advanceTime({ hours: 1 });
       await submitQuote(server, provider, needId, { message });
     }
 

@@ -6,7 +6,6 @@ import {
   createQuoteInput,
   listNotificationKinds,
 } from '../support/need-factories.js';
-import { advanceClockHours } from '../support/quote-factories.js';
 import { useTestServer } from '../support/test-server.js';
 import { createUser, createVerifiedProvider, type TestUser } from '../support/user-factories.js';
 
@@ -97,7 +96,7 @@ describe('POST /needs/{id}/quotes', () => {
   it('rejects a quote past the deadline before the expiry job has run', async () => {
     const { needId } = await createOpenNeed(server, { need: { deadlineDays: 1 } });
     const provider = await createVerifiedProvider(server);
-    advanceClockHours(server, 26);
+    server.clock.advanceTime({ hours: 26 });
 
     expect((await postQuote(provider, needId)).code).toBe('need_not_open');
   });

@@ -9,7 +9,3 @@ export async function addCompetingQuote(server: TestServer, needId: string, amou
   const quoteId = await submitQuote(server, provider, needId, { amountCents, message });
   return { provider, quoteId, amountCents, message };
 }
-
-export function advanceClockHours(server: TestServer, hours: number) {
-  server.clock.setTime(new Date(server.clock.getTime().getTime() + hours * 3_600_000));
-}

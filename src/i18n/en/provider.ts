@@ -20,6 +20,7 @@ export const provider = {
     label: 'Change search area: {{area}}',
     explanation:
       'With your location you see jobs around where you are now. It is used only for this search, and no client sees it.',
+    prompt: 'See jobs around you. Clients never see where you are.',
     useDevice: 'Use my location',
     useBase: 'Use my base',
     notNow: 'Not now',
@@ -147,7 +148,6 @@ export const provider = {
       done_by_provider: 'Waiting for the client to confirm. It completes by itself on {{date}}.',
       completed: 'The work is confirmed. Waiting for the client to pay {{amount}}.',
       paid: 'The client paid {{amount}}. All of it is yours.',
-      disputed: 'Payment is on hold until the dispute ends.',
       cancelled: 'This job was cancelled.',
       expired: 'The deadline passed without an accepted quote.',
       awardedToOther: 'The client chose another professional.',

@@ -4,20 +4,16 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card';
 import type { BrowseNeed } from '../../hooks/useBrowse';
-import { useFormatters } from '../../hooks/useFormatters';
 import { NeedCardHeading } from './NeedCardHeading';
 import { StandingRow } from './StandingRow';
 
 export const BrowseCard = memo(function BrowseCard({ need }: { need: BrowseNeed }): ReactElement {
   const { t } = useTranslation('provider');
-  const { formatDistance } = useFormatters();
   const navigation = useNavigation();
   return (
     <Card onPress={() => navigation.navigate('NeedDetail', { needId: need.id })}>
       <NeedCardHeading
-        category={need.category}
-        title={need.title}
-        location={`${need.regionName} · ${formatDistance(need.distanceKm)}`}
+        need={need}
         amountCents={need.budgetCents}
         amountLabel={t('browse.budget')}
       />

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { RADII_IN_VIEW, type MapPin } from '../../adapters/map';
 import { Button } from '../../components/Button';
-import { Pill } from '../../components/Pill';
+import { Text } from '../../components/Text';
 import { useAdapters } from '../../contexts/AdaptersContext';
 import type { BrowseArea, BrowseNeed, BrowseQuery } from '../../hooks/useBrowse';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -15,15 +15,36 @@ import { PinCard } from './PinCard';
 interface BrowseMapProps {
   query: BrowseQuery;
   area: BrowseArea;
-  empty: ReactElement;
 }
 
-export function BrowseMap({ query, area, empty }: BrowseMapProps): ReactElement {
+function MapStatus({ query }: { query: BrowseQuery }): ReactElement {
+  const { t } = useTranslation('provider');
+  if (query.hasNextPage) {
+    return (
+      <Button
+        size="small"
+        label={t('map.loadMore')}
+        isLoading={query.isFetchingNextPage}
+        onPress={() => void query.fetchNextPage()}
+      />
+    );
+  }
+  return (
+    <View className="rounded-full border border-border bg-surface px-3 py-1">
+      <Text variant="micro" color="secondary">
+        {t('map.hint')}
+      </Text>
+    </View>
+  );
+}
+
+export function BrowseMap({ query, area }: BrowseMapProps): ReactElement {
   const { t } = useTranslation('provider');
   const { formatMoney } = useFormatters();
   const { Map } = useAdapters();
   const { width } = useWindowDimensions();
   const [kmPerPoint, setKmPerPoint] = useState((area.radiusKm * RADII_IN_VIEW) / width);
+  const [cardHeight, setCardHeight] = useState(0);
   const [selectedNeedId, setSelectedNeedId] = useState<string | null>(null);
 
   // Highest budget first, so that a shared pin shows the best of its needs.
@@ -53,24 +74,17 @@ export function BrowseMap({ query, area, empty }: BrowseMapProps): ReactElement 
         center={area}
         radiusKm={area.radiusKm}
         pins={groups.map(createPin)}
+        bottomInset={cardHeight}
         onSelectPin={setSelectedNeedId}
         onScaleChange={setKmPerPoint}
       />
       <View className="items-center p-3" style={styles.overlay}>
-        {query.hasNextPage ? (
-          <Button
-            size="small"
-            label={t('map.loadMore')}
-            isLoading={query.isFetchingNextPage}
-            onPress={() => void query.fetchNextPage()}
-          />
-        ) : (
-          <Pill label={t('map.hint')} />
-        )}
+        {!selectedGroup && <MapStatus query={query} />}
       </View>
-      {/* The bottom padding keeps Google's logo in view, as its terms require. */}
-      <View className="gap-2 px-4 pb-9" style={styles.overlay}>
-        {needs.length === 0 && empty}
+      <View
+        style={styles.overlay}
+        onLayout={(event) => setCardHeight(event.nativeEvent.layout.height)}
+      >
         {selectedGroup && (
           <PinCard
             needs={selectedGroup}

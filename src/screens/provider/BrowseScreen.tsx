@@ -54,19 +54,9 @@ export function BrowseScreen(): ReactElement {
   const search = useDebouncedValue(normalizeSearch(filter.search), searchDelayMs);
   const query = useBrowse({ sort: filter.sort, category, search }, location.point);
   const area = query.data?.pages[0]?.area;
+  const needs = getPageItems(query.data);
   // The server limits how many needs are watched. The latest pages are those on screen.
-  useWatchedNeeds(
-    getPageItems(query.data)
-      .slice(-watchedNeedCount)
-      .map((need) => need.id),
-  );
-
-  const empty = (
-    <BrowseEmptyState
-      isFiltered={category !== undefined || search !== undefined}
-      onClearFilters={() => setFilter({ sort: filter.sort })}
-    />
-  );
+  useWatchedNeeds(needs.slice(-watchedNeedCount).map((need) => need.id));
 
   return (
     <Screen
@@ -93,21 +83,25 @@ export function BrowseScreen(): ReactElement {
         </TabHeader>
       }
     >
-      {isMapVisible && area ? (
+      {isMapVisible && area && needs.length > 0 ? (
         <BrowseMap
           // A new area opens a new map, framed on its radius.
           key={[area.lat, area.lng, area.radiusKm].join()}
           query={query}
           area={area}
-          empty={empty}
         />
       ) : (
         <PagedList
           query={query}
           renderItem={({ item }) => <BrowseCard need={item} />}
           keyExtractor={(need) => need.id}
-          header={getNotice(profile, location)}
-          empty={empty}
+          header={query.data && getNotice(profile, location)}
+          empty={
+            <BrowseEmptyState
+              isFiltered={category !== undefined || search !== undefined}
+              onClearFilters={() => setFilter({ sort: filter.sort })}
+            />
+          }
         />
       )}
     </Screen>

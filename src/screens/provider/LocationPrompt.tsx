@@ -1,11 +1,13 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { IconText } from '../../components/IconText';
+import { IconButton } from '../../components/IconButton';
+import { Text } from '../../components/Text';
 import { useToast } from '../../contexts/ToastContext';
 import type { BrowseLocation } from '../../hooks/useBrowseLocation';
 import { useLocationProblem } from './useLocationProblem';
@@ -23,23 +25,27 @@ export function LocationPrompt({ location }: { location: BrowseLocation }): Reac
 
   return (
     <Card>
-      <IconText icon={LocateFixed} text={t('area.explanation')} />
-      <View className="flex-row flex-wrap justify-end gap-2">
-        <Button
-          variant="secondary"
-          size="small"
-          label={t('area.useDevice')}
-          isLoading={location.isLocating}
-          className="grow"
-          onPress={() => void requestLocation()}
-        />
-        <Button
-          variant="ghost"
-          size="small"
-          label={t('area.notNow')}
-          onPress={location.selectBase}
-        />
+      <View className="flex-row items-center gap-2">
+        <Text variant="caption" color="secondary" className="flex-1">
+          {t('area.prompt')}
+        </Text>
+        <View className="-m-2.5">
+          <IconButton
+            icon={X}
+            variant="plain"
+            label={t('area.notNow')}
+            onPress={location.selectBase}
+          />
+        </View>
       </View>
+      <Button
+        variant="secondary"
+        size="small"
+        icon={LocateFixed}
+        label={t('area.useDevice')}
+        isLoading={location.isLocating}
+        onPress={() => void requestLocation()}
+      />
     </Card>
   );
 }

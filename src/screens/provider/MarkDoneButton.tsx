@@ -18,12 +18,14 @@ export function MarkDoneButton({ needId }: { needId: string }): ReactElement {
     setIsConfirming(true);
   }
 
-  // A success unmounts this button, and mutate's callbacks would not run after that.
-  function confirm(): void {
-    markDone.mutateAsync().then(
-      () => showToast(t('detail.markedDone')),
-      () => undefined,
-    );
+  // A success unmounts this button, and the callbacks of mutate() would not run after that.
+  async function confirm(): Promise<void> {
+    try {
+      await markDone.mutateAsync();
+      showToast(t('detail.markedDone'));
+    } catch {
+      // The sheet shows markDone.errorMessage.
+    }
   }
 
   return (
@@ -37,7 +39,7 @@ export function MarkDoneButton({ needId }: { needId: string }): ReactElement {
         confirmLabel={t('detail.markDoneConfirm')}
         isLoading={markDone.isPending}
         error={markDone.errorMessage}
-        onConfirm={confirm}
+        onConfirm={() => void confirm()}
       />
     </>
   );

@@ -1,39 +1,51 @@
-import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { CategoryTile } from '../../components/CategoryTile';
-import { IconText } from '../../components/IconText';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useNeedTitle } from '../../hooks/useNeedTitle';
 import type { Category } from '../../theme/categories';
+import { NeedLocation, type NeedLocationProps } from './NeedLocation';
 
 interface NeedCardHeadingProps {
-  category: Category;
-  title: string;
-  location: string;
+  need: NeedLocationProps & { category: Category; title: string };
   amountCents: number;
   amountLabel: string;
 }
 
-export function NeedCardHeading(props: NeedCardHeadingProps): ReactElement {
-  const { category, title, location, amountCents, amountLabel } = props;
+// On a narrower screen, or with larger text, the amount would squeeze the title to a word a line.
+const minWidthForAmountColumn = 350;
+
+export function NeedCardHeading({
+  need,
+  amountCents,
+  amountLabel,
+}: NeedCardHeadingProps): ReactElement {
   const { formatMoney } = useFormatters();
+  const getNeedTitle = useNeedTitle();
+  const { width, fontScale } = useWindowDimensions();
+  const hasAmountColumn = width / fontScale >= minWidthForAmountColumn;
+  const amount = (
+    <>
+      <Text variant="heading">{formatMoney(amountCents)}</Text>
+      <Text variant="caption" color="secondary">
+        {amountLabel}
+      </Text>
+    </>
+  );
+
   return (
     <View className="flex-row items-start gap-3">
-      <CategoryTile category={category} />
+      <CategoryTile category={need.category} />
       <View className="flex-1 gap-0.5">
-        <Text variant="subheading" numberOfLines={3}>
-          {title}
-        </Text>
-        <IconText icon={MapPin} text={location} numberOfLines={2} />
+        <Text variant="subheading">{getNeedTitle(need)}</Text>
+        <NeedLocation regionName={need.regionName} distanceKm={need.distanceKm} />
+        {!hasAmountColumn && (
+          <View className="flex-row flex-wrap items-baseline gap-x-1.5">{amount}</View>
+        )}
       </View>
-      <View className="items-end">
-        <Text variant="heading">{formatMoney(amountCents)}</Text>
-        <Text variant="caption" color="secondary">
-          {amountLabel}
-        </Text>
-      </View>
+      {hasAmountColumn && <View className="items-end">{amount}</View>}
     </View>
   );
 }

@@ -1,18 +1,16 @@
-import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Band } from '../../components/Band';
 import { Card } from '../../components/Card';
-import { CategoryTile } from '../../components/CategoryTile';
-import { IconText } from '../../components/IconText';
 import { StatusPill } from '../../components/StatusPill';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { NeedDetail } from '../../hooks/useNeeds';
 import { needStatusTones } from '../../theme/statusTones';
 import { NeedContent } from '../need/NeedContent';
+import { NeedCardHeading } from './NeedCardHeading';
 import { TimeLeft } from './TimeLeft';
 import { useStandingText } from './useStandingText';
 
@@ -20,29 +18,22 @@ interface NeedProps {
   need: NeedDetail;
 }
 
+// The screen's header shows a title up to about this length in full.
+const headerTitleLength = 36;
+
 export function OpenNeedCard({ need }: NeedProps): ReactElement {
-  const { t } = useTranslation('provider');
-  const { formatDistance, formatMoney } = useFormatters();
-  const location =
-    need.distanceKm === null
-      ? need.regionName
-      : `${need.regionName} · ${formatDistance(need.distanceKm)}`;
+  const { t } = useTranslation(['provider', 'common']);
+  const isTitleTruncated = need.title.length > headerTitleLength;
+  const title = isTitleTruncated ? need.title : t(`common:categoryFull.${need.category}`);
   return (
     <Card>
-      <View className="flex-row items-center gap-3">
-        <CategoryTile category={need.category} />
-        <View className="flex-1 gap-0.5">
-          <IconText icon={MapPin} text={location} />
-          <TimeLeft deadline={need.deadline} />
-        </View>
-        <View className="items-end">
-          <Text variant="title">{formatMoney(need.budgetCents)}</Text>
-          <Text variant="caption" color="secondary">
-            {t('browse.budget')}
-          </Text>
-        </View>
-      </View>
+      <NeedCardHeading
+        need={{ ...need, title }}
+        amountCents={need.budgetCents}
+        amountLabel={t('browse.budget')}
+      />
       <NeedContent need={need} />
+      <TimeLeft deadline={need.deadline} />
     </Card>
   );
 }
@@ -68,7 +59,10 @@ export function WonNeedCard({ need }: NeedProps): ReactElement | null {
         </View>
         <StatusPill kind="need" status={status} />
       </View>
-      <Band tone={tone} text={t(`detail.status.${status}`, { amount, date })} />
+      {/* DisputeCard explains a dispute. */}
+      {status !== 'disputed' && (
+        <Band tone={tone} text={t(`detail.status.${status}`, { amount, date })} />
+      )}
     </Card>
   );
 }

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import Calendar from 'lucide-react-native/icons/calendar';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import Rocket from 'lucide-react-native/icons/rocket';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
+import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -38,7 +38,7 @@ export function OwnQuoteCard({ need, quote }: { need: NeedDetail; quote: Quote }
           <View className="flex-row flex-wrap gap-1.5">
             <StatusPill kind="quote" status={quote.status} />
             {isActive && quote.boosted && (
-              <Pill tone="warning" icon={Rocket} label={t('ownQuote.boosted')} />
+              <Pill tone="warning" icon={Zap} label={t('ownQuote.boosted')} />
             )}
           </View>
         </View>
@@ -70,7 +70,7 @@ export function OwnQuoteCard({ need, quote }: { need: NeedDetail; quote: Quote }
             <Button
               variant="outline"
               size="small"
-              icon={Rocket}
+              icon={Zap}
               label={t('ownQuote.boost')}
               className="grow"
               onPress={() => navigation.navigate('Boost', { needId, quoteId })}

@@ -7,7 +7,6 @@ import { Band } from '../../components/Band';
 import { Card } from '../../components/Card';
 import { StatusPill } from '../../components/StatusPill';
 import { Text } from '../../components/Text';
-import { useNeedTitle } from '../../hooks/useNeedTitle';
 import type { OwnQuote } from '../../hooks/useQuotes';
 import { needStatusTones, quoteStatusTones } from '../../theme/statusTones';
 import type { Tone } from '../../theme/tones';
@@ -57,7 +56,6 @@ export const OwnQuoteListCard = memo(function OwnQuoteListCard({
   quote: OwnQuote;
 }): ReactElement {
   const { t } = useTranslation('provider');
-  const getNeedTitle = useNeedTitle();
   const navigation = useNavigation();
   const { need } = quote;
   return (
@@ -66,9 +64,7 @@ export const OwnQuoteListCard = memo(function OwnQuoteListCard({
       onPress={() => navigation.navigate('NeedDetail', { needId: need.id })}
     >
       <NeedCardHeading
-        category={need.category}
-        title={getNeedTitle(need)}
-        location={need.regionName}
+        need={need}
         amountCents={quote.amountCents}
         amountLabel={t('myQuotes.yourPrice')}
       />

@@ -24,7 +24,7 @@ export function PinCard({ needs, selectedNeed, onSelectNeed }: PinCardProps): Re
     onSelectNeed(needs.at((index + offset) % needs.length)?.id ?? null);
 
   return (
-    <>
+    <View className="gap-2 px-4 pb-3">
       {needs.length > 1 && (
         <View
           className="flex-row items-center self-center rounded-full bg-surface"
@@ -48,6 +48,6 @@ export function PinCard({ needs, selectedNeed, onSelectNeed }: PinCardProps): Re
         </View>
       )}
       <BrowseCard need={selectedNeed} />
-    </>
+    </View>
   );
 }

@@ -86,6 +86,10 @@ export function QuoteForm({
   );
 
   const amountCents = parseValidAmount(amount.value, need.budgetCents);
+  const commissionText =
+    amountCents === null
+      ? t('quoteForm.noCommission')
+      : t('quoteForm.keepAll', { amount: formatMoney(amountCents) });
   const reusableMessages = recentMessages.filter((text) => text !== message.value);
 
   return (
@@ -121,15 +125,7 @@ export function QuoteForm({
         )}
         <Card>
           <AmountField label={t('quoteForm.amount')} {...amount} />
-          <Band
-            tone="success"
-            icon={HandCoins}
-            text={
-              amountCents === null
-                ? t('quoteForm.noCommission')
-                : t('quoteForm.keepAll', { amount: formatMoney(amountCents) })
-            }
-          />
+          {!amount.error && <Band tone="success" icon={HandCoins} text={commissionText} />}
         </Card>
         <Card>
           <StartDateField
