@@ -44,6 +44,7 @@ export function usePushRegistration(): void {
     },
     enabled: permission === 'granted',
     staleTime: 'static',
+    retry: 5,
     meta: { isPersisted: false },
   });
 }

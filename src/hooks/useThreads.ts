@@ -1,10 +1,15 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { useApi } from '../contexts/ApiContext';
 import type { ResponseBody, Schemas } from '../services/apiTypes';
 import { threadKeys } from '../services/live/chatCache';
 import type { ThreadKey } from '../services/live/chatQueue';
-import { usePagedQuery, type PagedQuery } from './usePagedQuery';
+import { getPageItems, usePagedQuery, type Page, type PagedQuery } from './usePagedQuery';
 
 export type Thread = Schemas['Thread'];
 export type ThreadSummary = Schemas['ThreadSummary'];
@@ -23,9 +28,18 @@ export function useUnreadMessageCount(): number {
 
 export function useThread(thread: ThreadKey): UseQueryResult<Thread> {
   const api = useApi();
+  const queryClient = useQueryClient();
   const path = { id: thread.needId, providerId: thread.providerId };
   return useQuery({
     queryKey: threadKeys.detail(thread),
     queryFn: ({ signal }) => api.get('/needs/{id}/threads/{providerId}', { path, signal }),
+    // With its row of the list, a chat that was never opened can still be written in offline.
+    placeholderData: () => {
+      const list = queryClient.getQueryData<InfiniteData<Page<ThreadSummary>>>(threadKeys.list);
+      const summary = getPageItems(list).find(
+        ({ needId, providerId }) => needId === thread.needId && providerId === thread.providerId,
+      );
+      return summary && { ...summary, isLowestQuote: false, visit: null, sendRefusal: null };
+    },
   });
 }

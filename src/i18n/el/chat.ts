@@ -15,7 +15,7 @@ export const chat: typeof english = {
     },
     provider: {
       message: 'Κάθε προσφορά που στέλνεις ανοίγει μια συνομιλία με τον πελάτη.',
-      action: 'Δες αιτήματα',
+      action: 'Δες δουλειές',
     },
   },
   preview: {
@@ -33,7 +33,7 @@ export const chat: typeof english = {
     active: 'Προσφορά · από {{date}}',
     accepted: 'Συμφωνημένη τιμή',
     closed: 'Προσφορά',
-    lowest: 'Χαμηλότερη',
+    lowest: 'Χαμηλότερη τιμή',
   },
   visit: { proposed: 'Πρόταση για ραντεβού: {{time}}', confirmed: 'Ραντεβού: {{time}}' },
   composer: {
@@ -57,7 +57,7 @@ export const chat: typeof english = {
   },
   failed: { title: 'Το μήνυμα δεν στάλθηκε', remove: 'Αφαίρεση μηνύματος' },
   menu: {
-    openNeed: { client: 'Δες το αίτημα', provider: 'Δες το αίτημα' },
+    openNeed: { client: 'Δες το αίτημα', provider: 'Δες τη δουλειά' },
     openProfile: 'Δες το προφίλ',
   },
 };

@@ -4,7 +4,7 @@ export const notifications: typeof english = {
   title: 'Ειδοποιήσεις',
   bellWithUnread_one: 'Ειδοποιήσεις, {{count}} αδιάβαστη',
   bellWithUnread_other: 'Ειδοποιήσεις, {{count}} αδιάβαστες',
-  new: 'Νέες',
+  unreadHeading: 'Αδιάβαστες',
   unread: 'Αδιάβαστη',
   readAll: 'Τις είδα όλες',
   supportNote: 'Από την υποστήριξη: {{note}}',
@@ -13,7 +13,7 @@ export const notifications: typeof english = {
     message: 'Εδώ θα βλέπεις τα νέα για τις προσφορές, τις δουλειές και τις πληρωμές σου.',
   },
   kind: {
-    new_need: 'Νέο αίτημα κοντά σου',
+    new_need: 'Νέα δουλειά κοντά σου',
     new_quote: 'Έχεις νέα προσφορά',
     outbid: 'Η προσφορά σου δεν είναι πια η χαμηλότερη',
     budget_raised: 'Ο πελάτης ανέβασε το όριο',
@@ -63,7 +63,7 @@ export const notifications: typeof english = {
     footnote: 'Ό,τι κλείσεις θα φαίνεται κανονικά μέσα στην εφαρμογή.',
     group: {
       messages: { label: 'Μηνύματα', description: 'Νέα μηνύματα στις συνομιλίες' },
-      new_needs: { label: 'Νέα αιτήματα', description: 'Στις κατηγορίες και την περιοχή σου' },
+      new_needs: { label: 'Νέες δουλειές', description: 'Στις κατηγορίες και την περιοχή σου' },
       quotes: { label: 'Προσφορές', description: 'Νέες, χαμηλότερες, αλλαγές ορίου' },
       progress: { label: 'Πορεία δουλειάς', description: 'Ανάθεση, ολοκλήρωση, αξιολογήσεις' },
       visits: { label: 'Ραντεβού', description: 'Προτάσεις και υπενθυμίσεις' },

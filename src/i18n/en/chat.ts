@@ -31,7 +31,7 @@ export const chat = {
     active: 'Quote · from {{date}}',
     accepted: 'Agreed price',
     closed: 'Quote',
-    lowest: 'Lowest',
+    lowest: 'Lowest price',
   },
   visit: { proposed: 'Visit proposed: {{time}}', confirmed: 'Visit: {{time}}' },
   composer: {

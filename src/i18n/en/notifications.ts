@@ -2,7 +2,7 @@ export const notifications = {
   title: 'Notifications',
   bellWithUnread_one: 'Notifications, {{count}} unread',
   bellWithUnread_other: 'Notifications, {{count}} unread',
-  new: 'New',
+  unreadHeading: 'Unread',
   unread: 'Unread',
   readAll: 'Mark all as read',
   supportNote: 'From support: {{note}}',

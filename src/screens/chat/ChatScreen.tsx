@@ -14,6 +14,7 @@ import { Composer } from './Composer';
 import { MessageList } from './MessageList';
 import type { MessageRow } from './messageRows';
 import { FailedMessageSheet, ReceivedMessageSheet } from './MessageSheets';
+import { MessageSkeleton } from './MessageSkeleton';
 import { ThreadContextCard } from './ThreadContextCard';
 
 function ChatFooter({ thread }: { thread: Thread }): ReactElement {
@@ -37,7 +38,7 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactElement {
       footer={thread && <ChatFooter thread={thread} />}
       offlineMessage={thread && t('offline')}
     >
-      <QueryView query={threadQuery}>
+      <QueryView query={threadQuery} skeleton={<MessageSkeleton />}>
         {(loadedThread) => (
           <>
             <ThreadContextCard thread={loadedThread} />
@@ -46,7 +47,11 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactElement {
         )}
       </QueryView>
       {selectedRow?.status === 'failed' && (
-        <FailedMessageSheet row={selectedRow} onClose={closeSheet} />
+        <FailedMessageSheet
+          row={selectedRow}
+          canRetry={!thread?.sendRefusal}
+          onClose={closeSheet}
+        />
       )}
       {selectedRow?.status === 'received' && thread && (
         <ReceivedMessageSheet

@@ -44,6 +44,7 @@ export function Composer({ thread }: { thread: ThreadKey }): ReactElement {
       <View className="flex-row items-end gap-2">
         <TextInput
           multiline
+          numberOfLines={value ? undefined : 1}
           aria-label={t('composer.label')}
           placeholder={t('composer.placeholder')}
           placeholderTextColor={colors.secondary}

@@ -10,12 +10,14 @@ import { QueryFallback } from '../../components/QueryFallback';
 import { GUTTER } from '../../components/screenLayout';
 import { ScrollBody } from '../../components/ScrollBody';
 import { Spinner } from '../../components/Spinner';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useSession } from '../../contexts/AuthContext';
 import { useQueuedMessages, useReadReceipts, type Message } from '../../hooks/useMessages';
 import { getPageItems, type PagedQuery } from '../../hooks/usePagedQuery';
 import type { Thread } from '../../hooks/useThreads';
 import { MessageBubble } from './MessageBubble';
 import { createMessageRows, type MessageRow } from './messageRows';
+import { MessageSkeleton } from './MessageSkeleton';
 
 interface MessageListProps {
   thread: Thread;
@@ -28,7 +30,7 @@ const scrollAnchoring = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 }
 const contentStyle = { paddingHorizontal: GUTTER, paddingVertical: 12 };
 
 function HistoryStatus({ query }: Pick<MessageListProps, 'query'>): ReactElement | null {
-  if (!query.data) return <QueryFallback query={query} />;
+  if (!query.data) return <QueryFallback query={query} skeleton={<MessageSkeleton />} />;
   if (query.isFetchNextPageError) return <ErrorState onRetry={() => void query.fetchNextPage()} />;
   if (!query.isFetchingNextPage) return null;
   return (
@@ -48,7 +50,11 @@ export function MessageList({ thread, query, onSelect }: MessageListProps): Reac
     () => createMessageRows(messages, queuedMessages, user.id),
     [messages, queuedMessages, user.id],
   );
-  useReadReceipts(thread, messages, useIsFocused());
+  const isFocused = useIsFocused();
+  useReadReceipts(thread, messages, isFocused);
+  const newest = messages[0];
+  const isNewestUnread = newest && newest.senderId !== user.id && !newest.readAt;
+  useAnnouncement(isFocused && isNewestUnread ? newest.body : undefined);
 
   const lastQueuedId = queuedMessages.at(-1)?.clientMsgId;
   useEffect(() => {

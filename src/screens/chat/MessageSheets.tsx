@@ -16,7 +16,11 @@ interface MessageSheetProps {
   onClose: () => void;
 }
 
-export function FailedMessageSheet({ row, onClose }: MessageSheetProps): ReactElement {
+export function FailedMessageSheet({
+  row,
+  canRetry,
+  onClose,
+}: MessageSheetProps & { canRetry: boolean }): ReactElement {
   const { t } = useTranslation(['chat', 'common', 'errors']);
   const { chatQueue } = useLive();
 
@@ -37,8 +41,14 @@ export function FailedMessageSheet({ row, onClose }: MessageSheetProps): ReactEl
       title={t('failed.title')}
       footer={
         <>
-          <Button label={t('common:action.retry')} icon={RotateCw} onPress={retryMessage} />
-          <Button label={t('failed.remove')} variant="dangerGhost" onPress={removeMessage} />
+          {canRetry && (
+            <Button label={t('common:action.retry')} icon={RotateCw} onPress={retryMessage} />
+          )}
+          <Button
+            label={t('failed.remove')}
+            variant={canRetry ? 'dangerGhost' : 'danger'}
+            onPress={removeMessage}
+          />
         </>
       }
     >

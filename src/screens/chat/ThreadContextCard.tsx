@@ -5,6 +5,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
@@ -21,7 +22,9 @@ export function ThreadContextCard({ thread }: { thread: Thread }): ReactElement 
   const navigation = useNavigation();
   const { formatMoney, formatDate, formatDateTime } = useFormatters();
   const { needId, needStatus, quote, isLowestQuote, visit } = thread;
-  if (!quote) return null;
+  // On a small phone the keyboard leaves room for the messages only.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  if (!quote || isKeyboardVisible) return null;
 
   const captions = {
     active: t('quote.active', { date: formatDate(quote.startDate) }),
@@ -33,22 +36,22 @@ export function ThreadContextCard({ thread }: { thread: Thread }): ReactElement 
   return (
     <Card
       isPadded={false}
-      className="mx-4 mt-3 gap-2 px-4 py-3"
+      className="mx-4 mb-2 mt-3 gap-2 px-4 py-3"
       onPress={() => navigation.navigate('NeedDetail', { needId }, { pop: true })}
     >
       <View className="flex-row items-center gap-2">
-        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-          <View>
-            <Text variant="caption" color="secondary">
-              {captions[quote.status]}
-            </Text>
+        <View className="flex-1">
+          <Text variant="caption" color="secondary">
+            {captions[quote.status]}
+          </Text>
+          <View className="flex-row flex-wrap items-center gap-x-2">
             <Text variant="heading">{formatMoney(quote.amountCents)}</Text>
+            {isLowestQuote && <Pill tone="success" label={t('quote.lowest')} />}
+            {quote.status === 'accepted' && <StatusPill kind="need" status={needStatus} />}
+            {(quote.status === 'withdrawn' || quote.status === 'lost') && (
+              <StatusPill kind="quote" status={quote.status} />
+            )}
           </View>
-          {isLowestQuote && <Pill tone="success" label={t('quote.lowest')} />}
-          {quote.status === 'accepted' && <StatusPill kind="need" status={needStatus} />}
-          {(quote.status === 'withdrawn' || quote.status === 'lost') && (
-            <StatusPill kind="quote" status={quote.status} />
-          )}
         </View>
         <Icon icon={ChevronRight} size={18} color="secondary" />
       </View>

@@ -37,7 +37,7 @@ export const NotificationRow = memo(function NotificationRow({
         <View className="flex-1 gap-0.5">
           <Text weight={read ? 'regular' : 'semibold'}>{t(`kind.${kind}`)}</Text>
           {subject ? (
-            <Text variant="caption" color="secondary" numberOfLines={2}>
+            <Text variant="caption" color="secondary" numberOfLines={1}>
               {subject}
             </Text>
           ) : null}

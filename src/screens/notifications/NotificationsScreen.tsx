@@ -51,7 +51,7 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
       {canAskForPush && <PushPermissionCard />}
       {unreadCount > 0 && (
         <SectionHeader
-          title={t('new')}
+          title={t('unreadHeading')}
           count={unreadCount}
           action={{ label: t('readAll'), onPress: () => readAll.mutate({}) }}
         />
