@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import type { Charge, PaymentGateway } from '../../src/gateways/payment-gateway.js';
 
 export const paymentBehaviors = [
@@ -35,7 +35,12 @@ export class FakePaymentGateway implements PaymentGateway {
     );
     if (!charge) {
       const status = chargeStatusByBehavior[this.behavior];
-      charge = { needId, amountCents, providerRef: `fake_${randomUUID()}`, status };
+      charge = {
+        needId,
+        amountCents,
+        providerRef: `fake_${randomBytes(8).toString('hex')}`,
+        status,
+      };
       this.charges.push(charge);
     }
     if (this.behavior === 'charge_then_timeout') throw new Error('the response timed out');

@@ -66,8 +66,8 @@ export const payment: typeof english = {
   },
   savings: {
     title: 'Έχεις εξοικονομήσει',
-    caption_one: 'από το όριό σου, σε {{count}} πληρωμένη δουλειά',
-    caption_other: 'από τα όριά σου, σε {{count}} πληρωμένες δουλειές',
+    caption_one: 'σε {{count}} πληρωμένη δουλειά',
+    caption_other: 'σε {{count}} πληρωμένες δουλειές',
     empty: 'Μετά την πρώτη σου πληρωμή, εδώ θα βλέπεις πόσα εξοικονόμησες.',
   },
   earnings: {

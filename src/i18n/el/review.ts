@@ -3,7 +3,7 @@ import type { review as english } from '../en/review';
 export const review: typeof english = {
   title: 'Αξιολόγηση',
   editTitle: 'Αλλαγή αξιολόγησης',
-  question: { client: 'Πώς σου φάνηκε η δουλειά;', provider: 'Πώς ήταν η συνεργασία σας;' },
+  question: { client: 'Πώς σου φάνηκε η δουλειά;', provider: 'Πώς πήγε η συνεργασία;' },
   starsLabel: 'Βαθμολογία',
   star_one: '{{count}} αστέρι',
   star_other: '{{count}} αστέρια',

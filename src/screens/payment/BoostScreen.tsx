@@ -28,7 +28,7 @@ const resultStyles: Record<Exclude<BoostState, 'ready'>, ResultStyle> = {
   inactive: { icon: Ban, tone: 'neutral' },
 };
 
-const statesWithPitch: BoostState[] = ['ready', 'failed', 'boosted'];
+const statesWithPitch: BoostState[] = ['ready', 'boosted'];
 
 export function BoostScreen({ route }: ScreenProps<'Boost'>): ReactElement {
   const { needId, quoteId } = route.params;

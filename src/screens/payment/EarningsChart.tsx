@@ -12,6 +12,11 @@ import { useFormatters } from '../../hooks/useFormatters';
 const MAX_BAR_HEIGHT = 112;
 const MIN_BAR_HEIGHT = 3;
 
+function getBarClassName(amountCents: number, isCurrent: boolean): string {
+  if (amountCents === 0) return 'bg-border';
+  return isCurrent ? 'bg-savings' : 'bg-accent';
+}
+
 export function EarningsChart({ months }: Pick<Earnings, 'months'>): ReactElement {
   const { t } = useTranslation('payment');
   const { formatMoney, formatMonth, formatLongMonth } = useFormatters();
@@ -30,14 +35,11 @@ export function EarningsChart({ months }: Pick<Earnings, 'months'>): ReactElemen
         </View>
         <Pill tone="success" label={t('earnings.noCommission')} />
       </View>
-      <View className="gap-1">
-        <View aria-hidden className="flex-row items-center gap-2">
-          <Text variant="micro" color="secondary">
-            {formatMoney(maxCents)}
-          </Text>
-          <View className="h-px flex-1 bg-border" />
-        </View>
-        <View className="flex-row gap-1.5">
+      <View className="gap-0.5">
+        <Text aria-hidden variant="micro" color="secondary">
+          {formatMoney(maxCents)}
+        </Text>
+        <View className="flex-row gap-1.5 border-t border-border">
           {months.map(({ month, amountCents }, index) => {
             const isCurrent = index === months.length - 1;
             const height = Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * amountCents) / maxCents);
@@ -79,9 +81,4 @@ export function EarningsChart({ months }: Pick<Earnings, 'months'>): ReactElemen
       </View>
     </Card>
   );
-}
-
-function getBarClassName(amountCents: number, isCurrent: boolean): string {
-  if (amountCents === 0) return 'bg-border';
-  return isCurrent ? 'bg-savings' : 'bg-accent';
 }

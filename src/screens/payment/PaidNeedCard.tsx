@@ -29,13 +29,15 @@ export const PaidNeedCard = memo(function PaidNeedCard({ need }: { need: PaidNee
         <Text weight="semibold" numberOfLines={2}>
           {title}
         </Text>
-        <Text variant="caption" color="secondary">
-          {date}
-        </Text>
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+          <Text variant="caption" color="secondary">
+            {date}
+          </Text>
+          <Text variant="subheading" weight="bold" color="success">
+            {amount}
+          </Text>
+        </View>
       </View>
-      <Text variant="subheading" weight="bold">
-        {amount}
-      </Text>
     </Card>
   );
 });
