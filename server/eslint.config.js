@@ -1,5 +1,6 @@
 import js from '@eslint/js';
 import { importX } from 'eslint-plugin-import-x';
+import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig } from 'eslint/config';
 import tseslint from 'typescript-eslint';
 
@@ -32,7 +33,11 @@ export default defineConfig(
     extends: [importX.flatConfigs.typescript],
     rules: { 'import-x/no-cycle': ['error', { ignoreExternal: true }] },
   },
-  restrictImports(['src/**']),
+  {
+    files: ['{backoffice,dev/backoffice}/**/*.{ts,tsx}'],
+    extends: [reactHooks.configs.flat.recommended],
+  },
+  restrictImports(['src/**', 'backoffice/**']),
   restrictImports(['src/modules/**/*routes.ts'], {
     regex: 'queries\\.js$',
     message: 'Routes call services, which call queries.',

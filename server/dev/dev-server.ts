@@ -7,6 +7,7 @@ import { readBearerToken } from '../src/http/access.js';
 import type { Route } from '../src/http/route.js';
 import { createLogger } from '../src/logger.js';
 import { type RunningServer, startServer } from '../src/server.js';
+import { createDevPageRouter } from './backoffice-page.js';
 import { createDatabaseIfMissing } from './databases.js';
 import { createDevRoutes } from './routes.js';
 import type { StandIns } from './stand-ins.js';
@@ -30,7 +31,7 @@ export async function startDevServer(
     logger,
     gateways: standIns,
     httpServer: createServer(),
-    middleware: [cors({ maxAge: 600 })],
+    middleware: [cors({ maxAge: 600 }), createDevPageRouter()],
     routes: [...createDevRoutes(standIns), ...routes],
     readSocketToken,
     runsJobs,

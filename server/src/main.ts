@@ -1,3 +1,4 @@
+import { fileURLToPath } from 'node:url';
 import { readConfig } from './config.js';
 import { migrateDatabase } from './database/migrate.js';
 import { systemClock } from './gateways/clock.js';
@@ -6,8 +7,11 @@ import { readBearerToken } from './http/access.js';
 import { createProductionListener } from './http/listener.js';
 import { createHttpsGuard, createHttpsMiddleware } from './http/require-https.js';
 import { createLogger } from './logger.js';
+import { createPageRouter } from './modules/backoffice/page.js';
 import { startServer } from './server.js';
 import { runMain, waitForStopSignal } from './utils/process.js';
+
+const backofficeDirectory = fileURLToPath(new URL('backoffice', import.meta.url));
 
 runMain(async () => {
   const config = readConfig(process.env);
@@ -22,7 +26,7 @@ runMain(async () => {
     httpServer,
     // No payment, push or billing vendor is connected, so those capabilities are off.
     gateways: { clock: systemClock, googleKeySet },
-    middleware: [createHttpsMiddleware(requireHttps)],
+    middleware: [createHttpsMiddleware(requireHttps), createPageRouter(backofficeDirectory)],
     readSocketToken: (request) => {
       requireHttps(request);
       return readBearerToken(request.headers.authorization);

@@ -1,0 +1,42 @@
+import {
+  Ban,
+  Check,
+  Eye,
+  EyeOff,
+  House,
+  type LucideIcon,
+  ShieldOff,
+  Wrench,
+  X,
+} from 'lucide-react';
+import type { DecisionAction } from '../api/types';
+
+interface ActionBehavior {
+  icon: LucideIcon;
+  variant: 'primary' | 'secondary' | 'danger';
+  /** What the agent gives before the action is sent. */
+  input: 'none' | 'confirmation' | 'reason' | 'note';
+  opensNextCase: boolean;
+}
+
+export const actionBehaviors: Record<DecisionAction, ActionBehavior> = {
+  approve_verification: {
+    icon: Check,
+    variant: 'primary',
+    input: 'confirmation',
+    opensNextCase: true,
+  },
+  reject_verification: { icon: X, variant: 'danger', input: 'reason', opensNextCase: true },
+  revoke_verification: {
+    icon: ShieldOff,
+    variant: 'danger',
+    input: 'reason',
+    opensNextCase: false,
+  },
+  review_dispute: { icon: Eye, variant: 'primary', input: 'none', opensNextCase: false },
+  resolve_for_client: { icon: House, variant: 'secondary', input: 'note', opensNextCase: true },
+  resolve_for_provider: { icon: Wrench, variant: 'secondary', input: 'note', opensNextCase: true },
+  dismiss_report: { icon: Check, variant: 'secondary', input: 'confirmation', opensNextCase: true },
+  hide_content: { icon: EyeOff, variant: 'danger', input: 'reason', opensNextCase: true },
+  suspend_author: { icon: Ban, variant: 'danger', input: 'reason', opensNextCase: true },
+};

@@ -1,0 +1,4 @@
+import { GoogleSignIn } from './pages/GoogleSignIn';
+import { renderBackoffice } from './render-backoffice';
+
+renderBackoffice(GoogleSignIn);

@@ -1,0 +1,73 @@
+import type { Database } from '../../database/database.js';
+import type { ReportRow } from '../reports/queries.js';
+import { executeQueueQuery, needPhotoIds, type QueueRange } from './case-queries.js';
+
+export type ReportSummaryRow = ReportRow & { authorName: string | null };
+
+interface ReportedContent {
+  title?: string | null;
+  text: string;
+  stars?: number;
+  photos?: string[];
+}
+
+export function listReports(
+  database: Database,
+  { status, targetType, reason }: Pick<ReportRow, 'status'> & Partial<ReportRow>,
+  range: QueueRange,
+): Promise<ReportSummaryRow[]> {
+  let query = database
+    .selectFrom('reports')
+    .leftJoin('users', 'users.id', 'reports.authorId')
+    .selectAll('reports')
+    .select('displayName as authorName')
+    .where('status', '=', status);
+  if (targetType) query = query.where('targetType', '=', targetType);
+  if (reason) query = query.where('reason', '=', reason);
+  return executeQueueQuery(query, 'reports', range);
+}
+
+export async function countOpenReports(
+  database: Database,
+  { targetType, targetId }: ReportRow,
+): Promise<number> {
+  const { count } = await database
+    .selectFrom('reports')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where((report) => report.and({ targetType, targetId, status: 'open' }))
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+export function findReportedContent(
+  database: Database,
+  { targetType, targetId }: ReportRow,
+): Promise<ReportedContent | undefined> {
+  switch (targetType) {
+    case 'need':
+      return database
+        .selectFrom('needs')
+        .select(['title', 'description as text', needPhotoIds.as('photos')])
+        .where('id', '=', targetId)
+        .executeTakeFirst();
+    case 'profile':
+      return database
+        .selectFrom('providerProfiles')
+        .innerJoin('users', 'users.id', 'userId')
+        .select(['displayName as title', 'bio as text'])
+        .where('userId', '=', targetId)
+        .executeTakeFirst();
+    case 'review':
+      return database
+        .selectFrom('reviews')
+        .select(['text', 'stars'])
+        .where('id', '=', targetId)
+        .executeTakeFirst();
+    case 'message':
+      return database
+        .selectFrom('messages')
+        .select('body as text')
+        .where('id', '=', targetId)
+        .executeTakeFirst();
+  }
+}

@@ -1,0 +1,70 @@
+import type { Database } from '../../database/database.js';
+import type { UnitOfWork } from '../../database/unit-of-work.js';
+import { requireFound } from '../../http/problem.js';
+import { dismissReport, hideReportedContent, suspendReportedAuthor } from '../reports/decisions.js';
+import { findReport } from '../reports/queries.js';
+import { recordAuditEntry } from './audit-service.js';
+import { getPerson } from './case-queries.js';
+import { getCaseFields, type Queue } from './case-service.js';
+import * as queries from './report-queries.js';
+import type { ReportCase, ReportDecision, ReportFilter } from './report-schemas.js';
+
+const emptyContent = { title: null, text: '', stars: null, photos: [] };
+
+function listActions(isOpen: boolean, hasAuthor: boolean): ReportCase['allowedActions'] {
+  if (!isOpen) return [];
+  return hasAuthor
+    ? ['dismiss_report', 'hide_content', 'suspend_author']
+    : ['dismiss_report', 'hide_content'];
+}
+
+export function createReportQueue(
+  database: Database,
+  filter: ReportFilter,
+): Queue<queries.ReportSummaryRow> {
+  return {
+    isWaiting: filter.status === 'open',
+    listCases: (range) => queries.listReports(database, filter, range),
+  };
+}
+
+export async function getReportCase(
+  database: Database,
+  agentId: string,
+  reportId: string,
+  filter: ReportFilter,
+): Promise<ReportCase> {
+  const report = requireFound(await findReport(database, reportId), `report ${reportId}`);
+  const { reporterId, authorId } = report;
+  const caseFields = await getCaseFields(database, report, {
+    agentId,
+    partyIds: [reporterId, authorId],
+    actions: listActions(report.status === 'open', authorId !== null),
+    queue: createReportQueue(database, filter),
+  });
+  return {
+    ...report,
+    ...caseFields,
+    reporter: authorId === agentId ? null : await getPerson(database, reporterId),
+    author: authorId === null ? null : await getPerson(database, authorId),
+    content: { ...emptyContent, ...(await queries.findReportedContent(database, report)) },
+    openReportCount: await queries.countOpenReports(database, report),
+  };
+}
+
+export async function decideReportCase(
+  unitOfWork: UnitOfWork,
+  agentId: string,
+  targetId: string,
+  decision: ReportDecision,
+): Promise<void> {
+  const { action } = decision;
+  if (action === 'dismiss_report') {
+    await dismissReport(unitOfWork, agentId, targetId);
+  } else if (action === 'hide_content') {
+    await hideReportedContent(unitOfWork, agentId, targetId, decision.reason);
+  } else {
+    await suspendReportedAuthor(unitOfWork, agentId, targetId, decision.reason);
+  }
+  await recordAuditEntry(unitOfWork, { agentId, action, targetType: 'report', targetId });
+}
