@@ -1,9 +1,3 @@
 @tailwind base;
 @tailwind components;
 @tailwind utilities;
-
-/* A focused field draws its own border. */
-input,
-textarea {
-  outline: none;
-}

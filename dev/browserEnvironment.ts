@@ -1,3 +1,5 @@
+import './browser.css';
+
 import { nativeConnectivity } from '../src/adapters/connectivity';
 import { nativeLocation } from '../src/adapters/location';
 import { nativePhotoSource } from '../src/adapters/photos';

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, userEvent, waitFor } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 
@@ -54,7 +54,7 @@ async function typePrice(text = '12,5'): Promise<void> {
 }
 
 async function pressButton(name: string): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
+  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
 describe('submitting', () => {

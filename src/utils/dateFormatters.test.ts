@@ -15,11 +15,11 @@ it('puts a Greek month in the nominative on its own', () => {
 });
 
 it('omits the current year', () => {
-  expect(english.formatDate('2027-01-14')).toBe('14 Jan');
+  expect(english.formatDate('2027-01-14')).toBe('14\u00a0Jan');
 });
 
 it('shows another year', () => {
-  expect(english.formatDate('2026-12-19')).toBe('19 Dec 2026');
+  expect(english.formatDate('2026-12-19')).toBe('19\u00a0Dec 2026');
 });
 
 it.each([

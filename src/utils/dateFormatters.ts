@@ -30,6 +30,8 @@ export interface DateFormatters {
 }
 
 const minuteMs = 60_000;
+// The no-break space keeps the day and the month on one line.
+const dayMonthPattern = 'd\u00a0MMM';
 const locales: Record<Language, Locale> = { el, en: enGB };
 // date-fns would write "5 λεπτά πριν", which is not the usual Greek word order.
 const relativeTimeLabels: Record<Language, { now: string; past: string; future: string }> = {
@@ -56,13 +58,13 @@ export function createDateFormatters(language: Language): DateFormatters {
   const formatLongDate = createFormatter('EEEE d MMMM', 'EEEE d MMMM yyyy');
 
   return {
-    formatDate: createFormatter('d MMM', 'd MMM yyyy'),
+    formatDate: createFormatter(dayMonthPattern, `${dayMonthPattern} yyyy`),
     formatLongDate,
     formatDay: (value) =>
       dayLabelsByOffset[language][differenceInCalendarDays(toDate(value), Date.now())] ??
       formatLongDate(value),
     formatTime: createFormatter('HH:mm'),
-    formatDateTime: createFormatter('d MMM, HH:mm', 'd MMM yyyy, HH:mm'),
+    formatDateTime: createFormatter(`${dayMonthPattern}, HH:mm`, `${dayMonthPattern} yyyy, HH:mm`),
     formatMonth: createFormatter('LLL'),
     formatLongMonth: createFormatter('LLLL yyyy'),
     formatRelativeTime: (value) => {
