@@ -43,7 +43,7 @@ export function Input({
       <TextInput
         aria-label={label}
         accessibilityHint={error}
-        placeholderTextColor={colors.secondary}
+        placeholderTextColor={colors.placeholder}
         cursorColor={colors.accent}
         maxFontSizeMultiplier={1.6}
         className={clsx('relative min-w-0 flex-1 px-0 text-text', className)}

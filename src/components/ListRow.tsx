@@ -1,5 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 
 import { Icon } from './Icon';
@@ -9,14 +9,12 @@ import { Text } from './Text';
 
 interface ListRowProps extends RowContentProps {
   value?: string;
-  trailing?: ReactNode;
   onPress?: () => void;
   isLoading?: boolean;
 }
 
 export function ListRow({
   value,
-  trailing,
   onPress,
   isLoading = false,
   ...contentProps
@@ -28,7 +26,6 @@ export function ListRow({
           {value}
         </Text>
       ) : null}
-      {trailing}
       {isLoading && <Spinner />}
       {onPress && !isLoading && <Icon icon={ChevronRight} size={18} color="secondary" />}
     </RowContent>

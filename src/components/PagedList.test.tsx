@@ -13,7 +13,7 @@ const firstPage = { items: ['First'], nextCursor: 'next' };
 const lastPage = { items: ['Second'], nextCursor: null };
 
 function NameList({ fetchPage }: { fetchPage: FetchPage }): ReactElement {
-  const query = usePagedQuery<string>({ queryKey: ['names'], fetchPage });
+  const query = usePagedQuery({ queryKey: ['names'], fetchPage });
   return (
     <PagedList
       query={query}

@@ -22,7 +22,7 @@ export function RowContent({
   children,
 }: RowContentProps & { children?: ReactNode }): ReactElement {
   return (
-    <View className="min-h-14 flex-row items-center gap-3 px-4 py-2.5">
+    <View className="min-h-14 flex-row items-center gap-3 px-4 py-3">
       {icon && <IconTile icon={icon} tone={tone} size="small" />}
       <View className="flex-1">
         <Text weight="medium" color={tone === 'danger' ? 'danger' : 'text'}>

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from './IconButton';
+import { NARROW_WINDOW_WIDTH } from './screenLayout';
 import { Text } from './Text';
 
 interface StackHeaderProps {
@@ -14,7 +14,6 @@ interface StackHeaderProps {
   leading?: ReactNode;
   actions?: ReactNode;
   onBack?: () => void;
-  isModal?: boolean;
   children?: ReactNode;
 }
 
@@ -24,24 +23,25 @@ export function StackHeader({
   leading,
   actions,
   onBack,
-  isModal = false,
   children,
 }: StackHeaderProps): ReactElement {
   const { t } = useTranslation('common');
   const navigation = useNavigation();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isCrowded = Boolean(leading) || (isNarrow && Boolean(actions));
   return (
     <View className="gap-3 px-4 pb-3 pt-2">
       <View className="flex-row items-center gap-3">
         <IconButton
-          icon={isModal ? X : ChevronLeft}
-          label={t(isModal ? 'action.close' : 'action.back')}
+          icon={ChevronLeft}
+          label={t('action.back')}
           onPress={onBack ?? (() => navigation.goBack())}
         />
         {leading}
         <View className="flex-1">
           <Text
             role="heading"
-            variant={leading ? 'subheading' : 'heading'}
+            variant={isCrowded ? 'subheading' : 'heading'}
             numberOfLines={leading ? 1 : 2}
           >
             {title}

@@ -46,7 +46,12 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={defaults.maxScale}
-      className={clsx(defaults.className, weightClassNames[weight ?? defaults.weight], className)}
+      className={clsx(
+        'min-w-0',
+        defaults.className,
+        weightClassNames[weight ?? defaults.weight],
+        className,
+      )}
       style={[{ color: colors[color] }, style]}
       {...textProps}
     />

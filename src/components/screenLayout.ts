@@ -1,6 +1,8 @@
 import { createContext, useContext } from 'react';
 
 export const GUTTER = 16;
+/** Below this width, titles step down a size. */
+export const NARROW_WINDOW_WIDTH = 360;
 const CARD_GAP = 12;
 
 interface ScreenLayout {

@@ -29,6 +29,7 @@ function getContrast(foregroundHex: string, background: Rgb): number {
 const backgroundsByTextToken: Partial<Record<ColorToken, ColorToken[]>> = {
   text: ['surface', 'background', 'primaryTint', 'successTint', 'warningTint', 'dangerTint'],
   secondary: ['surface', 'background', 'primaryTint', 'successTint', 'warningTint', 'dangerTint'],
+  placeholder: ['surface'],
   accent: ['surface', 'background', 'primaryTint'],
   success: ['surface', 'background', 'successTint'],
   warning: ['surface', 'background', 'warningTint'],

@@ -31,11 +31,10 @@ describe('WelcomeScreen', () => {
 
     await pressSignIn();
 
-    await waitFor(() =>
-      expect(api.getRequests('post', '/auth/google')[0]?.body).toEqual({
-        idToken: 'google-id-token',
-      }),
-    );
+    await waitFor(() => expect(api.getRequests('get', '/me')).not.toHaveLength(0));
+    expect(api.getRequests('post', '/auth/google')[0]?.body).toEqual({
+      idToken: 'google-id-token',
+    });
   });
 
   it('shows why sign-in was refused', async () => {

@@ -4,15 +4,15 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Logo } from '../../components/Logo';
+import { NARROW_WINDOW_WIDTH } from '../../components/screenLayout';
 import { ScreenStatusBar } from '../../components/ScreenStatusBar';
 import { Text } from '../../components/Text';
 import { AuctionIllustration } from './AuctionIllustration';
 import { LanguageToggle } from './LanguageToggle';
 import { SignInPanel } from './SignInPanel';
 
-/** On a smaller window these would push the sign-in button out of view. */
+/** On a shorter window it would push the sign-in button out of view. */
 const ILLUSTRATION_MIN_HEIGHT = 780;
-const LARGE_HEADLINE_MIN_WIDTH = 360;
 
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation('auth');
@@ -34,7 +34,7 @@ export function WelcomeScreen(): ReactElement {
         <View className="grow justify-evenly gap-4 px-6 py-4">
           <Text
             role="heading"
-            variant={width >= LARGE_HEADLINE_MIN_WIDTH ? 'display' : 'title'}
+            variant={width >= NARROW_WINDOW_WIDTH ? 'display' : 'title'}
             color="white"
           >
             {t('welcome.headline')}
