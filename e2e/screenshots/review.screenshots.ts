@@ -77,7 +77,7 @@ test('review, editable and then final', async ({ server, openApp, t }) => {
   const body = { stars: 5, text: 'Όλα όπως στην περιγραφή, πλήρωσε αμέσως.' };
   await provider.api.post('/needs/{id}/reviews', { path: { id: needId }, body });
   const { page } = await openApp(provider, `/needs/${needId}/review`);
-  await expect(page.getByText(t('review:editTitle'))).toBeVisible();
+  await expect(page.getByRole('heading', { name: t('review:editTitle') })).toBeVisible();
   await captureScreenshot(page, 'review-edit');
 
   await server.advanceClock(15 * 24);

@@ -12,6 +12,7 @@ import { useConfig } from './useConfig';
 import { useIsOnline } from './useIsOnline';
 import { useWriteMutation, type WriteMutation } from './useWriteMutation';
 
+export type { BoostOutcome };
 export type BoostOffer = Schemas['BoostOffer'];
 
 const boostOfferKey = ['quotes', 'boostOffer'];

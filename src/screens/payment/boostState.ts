@@ -1,5 +1,5 @@
+import type { BoostOutcome } from '../../hooks/useBoost';
 import type { NeedDetail } from '../../hooks/useNeeds';
-import type { BoostOutcome } from '../../services/boostPurchases';
 
 export type BoostState = BoostOutcome | 'ready' | 'unavailable' | 'inactive';
 

@@ -1,26 +1,9 @@
 import type { Insertable, Selectable, SelectQueryBuilder, Updateable } from 'kysely';
 import type { Database } from '../../database/database.js';
-import type { DB, Purchases, Quotes } from '../../database/generated/schema.js';
+import type { DB, Purchases } from '../../database/generated/schema.js';
+import type { QuoteRow } from '../quotes/queries.js';
 
 export type PurchaseRow = Selectable<Purchases>;
-export type QuoteRow = Selectable<Quotes>;
-
-export function findOwnQuote(
-  database: Database,
-  quoteId: string,
-  providerId: string,
-): Promise<QuoteRow | undefined> {
-  return database
-    .selectFrom('quotes')
-    .selectAll()
-    .where('id', '=', quoteId)
-    .where('providerId', '=', providerId)
-    .executeTakeFirst();
-}
-
-export async function markQuoteBoosted(database: Database, quoteId: string): Promise<void> {
-  await database.updateTable('quotes').set({ boosted: true }).where('id', '=', quoteId).execute();
-}
 
 export function findPendingPurchase(
   database: Database,

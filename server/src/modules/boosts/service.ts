@@ -6,16 +6,14 @@ import type { PurchaseVerifier } from '../../gateways/purchase-verifier.js';
 import { ProblemError, requireFound } from '../../http/problem.js';
 import { getEffectiveStatus } from '../needs/state-machine.js';
 import { lockNeed } from '../needs/transition-queries.js';
+import { findOwnQuote, type QuoteRow, updateQuote } from '../quotes/queries.js';
 import {
   countCredits,
-  findOwnQuote,
   findPendingPurchase,
   findPurchaseByTransaction,
   insertPurchase,
   lockCredit,
-  markQuoteBoosted,
   type PurchaseRow,
-  type QuoteRow,
   updatePurchase,
 } from './queries.js';
 import type { BoostOffer } from './schemas.js';
@@ -63,7 +61,7 @@ async function applyPurchase(
   purchase: PurchaseRow,
   quote: QuoteRow,
 ): Promise<PurchaseRow> {
-  await markQuoteBoosted(database, quote.id);
+  await updateQuote(database, quote.id, { boosted: true });
   publishEvent({ type: 'need.changed', needId: quote.needId });
   return updatePurchase(database, purchase.id, { quoteId: quote.id, appliedAt: now });
 }
