@@ -58,12 +58,14 @@ test('my needs', filled, async ({ server, openApp }) => {
 
 test('my needs, without needs', async ({ server, openApp, t }) => {
   const { page, network } = await openApp(await server.createAccount(), '/my-needs', {
-    beforeLoad: (app) => app.network.failRequests(/^\/me\/needs/),
+    beforeLoad: (app) => app.network.stallRequests(/^\/me\/needs/),
   });
   const retryButton = page.getByRole('button', { name: t('common:action.retry') });
 
   await expect(page.getByText(t('needs:list.prompt'))).toBeVisible();
   await captureScreenshot(page, 'my-needs-loading');
+  await network.failRequests(/^\/me\/needs/);
+  await page.reload();
   await expect(retryButton).toBeVisible();
   await captureScreenshot(page, 'my-needs-error');
   await network.goOnline();
@@ -140,7 +142,7 @@ test('awarded need, through to the review', filled, async ({ server, openApp, t 
   const path = { id: needId };
   const { page } = await openApp(client, `/needs/${needId}`);
 
-  await expect(page.getByText('30%')).toBeVisible();
+  await expect(page.getByText('30%', { exact: true })).toBeVisible();
   await captureScreenshot(page, 'need-client-awarded');
   await provider.api.post('/needs/{id}/mark-done', { path });
   const receiveButton = page.getByRole('button', { name: t('needs:action.markReceived') });

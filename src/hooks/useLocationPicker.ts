@@ -67,7 +67,12 @@ export function useLocationPicker({ value, onChange }: LocationPickerOptions): L
   const resolveAddress = useWriteMutation({
     mutationFn: (text: string) => api.post('/geo/resolve', { body: { query: text } }),
     onSuccess: ({ alternatives, ...bestMatch }, addressText) => {
-      setMatches([bestMatch, ...alternatives].map((match) => ({ ...match, addressText })));
+      // A maps app would read the typed text as the best match, so an alternative adds its area.
+      const otherMatches = alternatives.map((match) => ({
+        ...match,
+        addressText: `${addressText}, ${match.areaName}`,
+      }));
+      setMatches([{ ...bestMatch, addressText }, ...otherMatches]);
       onChange({ ...bestMatch, addressText });
     },
   });

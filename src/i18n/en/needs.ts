@@ -25,6 +25,7 @@ export const needs = {
     step: { what: 'The job', where: 'Location', budget: 'Budget and deadline' },
     category: 'Category',
     categoryRequired: 'Choose a category.',
+    categoryMissing: 'The category is missing, at the top of the page.',
     title: 'Title',
     titlePlaceholder: {
       property_renovation: 'e.g. Paint the living room',

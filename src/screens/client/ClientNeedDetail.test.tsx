@@ -2,13 +2,13 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { setOnline } from '../../../test/connectivity';
-import { createFakeApi } from '../../../test/fakeApi';
+import { createFakeApi, type FakeApi } from '../../../test/fakeApi';
 import {
   createAwardedNeedDetail,
   createNeedDetail,
   createReceivedQuote,
 } from '../../../test/needFactories';
-import { renderScreen } from '../../../test/renderScreen';
+import { renderScreen, type RenderResult } from '../../../test/renderScreen';
 import type { NeedDetail } from '../../hooks/useNeeds';
 import { NeedDetailScreen } from '../need/NeedDetailScreen';
 
@@ -18,7 +18,7 @@ function createQuotedNeed(quotes = [createReceivedQuote()]): NeedDetail {
   return createNeedDetail({ quotes, allowedActions: ['accept', 'cancel', 'raise_budget'] });
 }
 
-async function renderNeed(need: NeedDetail) {
+async function renderNeed(need: NeedDetail): Promise<RenderResult & { api: FakeApi }> {
   const api = createFakeApi();
   api.on('get', '/needs/{id}', need);
   const result = await renderScreen(NeedDetailScreen, {
@@ -34,7 +34,7 @@ async function pressButton(name: string | RegExp): Promise<void> {
   await userEvent.press(await screen.findByRole('button', { name }));
 }
 
-async function openAcceptSheet() {
+async function openAcceptSheet(): Promise<{ api: FakeApi }> {
   const result = await renderNeed(createQuotedNeed());
   await pressButton('Accept €210 from Nikos Pappas');
   return result;
@@ -149,7 +149,7 @@ describe('the Accept sheet', () => {
 });
 
 describe('raising the budget', () => {
-  async function submitBudget(text: string) {
+  async function submitBudget(text: string): Promise<FakeApi> {
     const { api } = await renderNeed(createNeedDetail({ suggestsHigherBudget: true }));
     api.on('get', '/price-guide', { range: null, providerCount: 2, hasMoreProviders: false });
     api.on('post', '/needs/{id}/raise-budget', createNeedDetail({ budgetCents: 35_050 }));

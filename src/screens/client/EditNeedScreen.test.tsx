@@ -1,13 +1,11 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { createFakeApi } from '../../../test/fakeApi';
+import { createFakeApi, type FakeApi } from '../../../test/fakeApi';
 import { createNeedDetail } from '../../../test/needFactories';
 import { renderScreen } from '../../../test/renderScreen';
 import { EditNeedScreen } from './EditNeedScreen';
 
-async function renderEditNeed(
-  need = createNeedDetail(),
-): Promise<ReturnType<typeof createFakeApi>> {
+async function renderEditNeed(need = createNeedDetail()): Promise<FakeApi> {
   const api = createFakeApi();
   api.on('get', '/needs/{id}', need);
   api.on('put', '/needs/{id}', need);

@@ -1,16 +1,20 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { addHours } from 'date-fns/addHours';
 
-import { createFakeApi } from '../../../test/fakeApi';
+import { createFakeApi, type FakeApi } from '../../../test/fakeApi';
 import { createMyNeed } from '../../../test/needFactories';
 import { renderScreen } from '../../../test/renderScreen';
 import type { MyNeed } from '../../hooks/useNeeds';
 import { MyNeedsScreen } from './MyNeedsScreen';
 
-jest.mock('../notifications/NotificationBell', () => ({ NotificationBell: () => null }));
+function createHomeApi(): FakeApi {
+  const api = createFakeApi();
+  api.on('get', '/me/notifications', { items: [], nextCursor: null, unreadCount: 0 });
+  return api;
+}
 
 function renderMyNeeds(items: MyNeed[]): ReturnType<typeof renderScreen> {
-  const api = createFakeApi();
+  const api = createHomeApi();
   api.on('get', '/me/needs', { items, nextCursor: null });
   return renderScreen(MyNeedsScreen, { name: 'Home', api });
 }
@@ -70,7 +74,7 @@ describe('MyNeedsScreen', () => {
   });
 
   it('loads the list on Retry after a failure', async () => {
-    const api = createFakeApi();
+    const api = createHomeApi();
     api.fail('get', '/me/needs', { status: 500, code: 'internal_error' });
     await renderScreen(MyNeedsScreen, { name: 'Home', api });
     const retryButton = await screen.findByRole('button', { name: 'Retry' });

@@ -43,7 +43,7 @@ export function PostNeedForm({
   const { form, locationPicker, uploadMessage } = needForm;
   const { step, stepNumber, stepCount, showStep, showNextStep } = useFormSteps(form);
   const draft = useFormDraft(form, draftName);
-  const { isDirty, submitCount } = form.formState;
+  const { errors, isDirty, submitCount } = form.formState;
   const guard = useDiscardGuard(isDirty && step === 'what', draft.clear);
   const [isDraftDismissed, setIsDraftDismissed] = useState(false);
 
@@ -85,6 +85,8 @@ export function PostNeedForm({
       <StepProgress step={stepNumber} stepCount={stepCount} />
     </StackHeader>
   );
+  // The grid takes no focus, so nothing scrolls its own error into view.
+  const isOnlyCategoryInvalid = Boolean(errors.category) && !errors.title && !errors.description;
   const footer =
     step === 'budget' ? (
       <>
@@ -92,7 +94,10 @@ export function PostNeedForm({
         <Button label={t('form.publish')} isLoading={isSubmitting} onPress={submit} />
       </>
     ) : (
-      <Button label={t('common:action.continue')} onPress={continueForm} />
+      <>
+        <FormError message={isOnlyCategoryInvalid ? t('form.categoryMissing') : null} />
+        <Button label={t('common:action.continue')} onPress={continueForm} />
+      </>
     );
 
   return (

@@ -1,8 +1,8 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { createFakeApi } from '../../../test/fakeApi';
+import { createFakeApi, type FakeApi } from '../../../test/fakeApi';
 import { createNeedDetail } from '../../../test/needFactories';
-import { renderScreen } from '../../../test/renderScreen';
+import { renderScreen, type RenderResult } from '../../../test/renderScreen';
 import type { RootStackParamList } from '../../navigation/types';
 import type { Schemas } from '../../services/apiTypes';
 import { PostNeedScreen } from './PostNeedScreen';
@@ -14,7 +14,7 @@ const budgetLabel = 'What is the most you want to pay?';
 async function renderPostNeed(
   params: RootStackParamList['PostNeed'] = { category: 'technical' },
   priceGuide: Partial<Schemas['PriceGuide']> = {},
-) {
+): Promise<RenderResult & { api: FakeApi }> {
   const api = createFakeApi();
   api.on('post', '/geo/resolve', { ...heraklion, alternatives: [] });
   api.on('get', '/price-guide', {

@@ -46,7 +46,7 @@ export function ConfirmedLocation({ location, picker }: ConfirmedLocationProps):
           <Text variant="caption" color="secondary">
             {t('alternatives')}
           </Text>
-          <View className="flex-row flex-wrap gap-2">
+          <View className="flex-row flex-wrap gap-x-2">
             {picker.alternatives.map((alternative) => (
               <Chip
                 key={`${alternative.lat},${alternative.lng}`}

@@ -1,9 +1,9 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { useState, type ReactElement } from 'react';
 
-import { createFakeApi } from '../../../test/fakeApi';
+import { createFakeApi, type FakeApi } from '../../../test/fakeApi';
 import { renderWithProviders } from '../../../test/renderScreen';
-import type { LocationPermission, PositionResult } from '../../adapters/location';
+import type { DeviceLocation, LocationPermission, PositionResult } from '../../adapters/location';
 import { useLocationPicker, type PickedLocation } from '../../hooks/useLocationPicker';
 import { LocationField } from './LocationField';
 
@@ -20,7 +20,7 @@ function LocationForm(): ReactElement {
 async function renderField(
   permission: LocationPermission = 'granted',
   position: PositionResult = { status: 'located', lat: crete.lat, lng: crete.lng },
-) {
+): Promise<{ api: FakeApi; location: DeviceLocation }> {
   const api = createFakeApi();
   api.on('post', '/geo/reverse', crete);
   api.on('post', '/geo/resolve', { ...crete, alternatives: [attica] });

@@ -112,4 +112,5 @@ export async function suggestHigherBudget(unitOfWork: UnitOfWork, needId: string
   if (!need || !shouldSuggestHigherBudget(need, activeQuoteCount, now)) return;
   if (await hasNotification(database, need.clientId, needId, 'no_quotes')) return;
   await notifyUsers(unitOfWork, [need.clientId], { kind: 'no_quotes', needId });
+  unitOfWork.publishEvent({ type: 'need.changed', needId });
 }
