@@ -1,15 +1,12 @@
 import type { Page } from '@playwright/test';
 import { addDays, set } from 'date-fns';
 
+import { pressButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
 import { createAwardedNeed, createDoneNeed, createQuotedNeed } from '../support/needs';
 import { pickPhoto, uploadPhoto } from '../support/photos';
 import { createAgentApi, openDispute, submitDocuments } from '../support/trust';
 import { captureScreenshot, scrollToEnd } from './capture';
-
-async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).last().click();
-}
 
 async function captureWithText(page: Page, text: string, name: string): Promise<void> {
   await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();

@@ -65,6 +65,16 @@ describe('any report decision', () => {
 
     expect(await listRefusalCodes(decision)).toEqual(['agent_is_party']);
   });
+
+  it('refuses an agent who received the reported review', async () => {
+    const { provider, reviewId } = await createReviewedNeed(server);
+    const { client: reporter } = await createQuotedNeed(server, { provider });
+    const reportId = await submitReport(reporter, 'review', reviewId);
+
+    const decision = decideReport(hideReportedContent, reportId, provider);
+
+    expect(await listRefusalCodes(decision)).toEqual(['agent_is_party']);
+  });
 });
 
 describe('dismissReport', () => {

@@ -7,6 +7,7 @@ import { lockNeed, updateNeed } from '../needs/transition-queries.js';
 import type { Actor } from '../needs/transitions.js';
 import { notifyUsers } from '../notifications/notify.js';
 import { withdrawActiveQuotes } from '../quotes/withdrawal.js';
+import { findReview } from '../reviews/queries.js';
 import { hideReview } from '../reviews/service.js';
 import { requireImpartialAgent } from '../users/agent-rules.js';
 import { updateUser } from '../users/queries.js';
@@ -26,7 +27,10 @@ async function decideReport(
   { status, reason }: Decision,
 ): Promise<ReportRow> {
   const report = requireFound(await findReport(database, reportId), `report ${reportId}`);
-  requireImpartialAgent(agentId, [report.reporterId, report.authorId]);
+  // Whoever received a review gains from its removal, also when somebody else reported it.
+  const review =
+    report.targetType === 'review' ? await findReview(database, report.targetId) : null;
+  requireImpartialAgent(agentId, [report.reporterId, report.authorId, review?.targetId ?? null]);
   const openReportIds = await lockOpenReports(database, report);
   if (!openReportIds.includes(reportId)) {
     throw new ProblemError('case_already_decided', `report ${reportId} is not open`);

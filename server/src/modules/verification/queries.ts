@@ -13,19 +13,6 @@ export interface VerificationDoc {
   photoId: string;
 }
 
-/** Returns undefined for a user without a provider profile. */
-export async function findVerificationStatus(
-  database: Database,
-  userId: string,
-): Promise<VerificationStatus | undefined> {
-  const profile = await database
-    .selectFrom('providerProfiles')
-    .select('verification')
-    .where('userId', '=', userId)
-    .executeTakeFirst();
-  return profile?.verification;
-}
-
 /** Returns false, and changes nothing, unless the profile has one of the statuses in `from`. */
 export async function updateVerificationStatus(
   database: Database,

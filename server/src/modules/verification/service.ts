@@ -2,9 +2,9 @@ import type { Database } from '../../database/database.js';
 import type { UnitOfWork } from '../../database/unit-of-work.js';
 import { ProblemError } from '../../http/problem.js';
 import { requireOwnPhotos } from '../photos/service.js';
+import { findProviderProfile } from '../providers/queries.js';
 import {
   findLatestVerification,
-  findVerificationStatus,
   insertVerification,
   listVerificationDocs,
   updateVerificationStatus,
@@ -27,10 +27,10 @@ async function getLatestSubmission(
 }
 
 export async function getVerification(database: Database, userId: string): Promise<Verification> {
-  const status = await findVerificationStatus(database, userId);
+  const profile = await findProviderProfile(database, userId);
   return {
-    status: status ?? 'none',
-    hasProviderProfile: status !== undefined,
+    status: profile?.verification ?? 'none',
+    hasProviderProfile: profile !== undefined,
     submission: await getLatestSubmission(database, userId),
   };
 }
@@ -41,7 +41,7 @@ export async function submitVerification(
   { idPhoto, certificatePhotos }: VerificationInput,
 ): Promise<Verification> {
   const { database, now } = unitOfWork;
-  if ((await findVerificationStatus(database, userId)) === undefined) {
+  if (!(await findProviderProfile(database, userId))) {
     throw new ProblemError('provider_profile_required', `user ${userId} has no provider profile`);
   }
   const wasUpdated = await updateVerificationStatus(database, userId, {
