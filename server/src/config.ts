@@ -19,6 +19,7 @@ const environmentSchema = databaseEnvironmentSchema.extend({
   OPERATOR_NAME: requiredText,
   OPERATOR_EMAIL: z.email('is not an email address'),
   REQUESTS_PER_MINUTE: positiveInteger.default(600),
+  JOB_TIMEOUT_SECONDS: positiveInteger.default(120),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   TLS_CERT_FILE: requiredText.optional(),
   TLS_KEY_FILE: requiredText.optional(),
@@ -37,6 +38,8 @@ export interface Config {
   subjectHashKey: string;
   operator: { name: string; email: string };
   requestsPerMinute: number;
+  /** A job that has been locked for this long counts as abandoned and runs again. */
+  jobTimeoutSeconds: number;
   logLevel: string;
   tlsCertFile?: string;
   tlsKeyFile?: string;
@@ -69,6 +72,7 @@ export function readConfig(environment: NodeJS.ProcessEnv): Config {
     subjectHashKey: variables.SUBJECT_HASH_KEY,
     operator: { name: variables.OPERATOR_NAME, email: variables.OPERATOR_EMAIL },
     requestsPerMinute: variables.REQUESTS_PER_MINUTE,
+    jobTimeoutSeconds: variables.JOB_TIMEOUT_SECONDS,
     logLevel: variables.LOG_LEVEL,
     tlsCertFile: variables.TLS_CERT_FILE,
     tlsKeyFile: variables.TLS_KEY_FILE,

@@ -2,7 +2,6 @@ import { once } from 'node:events';
 import { mkdir } from 'node:fs/promises';
 import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { promisify } from 'node:util';
 import type pg from 'pg';
 import type { Logger } from 'pino';
 import { type AppExtensions, createApp } from './app.js';
@@ -10,6 +9,7 @@ import type { Config } from './config.js';
 import { createDatabase, createPool } from './database/database.js';
 import type { Dependencies, Gateways } from './dependencies.js';
 import { createEventBus } from './events/event-bus.js';
+import { drainHttpServer } from './http/drain.js';
 import { createRateLimiter } from './http/rate-limiter.js';
 import { startWorker } from './jobs/worker.js';
 import { startSocketServer, type SocketTokenReader } from './modules/realtime/socket-server.js';
@@ -47,7 +47,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     rateLimiter: createRateLimiter(pool, config.requestsPerMinute),
   };
 
-  const worker = options.runsJobs ? await startWorker(dependencies, pool) : undefined;
+  const worker = options.runsJobs ? startWorker(dependencies, pool) : undefined;
   const socketServer = await startSocketServer(dependencies, httpServer, options.readSocketToken);
   httpServer.on('request', createApp(dependencies, options));
   await once(httpServer.listen(config.port), 'listening');
@@ -57,8 +57,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     pool,
     port: (httpServer.address() as AddressInfo).port,
     async stop() {
-      const closeHttpServer = promisify(httpServer.close.bind(httpServer));
-      await Promise.all([closeHttpServer(), socketServer.stop(), worker?.stop()]);
+      await Promise.all([drainHttpServer(httpServer), socketServer.stop(), worker?.stop()]);
       await dependencies.eventBus.stop();
       await pool.end();
     },
