@@ -1,7 +1,7 @@
 import type { location as english } from '../en/location';
 
 export const location: typeof english = {
-  useDevice: 'Χρήση της τοποθεσίας μου',
+  useDevice: 'Τρέχουσα τοποθεσία',
   or: 'ή',
   addressLabel: 'Διεύθυνση ή πόλη',
   addressPlaceholder: 'π.χ. Δαιδάλου 12, Ηράκλειο',

@@ -18,6 +18,7 @@ import { getGreetingName } from '../../utils/greetingName';
 import { NotificationBell } from '../notifications/NotificationBell';
 import { MyNeedCard } from './MyNeedCard';
 
+const MORNING_START_HOUR = 5;
 const AFTERNOON_START_HOUR = 13;
 
 const groupTones: Record<MyNeed['group'], Tone> = {
@@ -46,7 +47,8 @@ export function MyNeedsScreen(): ReactElement {
   const user = useCurrentUser();
   const query = useMyNeeds();
   const rows = useMemo(() => createRows(getPageItems(query.data)), [query.data]);
-  const dayPart = new Date().getHours() < AFTERNOON_START_HOUR ? 'morning' : 'evening';
+  const hour = new Date().getHours();
+  const dayPart = hour >= MORNING_START_HOUR && hour < AFTERNOON_START_HOUR ? 'morning' : 'evening';
   const name = getGreetingName(user.displayName ?? '', i18n.language);
 
   return (

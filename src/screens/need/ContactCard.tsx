@@ -10,7 +10,6 @@ import { Linking, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
-import { IconButton } from '../../components/IconButton';
 import { IconText } from '../../components/IconText';
 import { useToast } from '../../contexts/ToastContext';
 import type { NeedDetail } from '../../hooks/useNeeds';
@@ -35,25 +34,33 @@ export function ContactCard({ need }: { need: NeedDetail }): ReactElement | null
 
   return (
     <Card>
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row">
         <PersonSummary
           person={person}
           onPress={
             isClient ? () => navigation.navigate('ProviderProfile', threadParams) : undefined
           }
         />
+      </View>
+      <View className="flex-row gap-2">
         {person.phone !== null && (
-          <IconButton
-            variant="tint"
+          <Button
+            variant="secondary"
+            size="small"
+            className="flex-1"
             icon={Phone}
-            label={t('contact.call', { name })}
+            label={t('common:action.call')}
+            accessibilityLabel={t('contact.call', { name })}
             onPress={() => openUrl(`tel:${person.phone}`)}
           />
         )}
-        <IconButton
-          variant="tint"
+        <Button
+          variant="secondary"
+          size="small"
+          className="flex-1"
           icon={MessageCircle}
-          label={t('contact.message', { name })}
+          label={t('common:action.message')}
+          accessibilityLabel={t('contact.message', { name })}
           onPress={() => navigation.navigate('Chat', threadParams)}
         />
       </View>

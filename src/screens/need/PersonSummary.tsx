@@ -26,7 +26,7 @@ export function PersonSummary({ person, ratingSuffix, onPress }: PersonSummaryPr
       <Avatar name={person.displayName} />
       <View className="flex-1">
         <View className="flex-row items-center gap-1">
-          <Text variant="subheading" numberOfLines={2} className="shrink">
+          <Text variant="subheading" numberOfLines={1} className="shrink">
             {person.displayName ?? t('common:deletedUser')}
           </Text>
           {person.isVerified && <VerifiedBadge />}

@@ -1,5 +1,6 @@
 import type { Locale } from '../../database/generated/schema.js';
 import { shouldSuggestHigherBudget } from './budget-suggestion.js';
+import { getRegionName } from './region-name.js';
 import { getSavingsPercent } from './savings.js';
 import type { NeedSummary } from './schemas.js';
 import { getEffectiveStatus } from './state-machine.js';
@@ -15,7 +16,7 @@ export function createNeedSummary(
     title,
     category,
     status: getEffectiveStatus(need, now),
-    regionName: locale === 'el' ? need.townNameEl : need.townNameEn,
+    regionName: getRegionName(need, locale),
     budgetCents,
     deadline,
     createdAt,
