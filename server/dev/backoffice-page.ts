@@ -11,7 +11,7 @@ async function buildPage(outputDirectory: string): Promise<void> {
     configFile: fileURLToPath(new URL('../backoffice/vite.config.ts', import.meta.url)),
     root: fileURLToPath(new URL('backoffice', import.meta.url)),
     build: { outDir: outputDirectory, sourcemap: true },
-    logLevel: 'warn',
+    logLevel: 'error',
   });
 }
 

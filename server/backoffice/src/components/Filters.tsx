@@ -1,4 +1,4 @@
-import { Search } from 'lucide-react';
+import { ChevronDown, Search } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { limits } from '../generated/limits';
@@ -38,18 +38,21 @@ export function SelectFilter<Option extends string>({
   const { t } = useTranslation();
   const { getOption, setValue } = useFilterParams();
   return (
-    <select
-      aria-label={label}
-      value={getOption(name, options) ?? ''}
-      onChange={(event) => setValue(name, event.target.value)}
-    >
-      <option value="">{t('queue.anyValue', { label })}</option>
-      {options.map((option) => (
-        <option key={option} value={option}>
-          {renderOption(option)}
-        </option>
-      ))}
-    </select>
+    <div className="select">
+      <select
+        aria-label={label}
+        value={getOption(name, options) ?? ''}
+        onChange={(event) => setValue(name, event.target.value)}
+      >
+        <option value="">{t('queue.anyValue', { label })}</option>
+        {options.map((option) => (
+          <option key={option} value={option}>
+            {renderOption(option)}
+          </option>
+        ))}
+      </select>
+      <ChevronDown />
+    </div>
   );
 }
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../api/types';
-import { useFormat } from '../hooks/use-format';
+import { formatPhone, useFormat } from '../hooks/use-format';
 import { languageNames } from '../i18n';
 import { Avatar } from './Avatar';
 import { Badge } from './Badge';
@@ -32,7 +32,7 @@ export function PersonCard({ title, person, children }: PersonCardProps): ReactN
       </div>
       <Facts
         facts={[
-          [t('person.phone'), phone && <a href={`tel:${phone}`}>{phone}</a>],
+          [t('person.phone'), phone && <a href={`tel:${phone}`}>{formatPhone(phone)}</a>],
           [t('navigation.language'), languageNames[locale]],
         ]}
       />

@@ -1,5 +1,5 @@
 import { ImageOff, RotateCw, ZoomIn, ZoomOut } from 'lucide-react';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getPhotoUrl } from '../api/client';
 import { EmptyState } from './EmptyState';
@@ -9,6 +9,9 @@ export function PhotoViewer({ photoId, label }: { photoId: string; label: string
   const [quarterTurns, setQuarterTurns] = useState(0);
   const [isZoomed, setIsZoomed] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
+
+  // A page reuses an image by its URL even under no-store, which would leave a view unlogged.
+  const photoUrl = `${getPhotoUrl(photoId, 'full')}&view=${useId()}`;
 
   if (hasFailed) {
     return (
@@ -35,7 +38,7 @@ export function PhotoViewer({ photoId, label }: { photoId: string; label: string
         data-quarter-turns={quarterTurns}
       >
         <div>
-          <img src={getPhotoUrl(photoId, 'full')} alt={label} onError={() => setHasFailed(true)} />
+          <img src={photoUrl} alt={label} onError={() => setHasFailed(true)} />
         </div>
       </div>
       <div className="photo-tools">

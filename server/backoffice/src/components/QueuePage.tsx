@@ -80,7 +80,7 @@ export function QueuePage<Row extends Pick<Case, 'id' | 'status' | 'createdAt'>>
   return (
     <Page
       title={t(`${kind}.queueTitle`)}
-      subtitle={count ? t('queue.subtitle', { count }) : undefined}
+      subtitle={count ? t(search ? 'case.waitingCount' : 'queue.subtitle', { count }) : undefined}
     >
       <div className="filters">{filters}</div>
       <PagedTable

@@ -9,12 +9,12 @@ import { Avatar } from './Avatar';
 import { Brand } from './Brand';
 import { ErrorMessage } from './ErrorMessage';
 import { LanguageSwitch } from './LanguageSwitch';
-import { targetIcons } from './target-icons';
+import { caseIcons } from './case-icons';
 
 function QueueLink({ kind }: { kind: CaseKind }): ReactNode {
   const { t } = useTranslation();
   const count = useWaitingCounts()?.[kind] ?? 0;
-  const Icon = targetIcons[kind];
+  const Icon = caseIcons[kind];
   return (
     <NavLink to={`/${kind}s`}>
       <Icon />

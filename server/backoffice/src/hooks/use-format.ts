@@ -40,3 +40,8 @@ export function useFormat(): Format {
 export function formatReference(id: string): string {
   return `#${id.slice(0, 8)}`;
 }
+
+/** Groups the digits of a Greek number. Any other number stays in E.164 form. */
+export function formatPhone(phone: string): string {
+  return phone.replace(/^\+30(\d{3})(\d{3})(\d{4})$/, '+30 $1 $2 $3');
+}

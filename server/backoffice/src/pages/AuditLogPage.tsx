@@ -1,18 +1,26 @@
-import { Eye, ScrollText } from 'lucide-react';
+import { Eye, ScrollText, UserCog } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import type { Schemas } from '../api/types';
+import { actionBehaviors } from '../components/decision-actions';
 import { EmptyState } from '../components/EmptyState';
 import { SegmentFilter } from '../components/Filters';
 import { Page } from '../components/Page';
 import { type Column, PagedTable } from '../components/PagedTable';
-import { targetIcons } from '../components/target-icons';
 import { Tile } from '../components/Tile';
 import { auditTypes, useAuditLog } from '../hooks/use-audit-log';
 import { formatReference, useFormat } from '../hooks/use-format';
 
 type AuditEntry = Schemas['AuditEntry'];
+
+function ActionTile({ action }: Pick<AuditEntry, 'action'>): ReactNode {
+  if (action === 'view_document') return <Tile icon={Eye} tone="neutral" />;
+  if (action === 'grant_role' || action === 'revoke_role')
+    return <Tile icon={UserCog} tone="warning" />;
+  const { icon, variant } = actionBehaviors[action];
+  return <Tile icon={icon} tone={variant === 'danger' ? 'danger' : 'accent'} />;
+}
 
 function AuditTarget({
   entry: { targetType, targetId, targetName },
@@ -40,13 +48,9 @@ export function AuditLogPage(): ReactNode {
   const columns: Column<AuditEntry>[] = [
     {
       header: t('audit.action'),
-      renderCell: ({ action, targetType }) => (
+      renderCell: ({ action }) => (
         <span className="identity">
-          {action === 'view_document' ? (
-            <Tile icon={Eye} tone="neutral" />
-          ) : (
-            <Tile icon={targetIcons[targetType]} />
-          )}
+          <ActionTile action={action} />
           <strong>{t(`actions.${action}.done`)}</strong>
         </span>
       ),

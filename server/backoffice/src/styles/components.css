@@ -128,6 +128,7 @@
 
 .empty-state p {
   max-width: 420px;
+  text-wrap: balance;
 }
 
 .empty-state .button {
@@ -206,8 +207,8 @@ tbody tr:has(.row-link):is(:hover, :focus-within) {
 
 .toast {
   position: fixed;
+  right: 24px;
   bottom: 24px;
-  left: 50%;
   display: flex;
   gap: 10px;
   padding: 14px 20px;
@@ -215,7 +216,7 @@ tbody tr:has(.row-link):is(:hover, :focus-within) {
   background: var(--success-fill);
   color: var(--white);
   font-weight: 600;
-  translate: -50%;
+  pointer-events: none;
 }
 
 dialog {

@@ -71,6 +71,10 @@ textarea {
   background: var(--surface);
 }
 
+:is(input, select, textarea):focus-visible {
+  outline-offset: -1px;
+}
+
 input::placeholder {
   color: var(--secondary);
 }
@@ -80,6 +84,7 @@ textarea {
 }
 
 textarea[aria-invalid='true'] {
+  outline-color: var(--danger);
   border-color: var(--danger);
 }
 
@@ -98,6 +103,20 @@ textarea[aria-invalid='true'] {
   color: var(--danger);
 }
 
+.select select {
+  padding-right: 40px;
+  appearance: none;
+}
+
+.select .lucide {
+  position: absolute;
+  top: 12px;
+  right: 12px;
+  color: var(--secondary);
+  pointer-events: none;
+}
+
+.select,
 .search {
   position: relative;
 }

@@ -163,11 +163,22 @@
   }
   .sidebar .brand {
     flex: 1 0 auto;
-    padding-bottom: 0;
+    padding: 0;
   }
   .sidebar nav {
     flex: 100%;
-    flex-flow: row wrap;
+    flex-direction: row;
+    overflow-x: auto;
+    white-space: nowrap;
     order: 1;
+  }
+
+  .sidebar .identity > :not(button),
+  .sidebar .brand span {
+    display: none;
+  }
+  .page-header,
+  .page-body {
+    padding-inline: 16px;
   }
 }

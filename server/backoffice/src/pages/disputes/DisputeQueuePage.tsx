@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SegmentFilter, SelectFilter } from '../../components/Filters';
 import { QueuePage } from '../../components/QueuePage';
-import { targetIcons } from '../../components/target-icons';
+import { caseIcons } from '../../components/case-icons';
 import { Tile } from '../../components/Tile';
 import { disputeReasons, disputeStatuses, useDisputeQueue } from '../../hooks/use-disputes';
 import { useFormat } from '../../hooks/use-format';
@@ -32,7 +32,7 @@ export function DisputeQueuePage(): ReactNode {
         </>
       }
       describeRow={({ title, category, clientName, providerName }) => ({
-        leading: <Tile icon={targetIcons.dispute} />,
+        leading: <Tile icon={caseIcons.dispute} />,
         title: title || t(`category.${category}`),
         subtitle: `${formatName(clientName)} · ${formatName(providerName)}`,
       })}

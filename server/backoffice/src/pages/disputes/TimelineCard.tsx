@@ -5,7 +5,7 @@ import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { PhotoGrid } from '../../components/PhotoGrid';
-import { targetIcons } from '../../components/target-icons';
+import { caseIcons } from '../../components/case-icons';
 import { Tile } from '../../components/Tile';
 import { useFormat } from '../../hooks/use-format';
 
@@ -26,7 +26,7 @@ export function TimelineCard({ dispute }: { dispute: Schemas['DisputeCase'] }): 
               {party ? (
                 <Avatar name={party.displayName} />
               ) : (
-                <Tile icon={targetIcons.dispute} tone="neutral" />
+                <Tile icon={caseIcons.dispute} tone="neutral" />
               )}
               <div className="timeline-entry">
                 <div>

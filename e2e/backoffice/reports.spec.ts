@@ -1,0 +1,65 @@
+import {
+  confirmDecision,
+  createReport,
+  desktopViewport,
+  openBackoffice,
+} from '../support/backoffice';
+import { expect, test } from '../support/fixtures';
+
+const reason = 'Asking for money in advance is not allowed.';
+
+test.beforeEach(({ page }) => page.setViewportSize(desktopViewport));
+
+test('dismissing a report leaves the need open', async ({ server, page }) => {
+  const { reporter, needId, reportId } = await createReport(server);
+  await openBackoffice(page, server, `/reports/${reportId}`);
+
+  await confirmDecision(page, 'Dismiss');
+
+  await expect(page.getByText('Nothing is waiting')).toBeVisible();
+  expect((await reporter.api.get('/needs/{id}', { path: { id: needId } })).status).toBe('open');
+});
+
+test('hiding a need shows its author the reason', async ({ server, page, openApp }) => {
+  const { author, needId, reportId } = await createReport(server);
+  await openBackoffice(page, server, `/reports/${reportId}`);
+
+  await confirmDecision(page, 'Hide content', reason);
+
+  const { page: authorPage } = await openApp(author, `/needs/${needId}`);
+  await expect(authorPage.getByText(reason)).toBeVisible();
+});
+
+test('suspending the author shows them the reason', async ({ server, page, openApp }) => {
+  const { author, reportId } = await createReport(server);
+  await openBackoffice(page, server, `/reports/${reportId}`);
+
+  await confirmDecision(page, 'Suspend author', reason);
+
+  const { page: authorPage } = await openApp(author, '/profile');
+  await expect(authorPage.getByText(reason).filter({ visible: true })).toBeVisible();
+});
+
+test('keeps a filter in the URL of a case', async ({ server, page }) => {
+  const { reportId } = await createReport(server);
+  await openBackoffice(page, server, '/reports');
+
+  await page.getByLabel('Reason').selectOption('Fraud');
+  await expect(page).toHaveURL(/reason=fraud/);
+  await page.getByRole('link', { name: 'Κώστας Δρόσος' }).click();
+
+  await expect(page).toHaveURL(`${server.url}/backoffice/reports/${reportId}?reason=fraud`);
+});
+
+test('shows the next page of a long queue', async ({ server, page }) => {
+  const { needId } = await createReport(server);
+  for (let index = 0; index < 20; index++) {
+    const { api } = await server.createProvider();
+    await api.post('/reports', { body: { targetType: 'need', targetId: needId, reason: 'spam' } });
+  }
+  await openBackoffice(page, server, '/reports');
+
+  await page.getByRole('button', { name: 'Show more' }).click();
+
+  await expect(page.getByRole('link', { name: 'Κώστας Δρόσος' })).toHaveCount(21);
+});

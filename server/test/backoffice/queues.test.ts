@@ -1,0 +1,103 @@
+import { describe, expect, it } from 'vitest';
+import { createAwardedNeed, createQuotedNeed } from '../support/need-factories.js';
+import { submitReport } from '../support/report-factories.js';
+import { useTestServer } from '../support/test-server.js';
+import { openDispute } from '../support/trust-factories.js';
+import { createVerificationCase, listIds, signInAgent } from './agent-factories.js';
+
+const server = useTestServer();
+
+async function createQueue() {
+  const first = await createVerificationCase(server, { displayName: 'Anna Karali' });
+  const second = await createVerificationCase(server);
+  const third = await createVerificationCase(server);
+  return { first, second, third, agent: await signInAgent(server) };
+}
+
+async function createDispute(fields?: object) {
+  server.clock.advanceTime({ minutes: 1 });
+  const { client, needId } = await createAwardedNeed(server);
+  return openDispute(client, needId, fields);
+}
+
+it('lists waiting cases oldest first', async () => {
+  const { first, second, third, agent } = await createQueue();
+
+  expect(await listIds(agent, '/verifications')).toEqual([first.id, second.id, third.id]);
+});
+
+it('lists decided cases newest first', async () => {
+  const { first, second, agent } = await createQueue();
+  await agent.decide(first.path, 'approve_verification');
+  await agent.decide(second.path, 'approve_verification');
+
+  expect(await listIds(agent, '/verifications?status=approved')).toEqual([second.id, first.id]);
+});
+
+it('skips no case when an earlier page is decided meanwhile', async () => {
+  const { first, third, agent } = await createQueue();
+  const { nextCursor } = (await agent.get('/verifications?limit=2')).body;
+
+  await agent.decide(first.path, 'approve_verification');
+
+  expect(await listIds(agent, `/verifications?cursor=${nextCursor}`)).toEqual([third.id]);
+});
+
+it('finds a verification by part of the name', async () => {
+  const { first, agent } = await createQueue();
+
+  expect(await listIds(agent, '/verifications?search=karal')).toEqual([first.id]);
+});
+
+it('counts the waiting cases of each queue', async () => {
+  const { first, agent } = await createQueue();
+  await agent.decide(first.path, 'approve_verification');
+  await createDispute();
+
+  await agent.get('/counts').expect(200, { verification: 2, dispute: 1, report: 0 });
+});
+
+it('keeps a dispute in review among the unresolved ones', async () => {
+  const disputeIds = [await createDispute(), await createDispute()];
+  const agent = await signInAgent(server);
+
+  await agent.decide(`/disputes/${disputeIds[0]}`, 'review_dispute').expect(204);
+
+  expect(await listIds(agent, '/disputes')).toEqual(disputeIds);
+});
+
+it('filters disputes by reason', async () => {
+  await createDispute({ reason: 'quality' });
+  const disputeId = await createDispute({ reason: 'price' });
+
+  expect(await listIds(await signInAgent(server), '/disputes?reason=price')).toEqual([disputeId]);
+});
+
+it('filters reports by target type', async () => {
+  const { client, provider, needId } = await createQuotedNeed(server);
+  await submitReport(client, 'profile', provider.id);
+  const reportId = await submitReport(provider, 'need', needId);
+
+  expect(await listIds(await signInAgent(server), '/reports?targetType=need')).toEqual([reportId]);
+});
+
+describe('nextCaseId', () => {
+  it('skips a case that has been decided', async () => {
+    const { first, second, third, agent } = await createQueue();
+    await agent.decide(second.path, 'approve_verification');
+
+    expect((await agent.get(first.path)).body.nextCaseId).toBe(third.id);
+  });
+
+  it('is the first case after the last', async () => {
+    const { first, third, agent } = await createQueue();
+
+    expect((await agent.get(third.path)).body.nextCaseId).toBe(first.id);
+  });
+
+  it('is null when no other case matches the filter', async () => {
+    const { first, agent } = await createQueue();
+
+    expect((await agent.get(`${first.path}?search=Anna`)).body.nextCaseId).toBeNull();
+  });
+});
