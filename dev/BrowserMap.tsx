@@ -82,7 +82,7 @@ export function BrowserMap(props: MapProps): ReactElement {
           <MapPinLabel pin={pin} />
         </Pressable>
       ))}
-      <View className="absolute right-3 top-14 rounded-full bg-surface">
+      <View className="absolute right-3 top-16 rounded-full bg-surface">
         <IconButton
           icon={Plus}
           label="Zoom in"

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
 import { createQuotedNeed, postNeed } from './support/needs';
@@ -6,6 +6,15 @@ import { createQuotedNeed, postNeed } from './support/needs';
 async function saveQuote(page: Page, amount: string): Promise<void> {
   await page.getByLabel('Your price, VAT included').fill(amount);
   await page.getByRole('button', { name: /^(Send|Update) quote$/ }).click();
+}
+
+/** A virtualised list recycles its rows, so their order in the DOM is not their order on screen. */
+function listTextsFromTop(locator: Locator): Promise<string[]> {
+  return locator.evaluateAll((elements) =>
+    elements
+      .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+      .map((element) => element.textContent ?? ''),
+  );
 }
 
 test('acceptance check 2: rejects a quote above the budget', async ({ server, openApp }) => {
@@ -47,19 +56,20 @@ test("two providers undercut each other while the client's screen follows", asyn
   const { page: clientPage } = await openApp(client, `/needs/${needId}`);
   const { page: nikosPage } = await openApp(nikos, `/needs/${needId}/quote`);
   const { page: mariaPage } = await openApp(maria, `/needs/${needId}/quote`);
-  const clientQuotes = clientPage.getByText(/Nikos Pappas|Maria Sfakianaki/);
+  const listQuoteAuthors = (): Promise<string[]> =>
+    listTextsFromTop(clientPage.getByText(/Nikos Pappas|Maria Sfakianaki/));
 
   await saveQuote(nikosPage, '250');
-  await expect(clientQuotes).toHaveText(['Nikos Pappas']);
+  await expect.poll(listQuoteAuthors).toEqual(['Nikos Pappas']);
   await expect(mariaPage.getByText('Lowest €250')).toBeVisible();
 
   await saveQuote(mariaPage, '230');
-  await expect(clientQuotes).toHaveText(['Maria Sfakianaki', 'Nikos Pappas']);
+  await expect.poll(listQuoteAuthors).toEqual(['Maria Sfakianaki', 'Nikos Pappas']);
   await expect(nikosPage.getByText('Another quote is €20 lower than yours.')).toBeVisible();
 
   await nikosPage.getByRole('button', { name: 'Edit quote' }).click();
   await saveQuote(nikosPage, '215');
-  await expect(clientQuotes).toHaveText(['Nikos Pappas', 'Maria Sfakianaki']);
+  await expect.poll(listQuoteAuthors).toEqual(['Nikos Pappas', 'Maria Sfakianaki']);
   await expect(mariaPage.getByText('Another quote is €15 lower than yours.')).toBeVisible();
 });
 

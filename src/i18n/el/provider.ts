@@ -61,7 +61,6 @@ export const provider: typeof english = {
     quotesLabel_other: 'προσφορές',
     lowestLabel: 'χαμηλότερη',
     rankLabel: 'η θέση σου',
-    budgetLabel: 'όριο',
   },
   verification: {
     none: {

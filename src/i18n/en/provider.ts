@@ -55,7 +55,6 @@ export const provider = {
     quotesLabel_other: 'quotes',
     lowestLabel: 'lowest',
     rankLabel: 'your rank',
-    budgetLabel: 'budget',
   },
   verification: {
     none: {

@@ -42,7 +42,7 @@ export function NeedCardHeading({
         <Text variant="subheading">{getNeedTitle(need)}</Text>
         <NeedLocation regionName={need.regionName} distanceKm={need.distanceKm} />
         {!hasAmountColumn && (
-          <View className="flex-row flex-wrap items-baseline gap-x-1.5">{amount}</View>
+          <View className="flex-row flex-wrap items-baseline gap-1.5">{amount}</View>
         )}
       </View>
       {hasAmountColumn && <View className="items-end">{amount}</View>}

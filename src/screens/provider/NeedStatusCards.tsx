@@ -18,13 +18,10 @@ interface NeedProps {
   need: NeedDetail;
 }
 
-// The screen's header shows a title up to about this length in full.
-const headerTitleLength = 36;
-
 export function OpenNeedCard({ need }: NeedProps): ReactElement {
   const { t } = useTranslation(['provider', 'common']);
-  const isTitleTruncated = need.title.length > headerTitleLength;
-  const title = isTitleTruncated ? need.title : t(`common:categoryFull.${need.category}`);
+  // The screen's header already has the need's title.
+  const title = t(`common:categoryFull.${need.category}`);
   return (
     <Card>
       <NeedCardHeading

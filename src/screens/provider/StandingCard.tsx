@@ -1,6 +1,8 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Band } from '../../components/Band';
 import { Card } from '../../components/Card';
 import { PriceBar } from '../../components/PriceBar';
 import { StatRow } from '../../components/StatRow';
@@ -24,21 +26,22 @@ export function StandingCard({
   const { quoteCount, lowestAmountCents, rank } = standing;
   return (
     <Card>
-      <StatRow
-        stats={[
-          {
-            value: formatNumber(quoteCount),
-            label: t('standing.quotesLabel', { count: quoteCount }),
-          },
-          {
-            value: lowestAmountCents === null ? '–' : formatMoney(lowestAmountCents),
-            label: t('standing.lowestLabel'),
-          },
-          rank === null
-            ? { value: formatMoney(budgetCents), label: t('standing.budgetLabel') }
-            : { value: formatRank(rank, i18n.language), label: t('standing.rankLabel') },
-        ]}
-      />
+      {lowestAmountCents === null ? (
+        <Band tone="success" icon={Sparkles} text={t('standing.first')} />
+      ) : (
+        <StatRow
+          stats={[
+            {
+              value: formatNumber(quoteCount),
+              label: t('standing.quotesLabel', { count: quoteCount }),
+            },
+            { value: formatMoney(lowestAmountCents), label: t('standing.lowestLabel') },
+            ...(rank === null
+              ? []
+              : [{ value: formatRank(rank, i18n.language), label: t('standing.rankLabel') }]),
+          ]}
+        />
+      )}
       <PriceBar
         budgetCents={budgetCents}
         amountsCents={lowestAmountCents === null ? [] : [lowestAmountCents]}

@@ -6,6 +6,7 @@ import { createPage, decodeCursor, type Page, timeCursorSchema } from '../../htt
 import { ProblemError } from '../../http/problem.js';
 import { isInsideGreece } from '../geo/boundary.js';
 import { findNearestTown } from '../geo/towns.js';
+import { getRegionName } from '../needs/region-name.js';
 import { getEffectiveStatus } from '../needs/state-machine.js';
 import { lockNeed } from '../needs/transition-queries.js';
 import { notifySelectedUsers } from '../notifications/notify.js';
@@ -86,7 +87,7 @@ export async function browseNeeds(
       ...row,
       lat: row.roundedLat,
       lng: row.roundedLng,
-      regionName: user.locale === 'el' ? row.townNameEl : row.townNameEn,
+      regionName: getRegionName(row, user.locale),
     })),
   };
 }

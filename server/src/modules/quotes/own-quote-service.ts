@@ -2,6 +2,7 @@ import { subDays } from 'date-fns';
 import type { Locale } from '../../database/generated/schema.js';
 import type { Dependencies } from '../../dependencies.js';
 import { createPage, decodeCursor, type Page, type PageQuery } from '../../http/pagination.js';
+import { getRegionName } from '../needs/region-name.js';
 import { getEffectiveStatus } from '../needs/state-machine.js';
 import type { User } from '../users/schemas.js';
 import { listClosedQuotes, listCurrentQuotes, type OwnQuoteRow } from './own-quote-queries.js';
@@ -21,7 +22,7 @@ function toOwnQuote(row: OwnQuoteRow, locale: Locale, now: Date): OwnQuote {
       title: row.hiddenReason === null ? row.title : '',
       category: row.category,
       status: needStatus,
-      regionName: locale === 'el' ? row.townNameEl : row.townNameEn,
+      regionName: getRegionName(row, locale),
       budgetCents: row.budgetCents,
       deadline: row.deadline,
     },
