@@ -72,7 +72,7 @@ export const needs = {
     coverage_other: '{{count}} verified professionals cover this address.',
     coverageAbove: 'More than {{count}} verified professionals cover this address.',
     noCoverage:
-      'No verified professional in this category covers this address yet. You can still post, but you may get no quotes.',
+      'No verified professional in this category covers this address yet, so you may get no quotes.',
   },
   detail: {
     title: 'Request',
@@ -140,6 +140,7 @@ export const needs = {
     orderCheapest: 'The cheapest quote always has this label, wherever it appears.',
   },
   contact: {
+    callButton: 'Call',
     call: 'Call {{name}}',
     message: 'Message {{name}}',
     directions: 'Directions',

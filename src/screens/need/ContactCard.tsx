@@ -49,7 +49,7 @@ export function ContactCard({ need }: { need: NeedDetail }): ReactElement | null
             size="small"
             className="flex-1"
             icon={Phone}
-            label={t('common:action.call')}
+            label={t('contact.callButton')}
             accessibilityLabel={t('contact.call', { name })}
             onPress={() => openUrl(`tel:${person.phone}`)}
           />
