@@ -25,7 +25,7 @@ test("the award appears on the provider's open need", async ({ server, openApp }
     body: { quoteId, expectedAmountCents: amountCents },
   });
 
-  await expect(page.getByText('Δαιδάλου 12, Ηράκλειο')).toBeVisible();
+  await expect(page.getByText('Δαιδάλου 12, Ηράκλειο').first()).toBeVisible();
 });
 
 test("a competitor's quote appears on Browse", async ({ server, openApp }) => {

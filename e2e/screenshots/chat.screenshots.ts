@@ -33,6 +33,7 @@ test('messages and chat', { tag: '@filled' }, async ({ server, openApp, t, page:
   await threadRow.click();
   const receivedMessage = page.getByRole('button', { name: /^Τέλεια/ });
   await expect(receivedMessage).toBeVisible();
+  await expect(page.getByText(t('chat:quote.lowest'))).toBeVisible();
   await captureScreenshot(page, 'chat-filled');
 
   await receivedMessage.click();

@@ -30,7 +30,7 @@ export function useThread(thread: ThreadKey): UseQueryResult<Thread> {
   const api = useApi();
   const queryClient = useQueryClient();
   const path = { id: thread.needId, providerId: thread.providerId };
-  return useQuery({
+  return useQuery<Thread>({
     queryKey: threadKeys.detail(thread),
     queryFn: ({ signal }) => api.get('/needs/{id}/threads/{providerId}', { path, signal }),
     // With its row of the list, a chat that was never opened can still be written in offline.

@@ -42,18 +42,21 @@ export function Composer({ thread }: { thread: ThreadKey }): ReactElement {
         message={length > max ? t('composer.tooLong', { max: formatNumber(max) }) : undefined}
       />
       <View className="flex-row items-end gap-2">
-        <TextInput
-          multiline
-          numberOfLines={value ? undefined : 1}
-          aria-label={t('composer.label')}
-          placeholder={t('composer.placeholder')}
-          placeholderTextColor={colors.secondary}
-          cursorColor={colors.accent}
-          maxFontSizeMultiplier={1.6}
-          value={value}
-          onChangeText={onChangeText}
-          className="max-h-32 min-h-11 min-w-0 flex-1 rounded-sheet bg-background px-4 py-[11px] font-regular text-body text-text"
-        />
+        <View className="min-w-0 flex-1 rounded-sheet bg-background py-[11px]">
+          <TextInput
+            multiline
+            numberOfLines={value ? undefined : 1}
+            aria-label={t('composer.label')}
+            placeholder={t('composer.placeholder')}
+            placeholderTextColor={colors.secondary}
+            cursorColor={colors.accent}
+            maxFontSizeMultiplier={1.6}
+            value={value}
+            onChangeText={onChangeText}
+            className="max-h-32 px-4 py-0 font-regular text-body text-text"
+            hitSlop={11}
+          />
+        </View>
         <IconButton
           icon={Send}
           variant="primary"

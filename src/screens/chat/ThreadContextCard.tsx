@@ -40,7 +40,7 @@ export function ThreadContextCard({ thread }: { thread: Thread }): ReactElement 
       onPress={() => navigation.navigate('NeedDetail', { needId }, { pop: true })}
     >
       <View className="flex-row items-center gap-2">
-        <View className="flex-1">
+        <View className="flex-1 gap-1">
           <Text variant="caption" color="secondary">
             {captions[quote.status]}
           </Text>

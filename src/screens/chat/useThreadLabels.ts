@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useNeedTitle } from '../../hooks/useNeedTitle';
 import type { ThreadSummary } from '../../hooks/useThreads';
 
 interface ThreadLabels {
@@ -14,8 +15,9 @@ export function useThreadLabels({
   needCategory,
 }: ThreadSummary): ThreadLabels {
   const { t } = useTranslation(['chat', 'common']);
+  const getNeedTitle = useNeedTitle();
   return {
     name: otherParty.displayName ?? t(otherParty.isDeleted ? 'common:deletedUser' : 'client'),
-    needTitle: needTitle || t(`common:categoryFull.${needCategory}`),
+    needTitle: getNeedTitle({ title: needTitle, category: needCategory }),
   };
 }

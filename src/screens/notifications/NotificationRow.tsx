@@ -7,6 +7,7 @@ import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useNeedTitle } from '../../hooks/useNeedTitle';
 import type { Notification } from '../../hooks/useNotifications';
 import { notificationKinds } from './notificationKinds';
 
@@ -19,11 +20,12 @@ export const NotificationRow = memo(function NotificationRow({
   notification,
   onPress,
 }: NotificationRowProps): ReactElement {
-  const { t } = useTranslation(['notifications', 'common']);
+  const { t } = useTranslation('notifications');
+  const getNeedTitle = useNeedTitle();
   const { formatRelativeTime } = useFormatters();
   const { kind, needTitle, needCategory, note, read, createdAt } = notification;
   const { icon, tone } = notificationKinds[kind];
-  const subject = needTitle || (needCategory && t(`common:categoryFull.${needCategory}`));
+  const subject = needCategory && getNeedTitle({ title: needTitle ?? '', category: needCategory });
   const time = formatRelativeTime(createdAt);
   const label = [!read && t('unread'), t(`kind.${kind}`), subject, note, time];
 

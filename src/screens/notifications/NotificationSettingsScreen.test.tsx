@@ -17,10 +17,16 @@ async function renderSettings(push: Partial<Push> = {}): Promise<RenderResult> {
   return result;
 }
 
+/** The native switch names its state `value` on iOS and `on` on Android. */
+function isSwitchOn(label: string): boolean {
+  const { value, on } = screen.getByLabelText(label).props;
+  return value ?? on;
+}
+
 it('shows a muted group as off', async () => {
   await renderSettings();
 
-  expect(screen.getByLabelText('Visits')).toHaveProp('value', false);
+  expect(isSwitchOn('Visits')).toBe(false);
 });
 
 it('leaves out new jobs for a user who is not a provider', async () => {
@@ -47,7 +53,7 @@ it('switches back when the change is not saved', async () => {
   fireEvent(screen.getByLabelText('Quotes'), 'valueChange', false);
 
   await screen.findByRole('alert');
-  await waitFor(() => expect(screen.getByLabelText('Quotes')).toHaveProp('value', true));
+  await waitFor(() => expect(isSwitchOn('Quotes')).toBe(true));
 });
 
 it('drops the explanation once the permission is granted', async () => {
