@@ -49,6 +49,17 @@ it('finds a verification by part of the name', async () => {
   expect(await listIds(agent, '/verifications?search=karal')).toEqual([first.id]);
 });
 
+it.each(['ΠΑΠΠΑΣ', 'νικος παππας', '698 765 4321'])(
+  'finds a verification by "%s"',
+  async (search) => {
+    const { id } = await createVerificationCase(server);
+
+    const path = `/verifications?${new URLSearchParams({ search })}`;
+
+    expect(await listIds(await signInAgent(server), path)).toEqual([id]);
+  },
+);
+
 it('counts the waiting cases of each queue', async () => {
   const { first, agent } = await createQueue();
   await agent.decide(first.path, 'approve_verification');

@@ -166,11 +166,16 @@
     padding: 0;
   }
   .sidebar nav {
+    display: grid;
     flex: 100%;
-    flex-direction: row;
-    overflow-x: auto;
-    white-space: nowrap;
+    grid-template-columns: repeat(auto-fit, minmax(176px, 1fr));
     order: 1;
+  }
+
+  .sidebar nav a {
+    gap: 8px;
+    padding: 0 8px;
+    font-size: 0.875rem;
   }
 
   .sidebar .identity > :not(button),

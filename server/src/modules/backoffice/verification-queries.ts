@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { type Expression, sql } from 'kysely';
 import type { Database } from '../../database/database.js';
 import type { Category, VerificationCaseStatus } from '../../database/generated/schema.js';
 import type { VerificationRow } from '../verification/queries.js';
@@ -16,6 +16,14 @@ const documentCount = sql<number>`(
   select count(*) from verification_docs where verification_id = verifications.id
 )`;
 
+const GREEK_VARIANTS = 'ΑΒΓΔΕΖΗΘΙΚΛΜΝΞΟΠΡΣΤΥΦΧΨΩΆΈΉΊΌΎΏΪΫάέήίόύώϊϋΐΰς';
+const GREEK_LETTERS = 'αβγδεζηθικλμνξοπρστυφχψωαεηιουωιυαεηιουωιυιυσ';
+
+// Under the C locale, lower() changes only ASCII. The space has no replacement, so it is removed.
+function foldText(text: Expression<string>): Expression<string> {
+  return sql`translate(lower(${text}), ${`${GREEK_VARIANTS} `}, ${GREEK_LETTERS})`;
+}
+
 export function listVerifications(
   database: Database,
   { status, search }: { status: VerificationCaseStatus; search?: string },
@@ -30,9 +38,8 @@ export function listVerifications(
     .$narrowType<{ categories: Category[] }>()
     .where('status', '=', status);
   if (search) {
-    query = query.where(
-      sql<boolean>`strpos(lower(concat(display_name, ' ', phone)), lower(${search})) > 0`,
-    );
+    const nameAndPhone = foldText(sql`concat(display_name, phone)`);
+    query = query.where(sql<boolean>`strpos(${nameAndPhone}, ${foldText(sql.val(search))}) > 0`);
   }
   return executeQueueQuery(query, 'verifications', range);
 }
