@@ -46,6 +46,7 @@ create table disputes (
 create unique index disputes_one_unresolved_per_need on disputes (need_id)
   where status in ('open', 'in_review');
 create index on disputes (status, created_at, id);
+create index on disputes (opened_by);
 
 -- The text is the description, a reply or the resolution note, by kind.
 create table dispute_events (
@@ -75,6 +76,10 @@ create table reports (
   author_id uuid references users,
   reason report_reason not null,
   description text not null,
+  -- A copy of the content as it was reported, since its author can edit the original.
+  content_title text,
+  content_text text not null default '',
+  content_stars integer,
   status report_status not null default 'open',
   decision_reason text,
   created_at timestamptz not null,
@@ -85,6 +90,14 @@ create unique index reports_one_open_per_reporter on reports (target_type, targe
 create index on reports (status, created_at, id);
 create index on reports (reporter_id);
 create index on reports (author_id);
+
+create table report_photos (
+  report_id uuid not null references reports,
+  photo_id uuid not null references photos on delete cascade,
+  position integer not null,
+  primary key (report_id, photo_id)
+);
+create index on report_photos (photo_id);
 
 create table blocks (
   blocker_id uuid not null references users,

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { seedDatabase } from '../dev/seed/seed.js';
-import { needStatusSchema } from '../src/modules/needs/status-schema.js';
+import { needStatusSchema } from '../src/modules/needs/state-schemas.js';
 import { useTestServer } from './support/test-server.js';
 
 const server = useTestServer();

@@ -1,8 +1,8 @@
 import type { Category } from '../../src/database/generated/schema.js';
-import type { AccountInput } from '../accounts.js';
+import { HERAKLION, type AccountInput } from '../accounts.js';
 
 export const addresses = {
-  heraklion: { lat: 35.3387, lng: 25.1442, addressText: 'Δαιδάλου 12, Ηράκλειο' },
+  heraklion: { ...HERAKLION, addressText: 'Δαιδάλου 12, Ηράκλειο' },
   heraklionSouth: { lat: 35.3224, lng: 25.1389, addressText: 'Λεωφ. Κνωσού 84, Ηράκλειο' },
   gazi: { lat: 35.3256, lng: 25.0669, addressText: 'Ελ. Βενιζέλου 40, Γάζι' },
   archanes: { lat: 35.2369, lng: 25.1603, addressText: 'Καπετανάκη 7, Αρχάνες' },

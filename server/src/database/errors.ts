@@ -15,3 +15,11 @@ export function isConnectionError(error: unknown): boolean {
     (error instanceof Error && CONNECTION_ERROR_MESSAGE.test(error.message))
   );
 }
+
+export function isDeadlockError(error: unknown): boolean {
+  return getErrorCode(error) === '40P01';
+}
+
+export function isUniqueViolation(error: unknown): boolean {
+  return getErrorCode(error) === '23505';
+}

@@ -1,6 +1,7 @@
 import type { Dependencies } from '../dependencies.js';
 import type { ServerEvent } from '../events/server-event.js';
 import type { Database } from './database.js';
+import { isDeadlockError } from './errors.js';
 
 /** One open transaction, its time, and the events to publish once it commits. */
 export interface UnitOfWork {
@@ -9,8 +10,12 @@ export interface UnitOfWork {
   publishEvent(event: ServerEvent): void;
 }
 
-export async function runInTransaction<Result>(
-  { database, clock, eventBus }: Pick<Dependencies, 'database' | 'clock' | 'eventBus'>,
+type TransactionDependencies = Pick<Dependencies, 'database' | 'clock' | 'eventBus'>;
+
+const MAX_ATTEMPT_COUNT = 3;
+
+async function attemptTransaction<Result>(
+  { database, clock, eventBus }: TransactionDependencies,
   callback: (unitOfWork: UnitOfWork) => Promise<Result>,
 ): Promise<Result> {
   const events: ServerEvent[] = [];
@@ -23,4 +28,21 @@ export async function runInTransaction<Result>(
   );
   for (const event of events) eventBus.publish(event);
   return result;
+}
+
+/**
+ * Deletion and suspension lock many needs, so two of them can deadlock. PostgreSQL then aborts one,
+ * and its `callback` runs again.
+ */
+export async function runInTransaction<Result>(
+  dependencies: TransactionDependencies,
+  callback: (unitOfWork: UnitOfWork) => Promise<Result>,
+): Promise<Result> {
+  for (let attemptCount = 1; ; attemptCount += 1) {
+    try {
+      return await attemptTransaction(dependencies, callback);
+    } catch (error) {
+      if (!isDeadlockError(error) || attemptCount === MAX_ATTEMPT_COUNT) throw error;
+    }
+  }
 }

@@ -2,6 +2,7 @@ import { parse as parseCookies } from 'cookie';
 import type { Request } from 'express';
 import type { Dependencies } from '../dependencies.js';
 import { authenticateToken, type SignedInUser } from '../modules/auth/service.js';
+import type { User } from '../modules/users/schemas.js';
 import { ProblemError } from './problem.js';
 
 export const AGENT_COOKIE_NAME = 'timio_agent';
@@ -22,7 +23,7 @@ export function readBearerToken(authorizationHeader: string | undefined): string
   return authorizationHeader?.match(/^Bearer (\S+)$/i)?.[1];
 }
 
-export function requireActiveUser(user: SignedInUser): SignedInUser {
+export function requireActiveUser<Account extends User>(user: Account): Account {
   if (user.suspensionReason !== null) {
     throw new ProblemError('account_suspended', `user ${user.id} is suspended`);
   }

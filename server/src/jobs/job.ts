@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../database/database.js';
+import { runInTransaction, type UnitOfWork } from '../database/unit-of-work.js';
 import type { Dependencies } from '../dependencies.js';
 
 export interface JobType<Payload> {
@@ -14,7 +15,13 @@ export interface Task {
   run(dependencies: Dependencies, payload: unknown): Promise<void>;
 }
 
+type NeedJobType = JobType<{ needId: string }>;
+
 export const needPayloadSchema = z.object({ needId: z.uuid() });
+
+export function defineNeedJob(name: string): NeedJobType {
+  return { name, payloadSchema: needPayloadSchema };
+}
 
 /** A job can run twice or late, so its handler checks the current state first. */
 export function defineTask<Payload>(
@@ -25,6 +32,16 @@ export function defineTask<Payload>(
     name: jobType.name,
     run: (dependencies, payload) => handler(dependencies, jobType.payloadSchema.parse(payload)),
   };
+}
+
+/** Declares a task that handles one need in one transaction. */
+export function defineNeedTask(
+  jobType: NeedJobType,
+  handler: (unitOfWork: UnitOfWork, needId: string) => Promise<void>,
+): Task {
+  return defineTask(jobType, (dependencies, { needId }) =>
+    runInTransaction(dependencies, (unitOfWork) => handler(unitOfWork, needId)),
+  );
 }
 
 /** Call it in the transaction that causes the job. A job replaces a waiting one with its `key`. */

@@ -3,7 +3,7 @@ import { runInTransaction } from '../../src/database/unit-of-work.js';
 import { recordDeletionRequestByPhone } from '../../src/modules/account/deletion.js';
 import { useTestServer } from '../support/test-server.js';
 import { createUser } from '../support/user-factories.js';
-import { isErased } from './account-factories.js';
+import { isErased } from '../support/account-factories.js';
 
 const server = useTestServer();
 const phone = '+306944556677';

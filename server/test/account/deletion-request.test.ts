@@ -1,23 +1,23 @@
 import { describe, expect, it } from 'vitest';
 import {
+  isErased,
+  listUnresolvedDisputes,
+  requestDeletion,
+  resolveAllDisputes,
+} from '../support/account-factories.js';
+import {
   createAwardedNeed,
   createCompletedNeed,
   createOpenNeed,
   createPaidNeed,
   createQuotedNeed,
   getNeedStatus,
-  listNotificationKinds,
   needInput,
 } from '../support/need-factories.js';
+import { listNotificationKinds } from '../support/notification-factories.js';
 import { useTestServer } from '../support/test-server.js';
+import { openDispute } from '../support/trust-factories.js';
 import { createUser } from '../support/user-factories.js';
-import {
-  isErased,
-  listUnresolvedDisputes,
-  openDispute,
-  requestDeletion,
-  resolveAllDisputes,
-} from './account-factories.js';
 
 const server = useTestServer();
 

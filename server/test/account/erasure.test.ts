@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import { describe, expect, it } from 'vitest';
+import { findTablesContaining, requestDeletion } from '../support/account-factories.js';
 import { createMessages } from '../support/chat-factories.js';
 import { createPaidNeed, createQuoteInput, needInput } from '../support/need-factories.js';
 import { uploadPhoto } from '../support/photo-factories.js';
 import { useTestServer } from '../support/test-server.js';
+import { openDispute } from '../support/trust-factories.js';
 import { createUser, createVerifiedProvider, type TestUser } from '../support/user-factories.js';
-import { findTablesContaining, openDispute, requestDeletion } from './account-factories.js';
 
 const server = useTestServer();
 

@@ -1,6 +1,10 @@
 import { expect, it } from 'vitest';
 import { useTestServer } from '../support/test-server.js';
-import { createVerificationCase, listAuditActions, signInAgent } from './agent-factories.js';
+import {
+  createVerificationCase,
+  listAuditActions,
+  signInAgent,
+} from '../support/agent-factories.js';
 
 const server = useTestServer();
 

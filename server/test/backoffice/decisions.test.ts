@@ -1,10 +1,20 @@
 import { describe, expect, it } from 'vitest';
-import { createAwardedNeed, createOpenNeed } from '../support/need-factories.js';
+import { requestDeletion } from '../support/account-factories.js';
+import {
+  createVerificationCase,
+  listAuditActions,
+  signInAgent,
+} from '../support/agent-factories.js';
+import {
+  createAwardedNeed,
+  createOpenNeed,
+  createQuotedNeed,
+  createReviewedNeed,
+} from '../support/need-factories.js';
 import { submitReport } from '../support/report-factories.js';
 import { useTestServer } from '../support/test-server.js';
 import { openDispute } from '../support/trust-factories.js';
 import { createUser, createVerifiedProvider } from '../support/user-factories.js';
-import { createVerificationCase, listAuditActions, signInAgent } from './agent-factories.js';
 
 const server = useTestServer();
 
@@ -101,5 +111,28 @@ describe.each([
     const agent = await signInAgent(server, party);
 
     expect((await agent.get(path)).body).toMatchObject({ isOwnCase: true, allowedActions: [] });
+  });
+});
+
+describe("a report's actions", () => {
+  it('are empty for an agent who received the reported review', async () => {
+    const provider = await createVerifiedProvider(server, {}, { isAgent: true });
+    const { reviewId } = await createReviewedNeed(server, { provider });
+    const { client: reporter } = await createQuotedNeed(server, { provider });
+    const reportId = await submitReport(reporter, 'review', reviewId);
+
+    const { body } = await (await signInAgent(server, provider)).get(`/reports/${reportId}`);
+
+    expect(body.allowedActions).toEqual([]);
+  });
+
+  it('leave out suspension once the author is erased', async () => {
+    const { client, provider, needId } = await createQuotedNeed(server);
+    const reportId = await submitReport(provider, 'need', needId);
+    await requestDeletion(client).expect(200);
+
+    const { body } = await (await signInAgent(server)).get(`/reports/${reportId}`);
+
+    expect(body.allowedActions).toEqual(['dismiss_report', 'hide_content']);
   });
 });

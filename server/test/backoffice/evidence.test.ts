@@ -1,16 +1,17 @@
 import { describe, expect, it } from 'vitest';
+import { signInAgent } from '../support/agent-factories.js';
 import { createMessages } from '../support/chat-factories.js';
-import { createAwardedNeed, createQuotedNeed, submitQuote } from '../support/need-factories.js';
-import { uploadPhoto } from '../support/photo-factories.js';
 import {
-  createMessagedNeed,
+  createAwardedNeed,
+  createQuotedNeed,
   createReviewedNeed,
-  submitReport,
-} from '../support/report-factories.js';
+  submitQuote,
+} from '../support/need-factories.js';
+import { uploadPhoto } from '../support/photo-factories.js';
+import { createMessagedNeed, submitReport } from '../support/report-factories.js';
 import { useTestServer } from '../support/test-server.js';
 import { openDispute } from '../support/trust-factories.js';
 import { createUser, createVerifiedProvider } from '../support/user-factories.js';
-import { signInAgent } from './agent-factories.js';
 
 const server = useTestServer();
 
@@ -93,7 +94,10 @@ describe('a report', () => {
   });
 
   it('shows the reported review', async () => {
-    const { provider, reviewId } = await createReviewedNeed(server);
+    const { provider, reviewId } = await createReviewedNeed(server, {
+      stars: 1,
+      text: 'Απατεώνας.',
+    });
 
     const response = await getAsAgent(
       `/reports/${await submitReport(provider, 'review', reviewId)}`,

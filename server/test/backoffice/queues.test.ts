@@ -3,7 +3,7 @@ import { createAwardedNeed, createQuotedNeed } from '../support/need-factories.j
 import { submitReport } from '../support/report-factories.js';
 import { useTestServer } from '../support/test-server.js';
 import { openDispute } from '../support/trust-factories.js';
-import { createVerificationCase, listIds, signInAgent } from './agent-factories.js';
+import { createVerificationCase, listIds, signInAgent } from '../support/agent-factories.js';
 
 const server = useTestServer();
 

@@ -3,7 +3,7 @@ import { promisify } from 'node:util';
 import { expect, it } from 'vitest';
 import { useTestServer } from '../support/test-server.js';
 import { createUser } from '../support/user-factories.js';
-import { listAuditActions, sendSignIn, signInAgent } from './agent-factories.js';
+import { listAuditActions, sendSignIn, signInAgent } from '../support/agent-factories.js';
 
 const server = useTestServer();
 

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { useTestServer } from '../support/test-server.js';
 import { createUser } from '../support/user-factories.js';
-import { createVerificationCase, sendSignIn, signInAgent } from './agent-factories.js';
+import { createVerificationCase, sendSignIn, signInAgent } from '../support/agent-factories.js';
 
 const server = useTestServer({
   environment: { GOOGLE_CLIENT_IDS: 'phone-client', TRUSTED_PROXIES: 'loopback' },

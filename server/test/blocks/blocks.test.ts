@@ -6,8 +6,8 @@ import {
   createQuotedNeed,
   createQuoteInput,
 } from '../support/need-factories.js';
+import { getQuoteStatus } from '../support/quote-factories.js';
 import { useTestServer } from '../support/test-server.js';
-import { getQuoteStatus } from '../support/trust-factories.js';
 import { createUser, createVerifiedProvider, type TestUser } from '../support/user-factories.js';
 
 const server = useTestServer();
@@ -90,7 +90,7 @@ describe('PUT /me/blocks/{userId}', () => {
 });
 
 describe('GET /me/blocks', () => {
-  it('names a user with whom the blocker shares a thread', async () => {
+  it('names a provider who has quoted to the blocker', async () => {
     const { client, provider } = await createQuotedNeed(server);
     await blockUser(client, provider).expect(204);
 
@@ -125,6 +125,20 @@ describe('GET /me/blocks', () => {
     const { body } = await blocker.get(`/me/blocks?limit=1&cursor=${nextCursor}`);
 
     expect(body).toMatchObject({ items: [{ userId: firstBlocked.id }], nextCursor: null });
+  });
+
+  it('does not name a client who has not accepted the quote', async () => {
+    const { client, provider } = await createQuotedNeed(server);
+    await blockUser(provider, client).expect(204);
+
+    expect(await listBlocks(provider)).toMatchObject([{ displayName: null }]);
+  });
+
+  it('names a client who has accepted the quote', async () => {
+    const { client, provider } = await createAwardedNeed(server);
+    await blockUser(provider, client).expect(204);
+
+    expect(await listBlocks(provider)).toMatchObject([{ displayName: 'Ελένη Μαρκάκη' }]);
   });
 });
 

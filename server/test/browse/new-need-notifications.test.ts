@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { enqueueJob } from '../../src/jobs/job.js';
 import { notifyMatchingProvidersJob } from '../../src/modules/browse/jobs.js';
-import { createOpenNeed, listNotificationKinds } from '../support/need-factories.js';
+import { createOpenNeed } from '../support/need-factories.js';
+import { listNotificationKinds } from '../support/notification-factories.js';
 import { useTestServer } from '../support/test-server.js';
 import { createVerifiedProvider, type TestUser } from '../support/user-factories.js';
 

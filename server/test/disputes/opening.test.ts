@@ -8,8 +8,8 @@ import {
   createOpenNeed,
   createPaidNeed,
   getNeedStatus,
-  listNotificationKinds,
 } from '../support/need-factories.js';
+import { listNotificationKinds } from '../support/notification-factories.js';
 import { uploadPhoto } from '../support/photo-factories.js';
 import { useTestServer } from '../support/test-server.js';
 import { disputeInput, openDispute } from '../support/trust-factories.js';
@@ -129,6 +129,17 @@ describe('POST /needs/{id}/disputes', () => {
     const otherUser = await createUser(server);
 
     await otherUser.post(`/needs/${needId}/disputes`, disputeInput).expect(404);
+  });
+
+  it('accepts a description of two words', async () => {
+    const { client, needId } = await createAwardedNeed(server);
+
+    const response = await client.post(`/needs/${needId}/disputes`, {
+      reason: 'not_done',
+      description: 'Δεν ήρθε',
+    });
+
+    expect(response.status).toBe(201);
   });
 });
 

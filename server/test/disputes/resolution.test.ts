@@ -1,11 +1,11 @@
 import { describe, expect, it } from 'vitest';
-import { takeDisputeIntoReview } from '../../src/modules/disputes/resolution.js';
+import { takeDisputeIntoReview } from '../../src/modules/disputes/decisions.js';
 import {
   createAwardedNeed,
   createCompletedNeed,
   getNeedStatus,
-  listNotificationKinds,
 } from '../support/need-factories.js';
+import { listNotificationKinds } from '../support/notification-factories.js';
 import { useTestServer } from '../support/test-server.js';
 import {
   disputeInput,

@@ -4,8 +4,8 @@ import {
   createCompletedNeed,
   createDoneNeed,
   getNeedStatus,
-  listNotificationKinds,
 } from '../support/need-factories.js';
+import { listNotificationKinds } from '../support/notification-factories.js';
 import { useTestServer } from '../support/test-server.js';
 import { disputeInput, openDispute, resolveDisputeAsAgent } from '../support/trust-factories.js';
 import type { TestUser } from '../support/user-factories.js';

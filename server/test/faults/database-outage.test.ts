@@ -1,11 +1,8 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { createLogger } from '../../src/logger.js';
 import { createApiClient } from '../support/api-client.js';
-import {
-  createOpenNeed,
-  createQuotedNeed,
-  listNotificationKinds,
-} from '../support/need-factories.js';
+import { createOpenNeed, createQuotedNeed } from '../support/need-factories.js';
+import { listNotificationKinds } from '../support/notification-factories.js';
 import { useTestServer } from '../support/test-server.js';
 import { connectSocket } from '../support/test-socket.js';
 import { createUser, createVerifiedProvider } from '../support/user-factories.js';

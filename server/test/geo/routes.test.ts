@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
+import { HERAKLION } from '../../dev/accounts.js';
 import { createApiClient } from '../support/api-client.js';
 import { useTestServer } from '../support/test-server.js';
-import { createUser, HERAKLION } from '../support/user-factories.js';
+import { createUser } from '../support/user-factories.js';
 
 const server = useTestServer();
 

@@ -5,9 +5,9 @@ import {
   createQuotedNeed,
   createQuoteInput,
   getNeedStatus,
-  listNotificationKinds,
   submitQuote,
 } from '../support/need-factories.js';
+import { listNotificationKinds } from '../support/notification-factories.js';
 import { useTestServer } from '../support/test-server.js';
 import { createVerifiedProvider, type TestUser } from '../support/user-factories.js';
 

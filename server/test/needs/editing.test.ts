@@ -4,12 +4,12 @@ import {
   createOpenNeed,
   createQuotedNeed,
   getNeedStatus,
-  listNotificationKinds,
   needInput,
 } from '../support/need-factories.js';
+import { listNotificationKinds } from '../support/notification-factories.js';
 import { uploadPhoto } from '../support/photo-factories.js';
 import { useTestServer } from '../support/test-server.js';
-import { createUser } from '../support/user-factories.js';
+import { createUser, createVerifiedProvider } from '../support/user-factories.js';
 
 const server = useTestServer();
 
@@ -59,6 +59,17 @@ describe('PUT /needs/{id}', () => {
 
     await stranger.put(`/needs/${needId}`, needInput).expect(404);
   });
+
+  it('notifies the providers whom the need matches only after the edit', async () => {
+    const provider = await createVerifiedProvider(server, { categories: ['home'] });
+    const { client, needId } = await createOpenNeed(server);
+    await server.runDueJobs();
+
+    await client.put(`/needs/${needId}`, { ...needInput, category: 'home' }).expect(200);
+    await server.runDueJobs();
+
+    expect(await listNotificationKinds(server, provider)).toEqual(['new_need']);
+  });
 });
 
 describe('POST /needs/{id}/raise-budget', () => {
@@ -92,6 +103,15 @@ describe('POST /needs/{id}/raise-budget', () => {
     const { body } = await client.post(`/needs/${needId}/raise-budget`, { budgetCents: 35_000 });
 
     expect(body.code).toBe('need_not_open');
+  });
+
+  it('does not notify a provider whom the client has blocked', async () => {
+    const { client, provider, needId } = await createQuotedNeed(server);
+    await client.put(`/me/blocks/${provider.id}`).expect(204);
+
+    await client.post(`/needs/${needId}/raise-budget`, { budgetCents: 40_000 }).expect(200);
+
+    expect(await listNotificationKinds(server, provider)).toEqual([]);
   });
 });
 

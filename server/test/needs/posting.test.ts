@@ -1,11 +1,7 @@
 import { differenceInHours } from 'date-fns';
 import { describe, expect, it } from 'vitest';
-import {
-  createOpenNeed,
-  listNotificationKinds,
-  needInput,
-  postNeed,
-} from '../support/need-factories.js';
+import { createOpenNeed, needInput, postNeed } from '../support/need-factories.js';
+import { listNotificationKinds } from '../support/notification-factories.js';
 import { uploadPhoto } from '../support/photo-factories.js';
 import { useTestServer } from '../support/test-server.js';
 import { createUser, createVerifiedProvider } from '../support/user-factories.js';
@@ -125,5 +121,13 @@ describe('POST /needs', () => {
     const client = await createUser(server, { suspensionReason: 'Spam' });
 
     await expect(postNeed(client)).rejects.toThrow('403');
+  });
+
+  it('accepts a body without photos', async () => {
+    expect((await sendNeed({ photos: undefined })).body.photos).toEqual([]);
+  });
+
+  it('uses the town as the address of a body without addressText', async () => {
+    expect((await sendNeed({ addressText: undefined })).body.addressText).toBe('Ηράκλειο');
   });
 });

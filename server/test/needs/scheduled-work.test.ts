@@ -6,10 +6,10 @@ import {
   createDoneNeed,
   createOpenNeed,
   getNeedStatus,
-  listNotificationKinds,
 } from '../support/need-factories.js';
+import { listNotificationKinds } from '../support/notification-factories.js';
+import { needFactories } from '../support/status-factories.js';
 import { useTestServer } from '../support/test-server.js';
-import { needFactories } from './status-factories.js';
 
 const server = useTestServer();
 

@@ -1,8 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import type { NeedStatus, PartyRole } from '../../src/database/generated/schema.js';
-import { getNeedStatus, listNotificationKinds } from '../support/need-factories.js';
+import { getNeedStatus } from '../support/need-factories.js';
+import { listNotificationKinds } from '../support/notification-factories.js';
+import { needFactories, type NeedScenario } from '../support/status-factories.js';
 import { useTestServer } from '../support/test-server.js';
-import { needFactories, type NeedScenario } from './status-factories.js';
 
 const server = useTestServer();
 

@@ -4,8 +4,8 @@ import {
   createDoneNeed,
   createPaidNeed,
   getNeedStatus,
-  listNotificationKinds,
 } from '../support/need-factories.js';
+import { listNotificationKinds } from '../support/notification-factories.js';
 import {
   createAttemptedNeed,
   listChargeStatuses,

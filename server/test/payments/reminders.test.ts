@@ -1,12 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import {
-  createCompletedNeed,
-  createDoneNeed,
-  createPaidNeed,
-  listNotificationKinds,
-} from '../support/need-factories.js';
+import { createCompletedNeed, createDoneNeed, createPaidNeed } from '../support/need-factories.js';
+import { listNotificationKinds } from '../support/notification-factories.js';
 import { listChargeStatuses, runJobsAfter } from '../support/payment-factories.js';
 import { useTestServer } from '../support/test-server.js';
+import { openDispute, resolveDisputeAsAgent } from '../support/trust-factories.js';
 import type { TestUser } from '../support/user-factories.js';
 
 const server = useTestServer();
@@ -55,5 +52,27 @@ describe('payment reminders', () => {
 
     expect(await countReminders(client)).toBe(1);
     expect(listChargeStatuses(server)).toEqual([]);
+  });
+
+  it('follow a resolution whose charge is declined', async () => {
+    const { client, needId } = await createDoneNeed(server);
+    server.paymentGateway.behavior = 'decline';
+    await resolveDisputeAsAgent(server, await openDispute(client, needId), 'resolved_provider');
+    await server.runDueJobs();
+
+    await runJobsAfter(server, { days: 2 });
+
+    expect(await countReminders(client)).toBe(1);
+  });
+
+  it('resume after a dispute that outlasted them is withdrawn', async () => {
+    const { client, needId } = await createCompletedNeed(server);
+    const disputeId = await openDispute(client, needId);
+    await runJobsAfter(server, { days: 8 });
+    await client.post(`/disputes/${disputeId}/withdraw`).expect(200);
+
+    await runJobsAfter(server, { days: 2 });
+
+    expect(await countReminders(client)).toBe(1);
   });
 });

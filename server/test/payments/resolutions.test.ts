@@ -1,6 +1,6 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { runInTransaction } from '../../src/database/unit-of-work.js';
-import { resolveDispute } from '../../src/modules/disputes/resolution.js';
+import { resolveDispute } from '../../src/modules/disputes/decisions.js';
 import { createAwardedNeed, getNeedStatus } from '../support/need-factories.js';
 import {
   createAttemptedNeed,

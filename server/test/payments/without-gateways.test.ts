@@ -1,9 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import {
-  createCompletedNeed,
-  createQuotedNeed,
-  listNotificationKinds,
-} from '../support/need-factories.js';
+import { createCompletedNeed, createQuotedNeed } from '../support/need-factories.js';
+import { listNotificationKinds } from '../support/notification-factories.js';
 import { listPaymentStatuses, runJobsAfter } from '../support/payment-factories.js';
 import { useTestServer } from '../support/test-server.js';
 

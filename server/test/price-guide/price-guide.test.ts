@@ -1,14 +1,10 @@
 import type { Insertable } from 'kysely';
 import { describe, expect, it } from 'vitest';
+import { HERAKLION } from '../../dev/accounts.js';
 import type { Needs } from '../../src/database/generated/schema.js';
 import type { PriceGuide } from '../../src/modules/price-guide/schemas.js';
 import { useTestServer } from '../support/test-server.js';
-import {
-  createUser,
-  createVerifiedProvider,
-  HERAKLION,
-  type TestUser,
-} from '../support/user-factories.js';
+import { createUser, createVerifiedProvider, type TestUser } from '../support/user-factories.js';
 
 const server = useTestServer();
 

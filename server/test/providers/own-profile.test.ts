@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
+import { HERAKLION } from '../../dev/accounts.js';
 import { useTestServer } from '../support/test-server.js';
-import { createUser, createVerifiedProvider, HERAKLION } from '../support/user-factories.js';
+import { createUser, createVerifiedProvider } from '../support/user-factories.js';
 
 const server = useTestServer();
 const profileInput = {

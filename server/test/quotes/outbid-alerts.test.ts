@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { createQuotedNeed, listNotificationKinds } from '../support/need-factories.js';
+import { createQuotedNeed } from '../support/need-factories.js';
+import { listNotificationKinds } from '../support/notification-factories.js';
 import { addCompetingQuote } from '../support/quote-factories.js';
 import { useTestServer } from '../support/test-server.js';
 

@@ -4,8 +4,8 @@ import {
   createOpenNeed,
   createQuotedNeed,
   createQuoteInput,
-  listNotificationKinds,
 } from '../support/need-factories.js';
+import { listNotificationKinds } from '../support/notification-factories.js';
 import { useTestServer } from '../support/test-server.js';
 import { createUser, createVerifiedProvider, type TestUser } from '../support/user-factories.js';
 
@@ -124,6 +124,10 @@ describe('POST /needs/{id}/quotes', () => {
     await provider.post(`/quotes/${quoteId}/withdraw`).expect(200);
 
     expect((await postQuote(provider, needId)).status).toBe('active');
+  });
+
+  it('accepts a body without a message', async () => {
+    expect(await quoteOnNewNeed({ message: undefined })).toMatchObject({ message: '' });
   });
 });
 

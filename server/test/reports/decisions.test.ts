@@ -8,21 +8,15 @@ import {
   createAwardedNeed,
   createOpenNeed,
   createQuotedNeed,
+  createReviewedNeed,
   getNeedStatus,
   needInput,
 } from '../support/need-factories.js';
-import {
-  createMessagedNeed,
-  createReviewedNeed,
-  submitReport,
-} from '../support/report-factories.js';
+import { listNotificationNotes } from '../support/notification-factories.js';
+import { getQuoteStatus } from '../support/quote-factories.js';
+import { createMessagedNeed, submitReport } from '../support/report-factories.js';
 import { useTestServer } from '../support/test-server.js';
-import {
-  getQuoteStatus,
-  listNotificationNotes,
-  listRefusalCodes,
-  runAsAgent,
-} from '../support/trust-factories.js';
+import { listRefusalCodes, runAsAgent } from '../support/trust-factories.js';
 import { createVerifiedProvider, type TestUser } from '../support/user-factories.js';
 
 const server = useTestServer();

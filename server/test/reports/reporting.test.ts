@@ -1,12 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { createOpenNeed, createQuotedNeed } from '../support/need-factories.js';
-import {
-  createMessagedNeed,
-  createReviewedNeed,
-  sendReport,
-  submitReport,
-} from '../support/report-factories.js';
+import { createOpenNeed, createQuotedNeed, createReviewedNeed } from '../support/need-factories.js';
+import { createMessagedNeed, sendReport, submitReport } from '../support/report-factories.js';
 import { useTestServer } from '../support/test-server.js';
 import { createUser, createVerifiedProvider } from '../support/user-factories.js';
 

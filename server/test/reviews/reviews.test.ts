@@ -4,9 +4,9 @@ import { hideReview } from '../../src/modules/reviews/service.js';
 import {
   createCompletedNeed,
   createPaidNeed,
-  listNotificationKinds,
+  createReviewedNeed,
 } from '../support/need-factories.js';
-import { createReviewedNeed } from '../support/payment-factories.js';
+import { listNotificationKinds } from '../support/notification-factories.js';
 import { useTestServer } from '../support/test-server.js';
 import { createUser, createVerifiedProvider, type TestUser } from '../support/user-factories.js';
 

@@ -21,7 +21,7 @@ import {
   sendRequest,
   type ValidRequest,
 } from './operation.js';
-import { createQuoted } from './scenarios.js';
+import { createQuotedScenario } from './scenarios.js';
 
 const server = useTestServer();
 const settings = {
@@ -97,7 +97,7 @@ describe('malformed frames', () => {
   it.each(['message.send', 'message.read', 'needs.watch'])(
     'of type %s cause no internal error',
     async (type) => {
-      const { client, provider, needId } = await createQuoted(server);
+      const { client, provider, needId } = await createQuotedScenario(server);
       const socket = await connectSocket(server.port, client.token);
       const validPayload = {
         clientMsgId: randomUUID(),

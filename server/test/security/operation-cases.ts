@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { HERAKLION } from '../../dev/accounts.js';
 import { createQuoteInput, needInput } from '../support/need-factories.js';
 import { createImage } from '../support/photo-factories.js';
 import { disputeInput } from '../support/trust-factories.js';
-import { createUser, HERAKLION } from '../support/user-factories.js';
+import { createUser } from '../support/user-factories.js';
 import {
   defineCase,
   type Expectations,
@@ -97,36 +98,36 @@ export const operationCases: Record<string, OperationCase> = {
   resolveAddress: defineOwnCase(signedInUsers, { body: { query: 'Πάτρα' } }),
   reverseGeocode: defineOwnCase(signedInUsers, { body: HERAKLION }),
   uploadPhoto: defineOwnCase(signedInUsers, { image: await createImage().jpeg().toBuffer() }),
-  getPhoto: defineCase(partyOnly, scenarios.createAwarded, 'provider', forPhoto),
+  getPhoto: defineCase(partyOnly, scenarios.createAwardedScenario, 'provider', forPhoto),
 
   postNeed: defineOwnCase(activeUsers, { body: needInput }),
   listMyNeeds: defineOwnCase(signedInUsers),
   getPriceGuide: defineOwnCase(activeUsers, { query: { category: 'technical', ...HERAKLION } }),
   getNeed: defineCase(
     { ...partyOnly, otherProvider: 'allowed' },
-    scenarios.createAwarded,
+    scenarios.createAwardedScenario,
     'client',
     forNeed(),
   ),
-  editNeed: defineCase(activePartyOnly, scenarios.createOpen, 'client', forNeed(needInput)),
+  editNeed: defineCase(activePartyOnly, scenarios.createOpenScenario, 'client', forNeed(needInput)),
   raiseBudget: defineCase(
     activePartyOnly,
-    scenarios.createQuoted,
+    scenarios.createQuotedScenario,
     'client',
     forNeed({ budgetCents: 40_000 }),
   ),
   acceptQuote: defineCase(
     activePartyOnly,
-    scenarios.createQuoted,
+    scenarios.createQuotedScenario,
     'client',
     ({ needId, quoteId }) => ({
       params: { id: needId },
       body: { quoteId, expectedAmountCents: 21_000 },
     }),
   ),
-  cancelNeed: defineCase(activePartyOnly, scenarios.createQuoted, 'client', forNeed()),
-  markNeedDone: defineCase(partyOnly, scenarios.createAwarded, 'provider', forNeed()),
-  markNeedReceived: defineCase(partyOnly, scenarios.createDone, 'client', forNeed()),
+  cancelNeed: defineCase(activePartyOnly, scenarios.createQuotedScenario, 'client', forNeed()),
+  markNeedDone: defineCase(partyOnly, scenarios.createAwardedScenario, 'provider', forNeed()),
+  markNeedReceived: defineCase(partyOnly, scenarios.createDoneScenario, 'client', forNeed()),
 
   getOwnProviderProfile: defineOwnCase({ ...signedInUsers, unrelatedUser: 404, agent: 404 }),
   saveProviderProfile: defineOwnCase(activeUsers, {
@@ -138,29 +139,34 @@ export const operationCases: Record<string, OperationCase> = {
       radiusKm: 20,
     },
   }),
-  getProvider: defineCase(partyOnly, scenarios.createQuoted, 'client', forProvider),
-  listProviderReviews: defineCase(partyOnly, scenarios.createQuoted, 'client', forProvider),
-  browseNeeds: defineCase(providersOnly, scenarios.createOpen, 'provider', () => ({
+  getProvider: defineCase(partyOnly, scenarios.createQuotedScenario, 'client', forProvider),
+  listProviderReviews: defineCase(partyOnly, scenarios.createQuotedScenario, 'client', forProvider),
+  browseNeeds: defineCase(providersOnly, scenarios.createOpenScenario, 'provider', () => ({
     query: { ...HERAKLION, sort: 'nearest' },
   })),
   submitQuote: defineCase(
     { ...providersOnly, suspendedParty: 403 },
-    scenarios.createOpen,
+    scenarios.createOpenScenario,
     'provider',
     ({ needId }, server) => ({ params: { id: needId }, body: createQuoteInput(server) }),
   ),
   editQuote: defineCase(
     activePartyOnly,
-    scenarios.createQuoted,
+    scenarios.createQuotedScenario,
     'provider',
     ({ quoteId }, server) => ({ params: { id: quoteId }, body: createQuoteInput(server) }),
   ),
-  withdrawQuote: defineCase(activePartyOnly, scenarios.createQuoted, 'provider', forQuote()),
+  withdrawQuote: defineCase(
+    activePartyOnly,
+    scenarios.createQuotedScenario,
+    'provider',
+    forQuote(),
+  ),
   listOwnQuotes: defineOwnCase(signedInUsers),
   listRecentQuoteMessages: defineOwnCase(signedInUsers),
 
   getBoostOffer: defineOwnCase(signedInUsers),
-  startBoost: defineCase(activePartyOnly, scenarios.createQuoted, 'provider', forQuote()),
+  startBoost: defineCase(activePartyOnly, scenarios.createQuotedScenario, 'provider', forQuote()),
   confirmBoost: defineCase(
     partyOnly,
     scenarios.createPendingBoost,
@@ -168,28 +174,33 @@ export const operationCases: Record<string, OperationCase> = {
     forQuote({ proof: 'fake-store:boost:1' }),
   ),
   cancelBoost: defineCase(partyOnly, scenarios.createPendingBoost, 'provider', forQuote()),
-  payNeed: defineCase(partyOnly, scenarios.createCompleted, 'client', forNeed()),
-  getReceipt: defineCase(partyOnly, scenarios.createPaid, 'client', forNeed()),
+  payNeed: defineCase(partyOnly, scenarios.createCompletedScenario, 'client', forNeed()),
+  getReceipt: defineCase(partyOnly, scenarios.createPaidScenario, 'client', forNeed()),
   getEarnings: defineOwnCase(signedInUsers),
   listPaidNeeds: defineOwnCase(signedInUsers),
   getSavings: defineOwnCase(signedInUsers),
   createReview: defineCase(
     activePartyOnly,
-    scenarios.createPaid,
+    scenarios.createPaidScenario,
     'client',
     forNeed({ stars: 4, text: '' }),
   ),
-  editReview: defineCase(activePartyOnly, scenarios.createReviewed, 'client', ({ reviewId }) => ({
-    params: { id: reviewId },
-    body: { stars: 3, text: '' },
-  })),
+  editReview: defineCase(
+    activePartyOnly,
+    scenarios.createReviewedScenario,
+    'client',
+    ({ reviewId }) => ({
+      params: { id: reviewId },
+      body: { stars: 3, text: '' },
+    }),
+  ),
 
   listThreads: defineOwnCase(signedInUsers),
-  getThread: defineCase(partyOnly, scenarios.createQuoted, 'client', forThread),
-  listMessages: defineCase(partyOnly, scenarios.createQuoted, 'client', forThread),
+  getThread: defineCase(partyOnly, scenarios.createQuotedScenario, 'client', forThread),
+  listMessages: defineCase(partyOnly, scenarios.createQuotedScenario, 'client', forThread),
   proposeVisit: defineCase(
     partyOnly,
-    scenarios.createAwarded,
+    scenarios.createAwardedScenario,
     'client',
     ({ needId, visitTime }) => ({ params: { id: needId }, body: { scheduledAt: visitTime } }),
   ),
@@ -206,25 +217,35 @@ export const operationCases: Record<string, OperationCase> = {
   getVerification: defineOwnCase(signedInUsers),
   submitVerification: defineCase(
     { ...providersOnly, otherProvider: 409, suspendedParty: 403 },
-    scenarios.createUnverified,
+    scenarios.createUnverifiedScenario,
     'provider',
     ({ photoId }) => ({ body: { idPhoto: photoId, certificatePhotos: [] } }),
   ),
-  openDispute: defineCase(partyOnly, scenarios.createAwarded, 'client', forNeed(disputeInput)),
-  getDispute: defineCase(partyOnly, scenarios.createDisputed, 'provider', forDispute()),
+  openDispute: defineCase(
+    partyOnly,
+    scenarios.createAwardedScenario,
+    'client',
+    forNeed(disputeInput),
+  ),
+  getDispute: defineCase(partyOnly, scenarios.createDisputedScenario, 'provider', forDispute()),
   replyToDispute: defineCase(
     partyOnly,
-    scenarios.createDisputed,
+    scenarios.createDisputedScenario,
     'provider',
     forDispute({ text: reason, photos: [] }),
   ),
-  withdrawDispute: defineCase(partyOnly, scenarios.createDisputed, 'client', forDispute()),
-  submitReport: defineCase(activePartyOnly, scenarios.createQuoted, 'client', ({ provider }) => ({
-    body: { targetType: 'profile', targetId: provider.id, reason: 'spam', description: '' },
-  })),
+  withdrawDispute: defineCase(partyOnly, scenarios.createDisputedScenario, 'client', forDispute()),
+  submitReport: defineCase(
+    activePartyOnly,
+    scenarios.createQuotedScenario,
+    'client',
+    ({ provider }) => ({
+      body: { targetType: 'profile', targetId: provider.id, reason: 'spam', description: '' },
+    }),
+  ),
   listBlocks: defineOwnCase(signedInUsers),
-  blockUser: defineCase(activeUsers, scenarios.createQuoted, 'client', forProvider),
-  unblockUser: defineCase(activeUsers, scenarios.createQuoted, 'client', forProvider),
+  blockUser: defineCase(activeUsers, scenarios.createQuotedScenario, 'client', forProvider),
+  unblockUser: defineCase(activeUsers, scenarios.createQuotedScenario, 'client', forProvider),
 
   getBackofficeConfig: defineOwnCase(everyone),
   signInAgent: defineCase(everyone, scenarios.createUsers, 'client', async (_scenario, server) => {
@@ -250,19 +271,24 @@ export const operationCases: Record<string, OperationCase> = {
     forVerification({ action: 'reject_verification', reason }),
   ),
   listDisputeCases: defineOwnCase(agentsOnly),
-  getDisputeCase: defineCase(agentsOnly, scenarios.createDisputed, 'client', forDispute()),
-  listDisputeMessages: defineCase(agentsOnly, scenarios.createDisputed, 'client', forDispute()),
+  getDisputeCase: defineCase(agentsOnly, scenarios.createDisputedScenario, 'client', forDispute()),
+  listDisputeMessages: defineCase(
+    agentsOnly,
+    scenarios.createDisputedScenario,
+    'client',
+    forDispute(),
+  ),
   decideDisputeCase: defineCase(
     agentsOnly,
-    scenarios.createDisputed,
+    scenarios.createDisputedScenario,
     'client',
     forDispute({ action: 'resolve_for_client', reason }),
   ),
   listReportCases: defineOwnCase(agentsOnly),
-  getReportCase: defineCase(agentsOnly, scenarios.createReported, 'provider', forReport()),
+  getReportCase: defineCase(agentsOnly, scenarios.createReportedScenario, 'provider', forReport()),
   decideReportCase: defineCase(
     agentsOnly,
-    scenarios.createReported,
+    scenarios.createReportedScenario,
     'provider',
     forReport({ action: 'hide_content', reason }),
   ),

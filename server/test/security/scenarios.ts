@@ -17,73 +17,73 @@ export async function createUsers(server: TestServer) {
 }
 export type Users = Awaited<ReturnType<typeof createUsers>>;
 
-export async function createOpen(server: TestServer) {
+export async function createOpenScenario(server: TestServer) {
   const users = await createUsers(server);
   const photoId = await uploadPhoto(users.client);
   const { needId } = await createOpenNeed(server, { ...users, need: { photos: [photoId] } });
   return { ...users, needId, photoId };
 }
 
-export async function createQuoted(server: TestServer) {
-  const scenario = await createOpen(server);
+export async function createQuotedScenario(server: TestServer) {
+  const scenario = await createOpenScenario(server);
   const quoteId = await submitQuote(server, scenario.provider, scenario.needId);
   await submitQuote(server, scenario.otherProvider, scenario.needId, { amountCents: 25_000 });
   return { ...scenario, quoteId };
 }
 
 export async function createPendingBoost(server: TestServer) {
-  const scenario = await createQuoted(server);
+  const scenario = await createQuotedScenario(server);
   await scenario.provider.post(`/quotes/${scenario.quoteId}/boost`).expect(201);
   return scenario;
 }
 
-export async function createAwarded(server: TestServer) {
-  const scenario = await createQuoted(server);
+export async function createAwardedScenario(server: TestServer) {
+  const scenario = await createQuotedScenario(server);
   const acceptance = { quoteId: scenario.quoteId, expectedAmountCents: 21_000 };
   await scenario.client.post(`/needs/${scenario.needId}/accept`, acceptance).expect(200);
   return { ...scenario, visitTime: addDays(server.clock.getTime(), 2).toISOString() };
 }
 
 export async function createProposedVisit(server: TestServer) {
-  const scenario = await createAwarded(server);
+  const scenario = await createAwardedScenario(server);
   const { provider, needId, visitTime } = scenario;
   await provider.put(`/needs/${needId}/visit`, { scheduledAt: visitTime }).expect(200);
   return scenario;
 }
 
-export async function createDisputed(server: TestServer) {
-  const scenario = await createAwarded(server);
+export async function createDisputedScenario(server: TestServer) {
+  const scenario = await createAwardedScenario(server);
   return { ...scenario, disputeId: await openDispute(scenario.client, scenario.needId) };
 }
 
-export async function createDone(server: TestServer) {
-  const scenario = await createAwarded(server);
+export async function createDoneScenario(server: TestServer) {
+  const scenario = await createAwardedScenario(server);
   await scenario.provider.post(`/needs/${scenario.needId}/mark-done`).expect(200);
   return scenario;
 }
 
-export async function createCompleted(server: TestServer) {
-  const scenario = await createDone(server);
+export async function createCompletedScenario(server: TestServer) {
+  const scenario = await createDoneScenario(server);
   await scenario.client.post(`/needs/${scenario.needId}/mark-received`).expect(200);
   return scenario;
 }
 
-export async function createPaid(server: TestServer) {
-  const scenario = await createCompleted(server);
+export async function createPaidScenario(server: TestServer) {
+  const scenario = await createCompletedScenario(server);
   await scenario.client.post(`/needs/${scenario.needId}/payments`).expect(201);
   return scenario;
 }
 
-export async function createReviewed(server: TestServer) {
-  const scenario = await createPaid(server);
+export async function createReviewedScenario(server: TestServer) {
+  const scenario = await createPaidScenario(server);
   const { body } = await scenario.client
     .post(`/needs/${scenario.needId}/reviews`, { stars: 5, text: '' })
     .expect(201);
   return { ...scenario, reviewId: body.id as string };
 }
 
-export async function createReported(server: TestServer) {
-  const scenario = await createOpen(server);
+export async function createReportedScenario(server: TestServer) {
+  const scenario = await createOpenScenario(server);
   await submitReport(scenario.provider, 'need', scenario.needId);
   const { id } = await server.database
     .selectFrom('reports')
@@ -93,13 +93,13 @@ export async function createReported(server: TestServer) {
   return { ...scenario, reportId: id };
 }
 
-export async function createUnverified(server: TestServer) {
+export async function createUnverifiedScenario(server: TestServer) {
   const provider = await createVerifiedProvider(server, { verification: 'none' });
   return { ...(await createUsers(server)), provider, photoId: await uploadPhoto(provider) };
 }
 
 export async function createPendingVerification(server: TestServer) {
-  const scenario = await createUnverified(server);
+  const scenario = await createUnverifiedScenario(server);
   await scenario.provider.post('/me/verification', { idPhoto: scenario.photoId }).expect(201);
   const { id } = await server.database
     .selectFrom('verifications')

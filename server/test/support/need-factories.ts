@@ -1,7 +1,9 @@
 import { addDays } from 'date-fns';
+import { HERAKLION } from '../../dev/accounts.js';
+import type { ReviewInput } from '../../src/modules/reviews/schemas.js';
 import { formatAthensDate } from '../../src/utils/athens-time.js';
 import type { TestServer } from './test-server.js';
-import { createUser, createVerifiedProvider, HERAKLION, type TestUser } from './user-factories.js';
+import { createUser, createVerifiedProvider, type TestUser } from './user-factories.js';
 
 export const needInput = {
   title: 'Αλλαγή θερμοσίφωνα',
@@ -39,7 +41,7 @@ export async function submitQuote(
   return response.body.id;
 }
 
-interface NeedOptions {
+export interface NeedOptions {
   client?: TestUser;
   provider?: TestUser;
   /** Fields of `POST /needs`. */
@@ -87,6 +89,18 @@ export async function createPaidNeed(server: TestServer, options?: NeedOptions) 
   return scenario;
 }
 
+/** A paid need whose client has reviewed the provider. */
+export async function createReviewedNeed(
+  server: TestServer,
+  { stars = 4, text = 'Ήρθε στην ώρα του.', ...options }: NeedOptions & Partial<ReviewInput> = {},
+) {
+  const scenario = await createPaidNeed(server, options);
+  const response = await scenario.client
+    .post(`/needs/${scenario.needId}/reviews`, { stars, text })
+    .expect(201);
+  return { ...scenario, reviewId: response.body.id as string };
+}
+
 export async function getNeedStatus(server: TestServer, needId: string) {
   const need = await server.database
     .selectFrom('needs')
@@ -94,14 +108,4 @@ export async function getNeedStatus(server: TestServer, needId: string) {
     .where('id', '=', needId)
     .executeTakeFirstOrThrow();
   return need.status;
-}
-
-export async function listNotificationKinds(server: TestServer, user: TestUser) {
-  const rows = await server.database
-    .selectFrom('notifications')
-    .select('kind')
-    .where('userId', '=', user.id)
-    .orderBy('createdAt')
-    .execute();
-  return rows.map((row) => row.kind);
 }

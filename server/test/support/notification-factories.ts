@@ -13,3 +13,22 @@ export function createNotification(
     notifyUsers(unitOfWork, userIds, content),
   );
 }
+
+export async function listNotificationKinds(server: TestServer, user: TestUser) {
+  const rows = await server.database
+    .selectFrom('notifications')
+    .select('kind')
+    .where('userId', '=', user.id)
+    .orderBy('createdAt')
+    .execute();
+  return rows.map((row) => row.kind);
+}
+
+export function listNotificationNotes(server: TestServer, user: TestUser) {
+  return server.database
+    .selectFrom('notifications')
+    .select(['kind', 'note'])
+    .where('userId', '=', user.id)
+    .where('note', 'is not', null)
+    .execute();
+}

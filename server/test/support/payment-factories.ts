@@ -1,8 +1,7 @@
 import type { Duration } from 'date-fns';
 import type { PaymentBehavior } from './fake-payment-gateway.js';
-import { createCompletedNeed, createPaidNeed } from './need-factories.js';
+import { createCompletedNeed } from './need-factories.js';
 import type { TestServer } from './test-server.js';
-import type { TestUser } from './user-factories.js';
 
 /** A completed need after one payment attempt. Later attempts succeed. */
 export async function createAttemptedNeed(server: TestServer, behavior: PaymentBehavior) {
@@ -11,17 +10,6 @@ export async function createAttemptedNeed(server: TestServer, behavior: PaymentB
   const response = await scenario.client.post(`/needs/${scenario.needId}/payments`).expect(201);
   server.paymentGateway.behavior = 'succeed';
   return { ...scenario, payment: response.body };
-}
-
-export async function createReviewedNeed(
-  server: TestServer,
-  { stars = 4, ...options }: { stars?: number; client?: TestUser; provider?: TestUser } = {},
-) {
-  const scenario = await createPaidNeed(server, options);
-  const response = await scenario.client
-    .post(`/needs/${scenario.needId}/reviews`, { stars, text: 'Ήρθε στην ώρα του.' })
-    .expect(201);
-  return { ...scenario, reviewId: response.body.id as string };
 }
 
 export async function listPaymentStatuses(server: TestServer, needId: string) {

@@ -9,3 +9,12 @@ export async function addCompetingQuote(server: TestServer, needId: string, amou
   const quoteId = await submitQuote(server, provider, needId, { amountCents, message });
   return { provider, quoteId, amountCents, message };
 }
+
+export async function getQuoteStatus(server: TestServer, quoteId: string) {
+  const quote = await server.database
+    .selectFrom('quotes')
+    .select('status')
+    .where('id', '=', quoteId)
+    .executeTakeFirstOrThrow();
+  return quote.status;
+}

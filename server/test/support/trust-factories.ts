@@ -1,6 +1,5 @@
 import { runInTransaction, type UnitOfWork } from '../../src/database/unit-of-work.js';
-import { resolveDispute } from '../../src/modules/disputes/resolution.js';
-import type { DisputeResolution } from '../../src/modules/disputes/schemas.js';
+import { resolveDispute, type DisputeResolution } from '../../src/modules/disputes/decisions.js';
 import type { TestServer } from './test-server.js';
 import { createUser, type TestUser } from './user-factories.js';
 
@@ -52,22 +51,4 @@ export async function listRefusalCodes(...decisions: Promise<void>[]): Promise<s
   return results.flatMap((result) =>
     result.status === 'rejected' ? [result.reason.problem.code] : [],
   );
-}
-
-export async function getQuoteStatus(server: TestServer, quoteId: string) {
-  const quote = await server.database
-    .selectFrom('quotes')
-    .select('status')
-    .where('id', '=', quoteId)
-    .executeTakeFirstOrThrow();
-  return quote.status;
-}
-
-export function listNotificationNotes(server: TestServer, user: TestUser) {
-  return server.database
-    .selectFrom('notifications')
-    .select(['kind', 'note'])
-    .where('userId', '=', user.id)
-    .where('note', 'is not', null)
-    .execute();
 }

@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { Insertable } from 'kysely';
+import { HERAKLION } from '../../dev/accounts.js';
 import type { ProviderProfiles, Users } from '../../src/database/generated/schema.js';
 import { issueToken } from '../../src/modules/auth/service.js';
-import { type ApiClient, createApiClient } from './api-client.js';
+import { createApiClient, type ApiClient } from './api-client.js';
 import type { TestServer } from './test-server.js';
-
-export const HERAKLION = { lat: 35.3387, lng: 25.1442 };
 
 export interface TestUser extends ApiClient {
   id: string;

@@ -5,15 +5,12 @@ import {
   rejectVerification,
   revokeVerification,
 } from '../../src/modules/verification/decisions.js';
-import { createQuotedNeed, listNotificationKinds } from '../support/need-factories.js';
+import { createQuotedNeed } from '../support/need-factories.js';
+import { listNotificationKinds, listNotificationNotes } from '../support/notification-factories.js';
 import { uploadPhoto } from '../support/photo-factories.js';
+import { getQuoteStatus } from '../support/quote-factories.js';
 import { useTestServer } from '../support/test-server.js';
-import {
-  getQuoteStatus,
-  listNotificationNotes,
-  listRefusalCodes,
-  runAsAgent,
-} from '../support/trust-factories.js';
+import { listRefusalCodes, runAsAgent } from '../support/trust-factories.js';
 import { createUser, createVerifiedProvider, type TestUser } from '../support/user-factories.js';
 
 const server = useTestServer();

@@ -1,13 +1,10 @@
-import { add, addHours, type Duration, subMinutes } from 'date-fns';
+import { add, addHours, subMinutes, type Duration } from 'date-fns';
 import { describe, expect, it } from 'vitest';
+import { runInTransaction } from '../../src/database/unit-of-work.js';
 import { getReminderInterval } from '../../src/modules/visits/rules.js';
 import { remindOfVisit } from '../../src/modules/visits/service.js';
-import { runInTransaction } from '../../src/database/unit-of-work.js';
-import {
-  createAwardedNeed,
-  createDoneNeed,
-  listNotificationKinds,
-} from '../support/need-factories.js';
+import { createAwardedNeed, createDoneNeed } from '../support/need-factories.js';
+import { listNotificationKinds } from '../support/notification-factories.js';
 import { useTestServer } from '../support/test-server.js';
 import { createUser, type TestUser } from '../support/user-factories.js';
 

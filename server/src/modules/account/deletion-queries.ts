@@ -1,19 +1,10 @@
-import type { Selectable } from 'kysely';
+import type { SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/database.js';
-import type { Disputes, NeedStatus, Users } from '../../database/generated/schema.js';
+import type { DB, NeedStatus } from '../../database/generated/schema.js';
+import { selectVisibleTitle } from '../needs/content-queries.js';
 import type { NeedRow } from '../needs/transition-queries.js';
 
-export type UserRow = Selectable<Users>;
-
 const unfinishedStatuses: NeedStatus[] = ['awarded', 'done_by_provider', 'completed', 'disputed'];
-
-export function findUser(database: Database, userId: string): Promise<UserRow> {
-  return database
-    .selectFrom('users')
-    .selectAll()
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
-}
 
 export function listUsersAwaitingErasure(
   database: Database,
@@ -43,44 +34,29 @@ export async function markDeletionRequested(
   return numUpdatedRows > 0n;
 }
 
-export function lockOpenNeeds(database: Database, clientId: string): Promise<NeedRow[]> {
+/** The awarded needs, in either role, that are neither paid nor cancelled. */
+function selectUnfinishedNeeds(
+  database: Database,
+  userId: string,
+): SelectQueryBuilder<DB, 'needs', object> {
   return database
     .selectFrom('needs')
-    .selectAll()
-    .where('clientId', '=', clientId)
-    .where('status', '=', 'open')
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
+    .where((builder) => builder.or({ clientId: userId, awardedProviderId: userId }))
+    .where('status', 'in', unfinishedStatuses)
+    .orderBy('id');
 }
 
-/** The awarded needs, in either role, that are neither paid nor cancelled. */
 export function listUnfinishedNeeds(
   database: Database,
   userId: string,
-  { shouldLock }: { shouldLock: boolean },
-): Promise<NeedRow[]> {
-  return database
-    .selectFrom('needs')
-    .selectAll()
-    .where((eb) => eb.or([eb('clientId', '=', userId), eb('awardedProviderId', '=', userId)]))
-    .where('status', 'in', unfinishedStatuses)
-    .orderBy('id')
-    .$if(shouldLock, (query) => query.forNoKeyUpdate())
+): Promise<Pick<NeedRow, 'id' | 'title' | 'category'>[]> {
+  return selectUnfinishedNeeds(database, userId)
+    .select(['id', selectVisibleTitle(userId).as('title'), 'category'])
     .execute();
 }
 
-export function findDispute(
-  database: Database,
-  needId: string,
-  statuses: Selectable<Disputes>['status'][],
-): Promise<{ id: string } | undefined> {
-  return database
-    .selectFrom('disputes')
-    .select('id')
-    .where('needId', '=', needId)
-    .where('status', 'in', statuses)
-    .executeTakeFirst();
+export function lockUnfinishedNeeds(database: Database, userId: string): Promise<NeedRow[]> {
+  return selectUnfinishedNeeds(database, userId).selectAll().forNoKeyUpdate().execute();
 }
 
 export async function anonymizeReviews(database: Database, authorId: string): Promise<void> {

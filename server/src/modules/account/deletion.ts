@@ -4,13 +4,15 @@ import { runInTransaction, type UnitOfWork } from '../../database/unit-of-work.j
 import type { Dependencies } from '../../dependencies.js';
 import { ProblemError } from '../../http/problem.js';
 import { enqueueJob } from '../../jobs/job.js';
-import { unresolvedDisputeStatuses } from '../disputes/rules.js';
+import { listNeedDisputes } from '../disputes/queries.js';
+import { isUnresolved } from '../disputes/rules.js';
 import { openDispute } from '../disputes/service.js';
-import { closeOpenNeed } from '../needs/closing.js';
+import { closeNeedsAndQuotes } from '../needs/closing.js';
+import { getOtherPartyIds } from '../needs/parties.js';
 import type { NeedRow } from '../needs/transition-queries.js';
 import { systemActor } from '../needs/transitions.js';
 import { notifyUsers } from '../notifications/notify.js';
-import { withdrawActiveQuotes } from '../quotes/withdrawal.js';
+import { getUser } from '../users/queries.js';
 import * as queries from './deletion-queries.js';
 import { eraseUser } from './erasure.js';
 import { advanceDeletionJob } from './jobs.js';
@@ -29,27 +31,18 @@ export async function getDeletionStatus(
   database: Database,
   userId: string,
 ): Promise<DeletionStatus> {
-  const { deletionRequestedAt, erasedAt } = await queries.findUser(database, userId);
+  const { deletionRequestedAt, erasedAt } = await getUser(database, userId);
   if (erasedAt) return { status: 'erased', escalatesAt: null, unfinishedNeeds: [] };
 
-  const unfinishedNeeds = await queries.listUnfinishedNeeds(database, userId, {
-    shouldLock: false,
-  });
+  const unfinishedNeeds = await queries.listUnfinishedNeeds(database, userId);
   return deletionRequestedAt
     ? { status: 'pending', escalatesAt: getEscalationTime(deletionRequestedAt), unfinishedNeeds }
     : { status: 'not_requested', escalatesAt: null, unfinishedNeeds };
 }
 
-async function closeNeedsAndQuotes(unitOfWork: UnitOfWork, userId: string): Promise<void> {
-  for (const need of await queries.lockOpenNeeds(unitOfWork.database, userId)) {
-    await closeOpenNeed(unitOfWork, need, 'cancel', { role: 'client', userId });
-  }
-  await withdrawActiveQuotes(unitOfWork, userId);
-}
-
 async function requireNoUnresolvedDispute(database: Database, needs: NeedRow[]): Promise<void> {
   for (const need of needs) {
-    const dispute = await queries.findDispute(database, need.id, unresolvedDisputeStatuses);
+    const dispute = (await listNeedDisputes(database, need.id)).find(isUnresolved);
     if (dispute) {
       throw new ProblemError(
         'deletion_blocked_by_dispute',
@@ -62,19 +55,19 @@ async function requireNoUnresolvedDispute(database: Database, needs: NeedRow[]):
 
 async function recordDeletionRequest(unitOfWork: UnitOfWork, userId: string): Promise<void> {
   const { database, now } = unitOfWork;
-  // Closing comes first, so that a need awarded at the same moment is counted as unfinished.
-  await closeNeedsAndQuotes(unitOfWork, userId);
-  const unfinishedNeeds = await queries.listUnfinishedNeeds(database, userId, { shouldLock: true });
   const isFirstRequest = await queries.markDeletionRequested(database, userId, now);
   if (!isFirstRequest) return;
 
+  // Closing comes first, so that a need awarded at the same moment is counted as unfinished.
+  await closeNeedsAndQuotes(unitOfWork, userId, { role: 'client', userId });
+  const unfinishedNeeds = await queries.lockUnfinishedNeeds(database, userId);
   await requireNoUnresolvedDispute(database, unfinishedNeeds);
   await queries.anonymizeReviews(database, userId);
-  for (const { id: needId, clientId, awardedProviderId } of unfinishedNeeds) {
-    const otherPartyIds = [clientId, awardedProviderId].filter(
-      (id): id is string => id !== null && id !== userId,
-    );
-    await notifyUsers(unitOfWork, otherPartyIds, { kind: 'deletion_requested', needId });
+  for (const need of unfinishedNeeds) {
+    await notifyUsers(unitOfWork, getOtherPartyIds(need, userId), {
+      kind: 'deletion_requested',
+      needId: need.id,
+    });
   }
   const runAt = unfinishedNeeds.length > 0 ? getEscalationTime(now) : now;
   await enqueueJob(database, advanceDeletionJob, { userId }, { runAt });
@@ -85,7 +78,8 @@ async function recordDeletionRequest(unitOfWork: UnitOfWork, userId: string): Pr
 async function escalateNeed(unitOfWork: UnitOfWork, need: NeedRow): Promise<boolean> {
   if (need.status === 'disputed') return true;
   // A need whose charge failed after a resolution cannot be disputed again.
-  if (await queries.findDispute(unitOfWork.database, need.id, ['resolved_provider'])) return false;
+  const disputes = await listNeedDisputes(unitOfWork.database, need.id);
+  if (disputes.some(({ status }) => status === 'resolved_provider')) return false;
   await openDispute(unitOfWork, need, systemActor, {
     reason: 'other',
     description: null,
@@ -100,13 +94,12 @@ export function advanceDeletion(
 ): Promise<void> {
   return runInTransaction(dependencies, async (unitOfWork) => {
     const { database, now } = unitOfWork;
-    const user = await queries.findUser(database, userId);
+    const user = await getUser(database, userId);
     if (user.deletionRequestedAt === null) return;
 
-    await closeNeedsAndQuotes(unitOfWork, userId);
     const isOverdue = now >= getEscalationTime(user.deletionRequestedAt);
     let isDelayed = false;
-    for (const need of await queries.listUnfinishedNeeds(database, userId, { shouldLock: true })) {
+    for (const need of await queries.lockUnfinishedNeeds(database, userId)) {
       if (!isOverdue || (await escalateNeed(unitOfWork, need))) isDelayed = true;
     }
     if (!isDelayed) await eraseUser(unitOfWork, dependencies.config, user);

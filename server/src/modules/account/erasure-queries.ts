@@ -54,6 +54,11 @@ export async function eraseAuthoredText(database: Database, userId: string): Pro
     .set({ description: '' })
     .where('reporterId', '=', userId)
     .execute();
+  await database
+    .updateTable('reports')
+    .set({ contentTitle: null, contentText: '' })
+    .where('authorId', '=', userId)
+    .execute();
   // A resolution note is support's record for both parties, and outlives the agent's account.
   await database
     .updateTable('disputeEvents')
@@ -70,15 +75,22 @@ export async function eraseReviewText(database: Database, userId: string): Promi
     { authorColumn: 'awardedProviderId', targetRole: 'client' },
   ] as const;
   for (const { authorColumn, targetRole } of roles) {
+    const reviewIds = database
+      .selectFrom('reviews')
+      .innerJoin('needs', 'needs.id', 'reviews.needId')
+      .select('reviews.id')
+      .where(authorColumn, '=', userId)
+      .where('targetRole', '=', targetRole);
     await database
       .updateTable('reviews')
       .set({ text: '', authorId: null })
-      .where('targetRole', '=', targetRole)
-      .where(
-        'needId',
-        'in',
-        database.selectFrom('needs').select('id').where(authorColumn, '=', userId),
-      )
+      .where('id', 'in', reviewIds)
+      .execute();
+    await database
+      .updateTable('reports')
+      .set({ contentText: '' })
+      .where('targetType', '=', 'review')
+      .where('targetId', 'in', reviewIds)
       .execute();
   }
 }
@@ -97,7 +109,9 @@ export async function deletePrivateRows(database: Database, userId: string): Pro
   }
   await database
     .deleteFrom('blocks')
-    .where((eb) => eb.or([eb('blockerId', '=', userId), eb('blockedId', '=', userId)]))
+    .where((builder) =>
+      builder.or([builder('blockerId', '=', userId), builder('blockedId', '=', userId)]),
+    )
     .execute();
 }
 
@@ -109,13 +123,16 @@ export async function deleteCounterpartyResponses(
   await database
     .deleteFrom('idempotentResponses')
     .using('threads')
-    .where((eb) =>
-      eb.or([eb('threads.clientId', '=', userId), eb('threads.providerId', '=', userId)]),
+    .where((builder) =>
+      builder.or([
+        builder('threads.clientId', '=', userId),
+        builder('threads.providerId', '=', userId),
+      ]),
     )
-    .where((eb) =>
-      eb('idempotentResponses.userId', 'in', [
-        eb.ref('threads.clientId'),
-        eb.ref('threads.providerId'),
+    .where((builder) =>
+      builder('idempotentResponses.userId', 'in', [
+        builder.ref('threads.clientId'),
+        builder.ref('threads.providerId'),
       ]),
     )
     .where('responseJson', '~', sql<string>`concat(threads.need_id, '|', ${userId}::text)`)

@@ -4,7 +4,7 @@ import type { UnitOfWork } from '../../database/unit-of-work.js';
 import { enqueueJob } from '../../jobs/job.js';
 import { hashSubject } from '../auth/service.js';
 import { deletePhotoFiles } from '../photos/files.js';
-import type { UserRow } from './deletion-queries.js';
+import type { UserRow } from '../users/queries.js';
 import * as queries from './erasure-queries.js';
 import { advanceDeletionJob } from './jobs.js';
 

@@ -59,17 +59,22 @@ export const exportQueries: Record<string, ExportQuery> = {
       .selectFrom('visits')
       .innerJoin('needs', 'needs.id', 'visits.needId')
       .select(['needId', 'scheduledAt', 'confirmedAt'])
-      .where((eb) => eb.or([eb('clientId', '=', userId), eb('awardedProviderId', '=', userId)]))
+      .where((builder) =>
+        builder.or([builder('clientId', '=', userId), builder('awardedProviderId', '=', userId)]),
+      )
       .orderBy('scheduledAt'),
   payments: (database, userId) =>
     database
       .selectFrom('payments')
       .innerJoin('needs', 'needs.id', 'payments.needId')
       .select(['needId', 'amountCents', 'payments.status', 'payments.createdAt'])
-      .where((eb) =>
-        eb.or([
-          eb('clientId', '=', userId),
-          eb.and([eb('awardedProviderId', '=', userId), eb('payments.status', '=', 'succeeded')]),
+      .where((builder) =>
+        builder.or([
+          builder('clientId', '=', userId),
+          builder.and([
+            builder('awardedProviderId', '=', userId),
+            builder('payments.status', '=', 'succeeded'),
+          ]),
         ]),
       )
       .orderBy('payments.createdAt'),
@@ -91,6 +96,12 @@ export const exportQueries: Record<string, ExportQuery> = {
       .select(['needId', 'targetRole', 'stars', 'text', 'createdAt'])
       .where('targetId', '=', userId)
       .where('hiddenReason', 'is', null)
+      .orderBy('createdAt'),
+  disputes: (database, userId) =>
+    database
+      .selectFrom('disputes')
+      .select(['id', 'needId', 'reason', 'status', 'createdAt'])
+      .where('openedBy', '=', userId)
       .orderBy('createdAt'),
   disputeStatements: (database, userId) =>
     database
@@ -123,6 +134,8 @@ export const exportQueries: Record<string, ExportQuery> = {
       .select(['id', 'createdAt'])
       .where('ownerId', '=', userId)
       .orderBy('createdAt'),
+  pushTokens: (database, userId) =>
+    database.selectFrom('pushTokens').select('token').where('userId', '=', userId),
   mutedNotifications: (database, userId) =>
     database
       .selectFrom('mutedNotificationGroups')

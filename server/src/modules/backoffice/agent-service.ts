@@ -5,8 +5,8 @@ import { idSchema } from '../../http/schemas.js';
 import { verifyIdToken } from '../auth/id-token.js';
 import { findOrCreateUser } from '../auth/queries.js';
 import { issueToken } from '../auth/service.js';
-import { updateUser } from '../users/queries.js';
-import { deleteAgentTokens, findUserBy } from './agent-queries.js';
+import { findUnerasedUser, updateUser } from '../users/queries.js';
+import { deleteAgentTokens } from './agent-queries.js';
 import { recordAuditEntry } from './audit-service.js';
 import type { Agent } from './schemas.js';
 
@@ -18,7 +18,7 @@ export async function signInAgent(
 ): Promise<{ token: string; agent: Agent }> {
   const { config, database, clock } = dependencies;
   const authSubject = await verifyIdToken(dependencies, idToken, [config.googleWebClientId]);
-  const user = await findUserBy(database, 'authSubject', authSubject);
+  const user = await findUnerasedUser(database, 'authSubject', authSubject);
   if (!user?.isAgent) throw new ProblemError('forbidden', 'the subject is not an agent');
   if (user.suspensionReason !== null) {
     throw new ProblemError('account_suspended', `user ${user.id} is suspended`);
@@ -31,8 +31,8 @@ async function findUserId(
   idOrSubject: string,
 ): Promise<string | undefined> {
   const isId = idSchema.safeParse(idOrSubject).success;
-  const userById = isId ? await findUserBy(database, 'id', idOrSubject) : undefined;
-  return (userById ?? (await findUserBy(database, 'authSubject', idOrSubject)))?.id;
+  const userById = isId ? await findUnerasedUser(database, 'id', idOrSubject) : undefined;
+  return (userById ?? (await findUnerasedUser(database, 'authSubject', idOrSubject)))?.id;
 }
 
 /** With `displayName`, an unknown subject gets an account, so that an agent needs no phone app. */

@@ -9,7 +9,7 @@ export interface QueueRange {
   limit: number;
 }
 
-export interface PersonRow {
+interface PersonRow {
   id: string;
   displayName: string | null;
   phone: string | null;
@@ -54,7 +54,3 @@ export function countWaitingCases(
     ])
     .executeTakeFirstOrThrow();
 }
-
-export const needPhotoIds = sql<string[]>`array(
-  select photo_id from need_photos where need_id = needs.id order by position
-)`;

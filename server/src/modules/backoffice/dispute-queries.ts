@@ -4,12 +4,12 @@ import type {
   Category,
   DisputeReason,
   DisputeStatus,
-  Messages,
   Needs,
   Quotes,
 } from '../../database/generated/schema.js';
 import type { DisputeRow } from '../disputes/queries.js';
-import { executeQueueQuery, needPhotoIds, type QueueRange } from './case-queries.js';
+import { selectNeedPhotoIds } from '../needs/content-queries.js';
+import { executeQueueQuery, type QueueRange } from './case-queries.js';
 
 export interface DisputeSummaryRow extends DisputeRow {
   title: string;
@@ -45,7 +45,7 @@ export function getNeedWithPhotos(
   return database
     .selectFrom('needs')
     .selectAll()
-    .select(needPhotoIds.as('photos'))
+    .select(selectNeedPhotoIds().as('photos'))
     .where('id', '=', needId)
     .executeTakeFirstOrThrow();
 }
@@ -57,23 +57,4 @@ export function getAwardedQuote(database: Database, needId: string): Promise<Sel
     .selectAll('quotes')
     .where('needs.id', '=', needId)
     .executeTakeFirstOrThrow();
-}
-
-/** The thread of the awarded provider only, newest first. */
-export function listAwardedThreadMessages(
-  database: Database,
-  needId: string,
-  { beforeSequence, limit }: { beforeSequence?: number; limit: number },
-): Promise<Selectable<Messages>[]> {
-  const providerId = database
-    .selectFrom('needs')
-    .select('awardedProviderId')
-    .where('id', '=', needId);
-  let query = database
-    .selectFrom('messages')
-    .selectAll()
-    .where('needId', '=', needId)
-    .where('providerId', '=', providerId);
-  if (beforeSequence !== undefined) query = query.where('sequence', '<', beforeSequence);
-  return query.orderBy('sequence', 'desc').limit(limit).execute();
 }

@@ -5,7 +5,7 @@ import {
   disputeReasonSchema,
   disputeStatusSchema,
 } from '../disputes/schemas.js';
-import { needStatusSchema } from '../needs/status-schema.js';
+import { needStatusSchema } from '../needs/state-schemas.js';
 import { paymentSchema } from '../payments/schemas.js';
 import {
   caseContactSchema,

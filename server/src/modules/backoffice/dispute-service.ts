@@ -1,12 +1,12 @@
-import { z } from 'zod';
 import type { Database } from '../../database/database.js';
 import type { DisputeStatus } from '../../database/generated/schema.js';
 import type { UnitOfWork } from '../../database/unit-of-work.js';
-import { createPage, decodeCursor, type Page, type PageQuery } from '../../http/pagination.js';
+import type { Page, PageQuery } from '../../http/pagination.js';
 import { requireFound } from '../../http/problem.js';
+import { getMessageRowPage } from '../chat/service.js';
+import { resolveDispute, takeDisputeIntoReview } from '../disputes/decisions.js';
 import { presentDisputeEvents } from '../disputes/presentation.js';
 import { findDispute, listDisputeEvents } from '../disputes/queries.js';
-import { resolveDispute, takeDisputeIntoReview } from '../disputes/resolution.js';
 import { isUnresolved, unresolvedDisputeStatuses } from '../disputes/rules.js';
 import { findCurrentPayment } from '../payments/queries.js';
 import { recordAuditEntry } from './audit-service.js';
@@ -27,8 +27,6 @@ const actionsByStatus: Record<DisputeStatus, DisputeCase['allowedActions']> = {
   resolved_provider: [],
   closed: [],
 };
-
-const messageCursorSchema = z.object({ sequence: z.int32() });
 
 export function createDisputeQueue(
   database: Database,
@@ -71,14 +69,11 @@ export async function getDisputeCase(
 export async function getDisputeMessagePage(
   database: Database,
   disputeId: string,
-  { cursor, limit }: PageQuery,
+  query: PageQuery,
 ): Promise<Page<CaseMessage>> {
   const { needId } = requireFound(await findDispute(database, disputeId), `dispute ${disputeId}`);
-  const rows = await queries.listAwardedThreadMessages(database, needId, {
-    beforeSequence: decodeCursor(messageCursorSchema, cursor)?.sequence,
-    limit: limit + 1,
-  });
-  const { items, nextCursor } = createPage(rows, limit, ({ sequence }) => ({ sequence }));
+  const { providerId } = await queries.getAwardedQuote(database, needId);
+  const { items, nextCursor } = await getMessageRowPage(database, { needId, providerId }, query);
   return {
     items: items.map((message) => ({
       ...message,

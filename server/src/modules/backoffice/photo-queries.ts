@@ -14,19 +14,19 @@ export async function findDocumentVerificationId(
   return document?.verificationId;
 }
 
-/** True for a dispute's photo, and for the photo of a disputed or reported need. */
+/** True for the photo of a dispute, of a report or of a disputed need. */
 export async function isEvidencePhoto(database: Database, photoId: string): Promise<boolean> {
-  const needPhotos = database
-    .selectFrom('needPhotos')
-    .select('photoId')
-    .where('photoId', '=', photoId);
   const row = await database
     .selectFrom('disputePhotos')
     .select('photoId')
     .where('photoId', '=', photoId)
-    .unionAll(needPhotos.innerJoin('disputes', 'disputes.needId', 'needPhotos.needId'))
+    .unionAll(database.selectFrom('reportPhotos').select('photoId').where('photoId', '=', photoId))
     .unionAll(
-      needPhotos.innerJoin('reports', 'targetId', 'needId').where('targetType', '=', 'need'),
+      database
+        .selectFrom('needPhotos')
+        .innerJoin('disputes', 'disputes.needId', 'needPhotos.needId')
+        .select('photoId')
+        .where('photoId', '=', photoId),
     )
     .limit(1)
     .executeTakeFirst();

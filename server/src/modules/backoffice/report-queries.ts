@@ -1,15 +1,8 @@
 import type { Database } from '../../database/database.js';
 import type { ReportRow } from '../reports/queries.js';
-import { executeQueueQuery, needPhotoIds, type QueueRange } from './case-queries.js';
+import { executeQueueQuery, type QueueRange } from './case-queries.js';
 
 export type ReportSummaryRow = ReportRow & { authorName: string | null };
-
-interface ReportedContent {
-  title?: string | null;
-  text: string;
-  stars?: number;
-  photos?: string[];
-}
 
 export function listReports(
   database: Database,
@@ -37,37 +30,4 @@ export async function countOpenReports(
     .where((report) => report.and({ targetType, targetId, status: 'open' }))
     .executeTakeFirstOrThrow();
   return count;
-}
-
-export function findReportedContent(
-  database: Database,
-  { targetType, targetId }: ReportRow,
-): Promise<ReportedContent | undefined> {
-  switch (targetType) {
-    case 'need':
-      return database
-        .selectFrom('needs')
-        .select(['title', 'description as text', needPhotoIds.as('photos')])
-        .where('id', '=', targetId)
-        .executeTakeFirst();
-    case 'profile':
-      return database
-        .selectFrom('providerProfiles')
-        .innerJoin('users', 'users.id', 'userId')
-        .select(['displayName as title', 'bio as text'])
-        .where('userId', '=', targetId)
-        .executeTakeFirst();
-    case 'review':
-      return database
-        .selectFrom('reviews')
-        .select(['text', 'stars'])
-        .where('id', '=', targetId)
-        .executeTakeFirst();
-    case 'message':
-      return database
-        .selectFrom('messages')
-        .select('body as text')
-        .where('id', '=', targetId)
-        .executeTakeFirst();
-  }
 }

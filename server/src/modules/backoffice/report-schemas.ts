@@ -36,6 +36,7 @@ export const reportCaseSchema = caseSchema
     reporter: z.union([casePersonSchema, z.null()]),
     /** Null for an anonymised review. */
     author: z.union([casePersonSchema, z.null()]),
+    /** As it was when it was reported. */
     content: z.object({
       title: z.string().nullable(),
       text: z.string(),

@@ -1,19 +1,27 @@
 import type { Database } from '../../database/database.js';
 import type { UnitOfWork } from '../../database/unit-of-work.js';
 import { requireFound } from '../../http/problem.js';
-import { dismissReport, hideReportedContent, suspendReportedAuthor } from '../reports/decisions.js';
-import { findReport } from '../reports/queries.js';
+import {
+  dismissReport,
+  hideReportedContent,
+  listReportPartyIds,
+  suspendReportedAuthor,
+} from '../reports/decisions.js';
+import { findReport, listReportPhotoIds, type ReportRow } from '../reports/queries.js';
+import { findUnerasedUser } from '../users/queries.js';
 import { recordAuditEntry } from './audit-service.js';
 import { getPerson } from './case-queries.js';
 import { getCaseFields, type Queue } from './case-service.js';
 import * as queries from './report-queries.js';
 import type { ReportCase, ReportDecision, ReportFilter } from './report-schemas.js';
 
-const emptyContent = { title: null, text: '', stars: null, photos: [] };
-
-function listActions(isOpen: boolean, hasAuthor: boolean): ReportCase['allowedActions'] {
-  if (!isOpen) return [];
-  return hasAuthor
+async function listActions(
+  database: Database,
+  { status, authorId }: ReportRow,
+): Promise<ReportCase['allowedActions']> {
+  if (status !== 'open') return [];
+  const author = authorId && (await findUnerasedUser(database, 'id', authorId));
+  return author
     ? ['dismiss_report', 'hide_content', 'suspend_author']
     : ['dismiss_report', 'hide_content'];
 }
@@ -38,8 +46,8 @@ export async function getReportCase(
   const { reporterId, authorId } = report;
   const caseFields = await getCaseFields(database, report, {
     agentId,
-    partyIds: [reporterId, authorId],
-    actions: listActions(report.status === 'open', authorId !== null),
+    partyIds: await listReportPartyIds(database, report),
+    actions: await listActions(database, report),
     queue: createReportQueue(database, filter),
   });
   return {
@@ -47,7 +55,12 @@ export async function getReportCase(
     ...caseFields,
     reporter: authorId === agentId ? null : await getPerson(database, reporterId),
     author: authorId === null ? null : await getPerson(database, authorId),
-    content: { ...emptyContent, ...(await queries.findReportedContent(database, report)) },
+    content: {
+      title: report.contentTitle,
+      text: report.contentText,
+      stars: report.contentStars,
+      photos: await listReportPhotoIds(database, reportId),
+    },
     openReportCount: await queries.countOpenReports(database, report),
   };
 }

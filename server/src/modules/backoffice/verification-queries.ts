@@ -35,7 +35,6 @@ export function listVerifications(
     .innerJoin('providerProfiles', 'providerProfiles.userId', 'users.id')
     .selectAll('verifications')
     .select(['displayName as providerName', 'categories', documentCount.as('documentCount')])
-    .$narrowType<{ categories: Category[] }>()
     .where('status', '=', status);
   if (search) {
     const nameAndPhone = foldText(sql`concat(display_name, phone)`);
@@ -53,7 +52,6 @@ export function findVerificationWithProfile(
     .innerJoin('providerProfiles', 'providerProfiles.userId', 'verifications.userId')
     .selectAll('verifications')
     .select(['categories', 'bio'])
-    .$narrowType<{ categories: Category[] }>()
     .where('id', '=', verificationId)
     .executeTakeFirst();
 }

@@ -1,4 +1,5 @@
-import { type Expression, sql, type SqlBool } from 'kysely';
+import { sql, type Expression, type SqlBool } from 'kysely';
+import type { Database } from '../../database/database.js';
 
 type UserId = string | Expression<string>;
 
@@ -9,4 +10,15 @@ export function isBlockedBetween(firstUserId: UserId, secondUserId: UserId): Exp
     where (blocker_id = ${firstUserId} and blocked_id = ${secondUserId})
        or (blocker_id = ${secondUserId} and blocked_id = ${firstUserId})
   )`;
+}
+
+export async function hasBlockBetween(
+  database: Database,
+  firstUserId: string,
+  secondUserId: string,
+): Promise<boolean> {
+  const { isBlocked } = await database
+    .selectNoFrom(sql<boolean>`${isBlockedBetween(firstUserId, secondUserId)}`.as('isBlocked'))
+    .executeTakeFirstOrThrow();
+  return isBlocked;
 }

@@ -3,18 +3,6 @@ import { isAfterCursor, type TimeCursor } from '../../database/cursor.js';
 import type { Database } from '../../database/database.js';
 import type { Blocks } from '../../database/generated/schema.js';
 
-export function findBlockableUser(
-  database: Database,
-  userId: string,
-): Promise<{ id: string } | undefined> {
-  return database
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', userId)
-    .where('erasedAt', 'is', null)
-    .executeTakeFirst();
-}
-
 /** A new quote holds a share lock on its provider's profile, so this waits for any in progress. */
 export async function lockProviderProfiles(database: Database, userIds: string[]): Promise<void> {
   await database
@@ -52,12 +40,12 @@ export function listBlockRows(
   cursor: TimeCursor | undefined,
   rowCount: number,
 ): Promise<{ userId: string; displayName: string | null; createdAt: Date }[]> {
-  // Only users who share a thread know each other's name, and a block must not reveal one.
-  const knownName = sql<string | null>`case when exists (
-    select from threads
-    where (client_id = ${blockerId} and provider_id = users.id)
-       or (provider_id = ${blockerId} and client_id = users.id)
-  ) then users.display_name end`;
+  // A block must not reveal a name. A client knows who has quoted, and a provider who has accepted.
+  const knownName = sql<string | null>`case
+    when exists (select from threads where client_id = ${blockerId} and provider_id = users.id)
+      or exists (select from needs where awarded_provider_id = ${blockerId} and client_id = users.id)
+    then users.display_name
+  end`;
   return database
     .selectFrom('blocks')
     .innerJoin('users', 'users.id', 'blocks.blockedId')

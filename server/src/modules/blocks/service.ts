@@ -3,19 +3,14 @@ import type { UnitOfWork } from '../../database/unit-of-work.js';
 import {
   createPage,
   decodeCursor,
+  timeCursorSchema,
   type Page,
   type PageQuery,
-  timeCursorSchema,
 } from '../../http/pagination.js';
 import { ProblemError, requireFound } from '../../http/problem.js';
 import { withdrawActiveQuotes } from '../quotes/withdrawal.js';
-import {
-  deleteBlock,
-  findBlockableUser,
-  insertBlock,
-  listBlockRows,
-  lockProviderProfiles,
-} from './queries.js';
+import { findUnerasedUser } from '../users/queries.js';
+import { deleteBlock, insertBlock, listBlockRows, lockProviderProfiles } from './queries.js';
 import type { Block } from './schemas.js';
 
 export async function listBlocks(
@@ -41,7 +36,7 @@ export async function blockUser(
   if (blockerId === blockedId) {
     throw new ProblemError('forbidden', `userId ${blockedId} is the signed-in user`);
   }
-  requireFound(await findBlockableUser(database, blockedId), `user ${blockedId}`);
+  requireFound(await findUnerasedUser(database, 'id', blockedId), `user ${blockedId}`);
   await lockProviderProfiles(database, [blockerId, blockedId]);
   await insertBlock(database, { blockerId, blockedId, createdAt: now });
   // One account can hold both roles, so either user may have quoted on the other's needs.

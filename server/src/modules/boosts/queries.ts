@@ -43,7 +43,7 @@ function selectCredits(
 
 export async function countCredits(database: Database, userId: string): Promise<number> {
   const { count } = await selectCredits(database, userId)
-    .select((eb) => eb.fn.countAll<number>().as('count'))
+    .select((builder) => builder.fn.countAll<number>().as('count'))
     .executeTakeFirstOrThrow();
   return count;
 }

@@ -1,25 +1,25 @@
 import type { Database } from '../../database/database.js';
-import { getErrorCode } from '../../database/errors.js';
+import { isUniqueViolation } from '../../database/errors.js';
 import { runInTransaction, type UnitOfWork } from '../../database/unit-of-work.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { PurchaseVerifier } from '../../gateways/purchase-verifier.js';
-import { ProblemError, requireFound } from '../../http/problem.js';
+import { ProblemError } from '../../http/problem.js';
 import { getEffectiveStatus } from '../needs/state-machine.js';
-import { lockNeed } from '../needs/transition-queries.js';
-import { findOwnQuote, type QuoteRow, updateQuote } from '../quotes/queries.js';
+import type { NeedRow } from '../needs/transition-queries.js';
+import { lockOwnQuote } from '../quotes/locks.js';
+import { updateQuote, type QuoteRow } from '../quotes/queries.js';
 import {
   countCredits,
   findPendingPurchase,
   findPurchaseByTransaction,
   insertPurchase,
   lockCredit,
-  type PurchaseRow,
   updatePurchase,
+  type PurchaseRow,
 } from './queries.js';
 import type { BoostOffer } from './schemas.js';
 
 const BOOST_PRICE_CENTS = 299;
-const UNIQUE_VIOLATION = '23505';
 
 function requireVerifier({ purchaseVerifier }: Dependencies): PurchaseVerifier {
   if (!purchaseVerifier) {
@@ -28,17 +28,8 @@ function requireVerifier({ purchaseVerifier }: Dependencies): PurchaseVerifier {
   return purchaseVerifier;
 }
 
-/** Reads the quote again under its need's lock, which every write to a quote takes. */
-async function lockOwnQuote(
-  { database, now }: UnitOfWork,
-  quoteId: string,
-  userId: string,
-): Promise<{ quote: QuoteRow; isActive: boolean }> {
-  const description = `quote ${quoteId}`;
-  const { needId } = requireFound(await findOwnQuote(database, quoteId, userId), description);
-  const need = requireFound(await lockNeed(database, needId), description);
-  const quote = requireFound(await findOwnQuote(database, quoteId, userId), description);
-  return { quote, isActive: quote.status === 'active' && getEffectiveStatus(need, now) === 'open' };
+function isQuoteActive(quote: QuoteRow, need: NeedRow, now: Date): boolean {
+  return quote.status === 'active' && getEffectiveStatus(need, now) === 'open';
 }
 
 async function findOrCreatePendingPurchase(
@@ -78,7 +69,8 @@ export function startBoost(
 ): Promise<PurchaseRow> {
   requireVerifier(dependencies);
   return runInTransaction(dependencies, async (unitOfWork) => {
-    const { quote, isActive } = await lockOwnQuote(unitOfWork, quoteId, userId);
+    const { need, quote } = await lockOwnQuote(unitOfWork.database, quoteId, userId);
+    const isActive = isQuoteActive(quote, need, unitOfWork.now);
     if (!isActive) throw new ProblemError('quote_not_active', `quote ${quoteId} is not active`);
     if (quote.boosted) throw new ProblemError('already_boosted', `quote ${quoteId} is boosted`);
 
@@ -94,7 +86,8 @@ async function recordStoreTransaction(
   userId: string,
   storeTransactionId: string,
 ): Promise<PurchaseRow> {
-  const { quote, isActive } = await lockOwnQuote(unitOfWork, quoteId, userId);
+  const { need, quote } = await lockOwnQuote(unitOfWork.database, quoteId, userId);
+  const isActive = isQuoteActive(quote, need, unitOfWork.now);
   // The app sends a proof again when the response was lost.
   const recordedPurchase = await findPurchaseByTransaction(unitOfWork.database, storeTransactionId);
   if (recordedPurchase?.quoteId === quoteId) return recordedPurchase;
@@ -123,7 +116,7 @@ export async function confirmBoost(
       recordStoreTransaction(unitOfWork, quoteId, userId, verifiedPurchase.storeTransactionId),
     );
   } catch (error) {
-    if (getErrorCode(error) !== UNIQUE_VIOLATION) throw error;
+    if (!isUniqueViolation(error)) throw error;
     throw new ProblemError('purchase_invalid', 'the store transaction paid for another quote');
   }
 }
@@ -133,7 +126,7 @@ export async function cancelBoost(
   quoteId: string,
   userId: string,
 ): Promise<void> {
-  const { quote } = await lockOwnQuote(unitOfWork, quoteId, userId);
+  const { quote } = await lockOwnQuote(unitOfWork.database, quoteId, userId);
   const purchase = await findPendingPurchase(unitOfWork.database, quote);
   if (purchase) await updatePurchase(unitOfWork.database, purchase.id, { status: 'failed' });
 }

@@ -1,6 +1,3 @@
-import { type JobType, needPayloadSchema } from '../../jobs/job.js';
+import { defineNeedJob } from '../../jobs/job.js';
 
-export const notifyMatchingProvidersJob: JobType<{ needId: string }> = {
-  name: 'notify_matching_providers',
-  payloadSchema: needPayloadSchema,
-};
+export const notifyMatchingProvidersJob = defineNeedJob('notify_matching_providers');

@@ -5,7 +5,7 @@ import type { SendRefusal, ThreadKey } from './thread-queries.js';
 
 export type MessageRow = Selectable<Messages>;
 
-export interface NewMessage extends ThreadKey {
+interface NewMessage extends ThreadKey {
   senderId: string;
   clientMsgId: string;
   body: string;
@@ -14,7 +14,7 @@ export interface NewMessage extends ThreadKey {
   pushAt: Date | null;
 }
 
-export type StoreResult =
+type StoreResult =
   | ({ outcome: 'stored' | 'duplicate' } & Pick<
       MessageRow,
       'id' | 'sequence' | 'recipientId' | 'sentAt'

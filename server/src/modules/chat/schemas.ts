@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createPageSchema } from '../../http/pagination.js';
 import { categorySchema, idSchema, partyRoleSchema } from '../../http/schemas.js';
-import { needStatusSchema } from '../needs/status-schema.js';
+import { needStatusSchema } from '../needs/state-schemas.js';
 import { quoteStatusSchema } from '../quotes/schemas.js';
 
 export const sequenceSchema = z.int32().min(1);

@@ -38,7 +38,6 @@ function presentThread(row: ThreadRow, userId: string): ThreadSummary {
   return {
     ...row,
     viewerRole: isClient ? 'client' : 'provider',
-    needTitle: row.isNeedHidden && !isClient ? '' : row.needTitle,
     otherParty: {
       id: row.otherPartyId,
       displayName: isClient || row.isAwarded ? row.otherPartyName : null,
@@ -79,16 +78,26 @@ export async function getThread(
   };
 }
 
+/** The rows keep the text of hidden messages. The caller has checked who may read the thread. */
+export async function getMessageRowPage(
+  database: Database,
+  key: ThreadKey,
+  { cursor, limit }: PageQuery,
+): Promise<Page<MessageRow>> {
+  const beforeSequence = decodeCursor(sequenceCursorSchema, cursor)?.sequence;
+  const rows = await listMessages(database, key, beforeSequence, limit + 1);
+  return createPage(rows, limit, ({ sequence }) => ({ sequence }));
+}
+
 export async function getMessagePage(
   database: Database,
   userId: string,
   key: ThreadKey,
-  { cursor, limit }: PageQuery,
+  query: PageQuery,
 ): Promise<Page<Message>> {
-  const beforeSequence = decodeCursor(sequenceCursorSchema, cursor)?.sequence;
   if (!(await isThreadParty(database, userId, key))) {
     throw new ProblemError('not_found', `thread of need ${key.needId} was not found`);
   }
-  const rows = await listMessages(database, key, beforeSequence, limit + 1);
-  return createPage(rows.map(presentMessage), limit, ({ sequence }) => ({ sequence }));
+  const { items, nextCursor } = await getMessageRowPage(database, key, query);
+  return { items: items.map(presentMessage), nextCursor };
 }

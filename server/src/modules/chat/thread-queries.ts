@@ -1,8 +1,9 @@
-import { type Expression, type ExpressionBuilder, sql } from 'kysely';
+import { sql, type Expression, type ExpressionBuilder } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { isAfterCursor, type TimeCursor } from '../../database/cursor.js';
 import type { Database } from '../../database/database.js';
 import type { Category, DB, NeedStatus, QuoteStatus } from '../../database/generated/schema.js';
+import { selectVisibleTitle } from '../needs/content-queries.js';
 
 export interface ThreadKey {
   needId: string;
@@ -17,7 +18,6 @@ export interface ThreadRow extends ThreadKey {
   needTitle: string;
   needCategory: Category;
   needStatus: NeedStatus;
-  isNeedHidden: boolean;
   isAwarded: boolean;
   otherPartyId: string;
   otherPartyName: string | null;
@@ -78,10 +78,9 @@ function selectThreads(
       'threads.needId',
       'threads.providerId',
       'threads.lastActivityAt',
-      'needs.title as needTitle',
+      selectVisibleTitle(userId).as('needTitle'),
       'needs.category as needCategory',
       'needs.status as needStatus',
-      sql<boolean>`needs.hidden_reason is not null`.as('isNeedHidden'),
       sql<boolean>`(needs.awarded_provider_id = threads.provider_id) is true`.as('isAwarded'),
       'users.id as otherPartyId',
       'users.displayName as otherPartyName',

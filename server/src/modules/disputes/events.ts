@@ -1,14 +1,14 @@
 import type { DisputeEventKind, NotificationKind } from '../../database/generated/schema.js';
 import type { UnitOfWork } from '../../database/unit-of-work.js';
-import { requireFound } from '../../http/problem.js';
-import { getPartyIds } from '../needs/parties.js';
-import { lockNeed, type NeedRow } from '../needs/transition-queries.js';
+import { lockOwningNeed } from '../needs/locks.js';
+import { getOtherPartyIds } from '../needs/parties.js';
+import type { NeedRow } from '../needs/transition-queries.js';
 import { notifyUsers } from '../notifications/notify.js';
 import {
-  type DisputeRow,
   findDispute,
   insertDisputeEvent,
   updateDisputeStatus,
+  type DisputeRow,
 } from './queries.js';
 
 export interface LockedDispute {
@@ -32,16 +32,16 @@ const notificationKindByEventKind: Record<DisputeEventKind, NotificationKind> = 
   closed: 'dispute_withdrawn',
 };
 
-/** The need's lock guards its disputes, so the dispute is read again once the lock is held. */
 export async function lockDispute(
   { database }: UnitOfWork,
   disputeId: string,
 ): Promise<LockedDispute> {
-  const description = `dispute ${disputeId}`;
-  const { needId } = requireFound(await findDispute(database, disputeId), description);
-  const need = requireFound(await lockNeed(database, needId), description);
-  const dispute = requireFound(await findDispute(database, disputeId), description);
-  return { dispute, need };
+  const { need, row } = await lockOwningNeed(
+    database,
+    () => findDispute(database, disputeId),
+    `dispute ${disputeId}`,
+  );
+  return { need, dispute: row };
 }
 
 /** Adds a step to the timeline, sets the status that it implies and notifies the other parties. */
@@ -55,7 +55,7 @@ export async function recordDisputeEvent(
   if (event.kind !== 'opened' && event.kind !== 'replied') {
     await updateDisputeStatus(database, dispute.id, event.kind);
   }
-  const recipientIds = getPartyIds(need).filter((userId) => userId !== event.actorId);
+  const recipientIds = getOtherPartyIds(need, event.actorId);
   const kind = notificationKindByEventKind[event.kind];
   await notifyUsers(unitOfWork, recipientIds, { kind, needId: need.id });
   unitOfWork.publishEvent({ type: 'need.changed', needId: need.id });

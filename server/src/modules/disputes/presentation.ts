@@ -1,16 +1,13 @@
-import { getPartyRole } from '../needs/state-machine.js';
+import { getActorRole, type NeedParties } from '../needs/parties.js';
 import type { DisputeEventRow, PartyDisputeRow } from './queries.js';
 import { canReplyToDispute, canWithdrawDispute } from './rules.js';
 import type { Dispute, DisputeEvent } from './schemas.js';
 
 /** Replaces each actor's id with a role, so that the parties never learn which agent acted. */
-export function presentDisputeEvents(
-  events: DisputeEventRow[],
-  need: { clientId: string; awardedProviderId: string | null },
-): DisputeEvent[] {
+export function presentDisputeEvents(events: DisputeEventRow[], need: NeedParties): DisputeEvent[] {
   return events.map(({ actorId, ...event }) => ({
     ...event,
-    actorRole: actorId === null ? 'system' : (getPartyRole(need, actorId) ?? 'agent'),
+    actorRole: getActorRole(need, actorId),
   }));
 }
 

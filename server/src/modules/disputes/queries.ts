@@ -1,4 +1,4 @@
-import { type Insertable, type Selectable, sql } from 'kysely';
+import { sql, type Insertable, type Selectable } from 'kysely';
 import type { Database } from '../../database/database.js';
 import type {
   Category,
@@ -6,6 +6,7 @@ import type {
   Disputes,
   DisputeStatus,
 } from '../../database/generated/schema.js';
+import { selectVisibleTitle } from '../needs/content-queries.js';
 
 export type DisputeRow = Selectable<Disputes>;
 export type DisputeEventRow = Selectable<DisputeEvents> & { photos: string[] };
@@ -40,7 +41,7 @@ export function findPartyDispute(
     .innerJoin('users as provider', 'provider.id', 'needs.awardedProviderId')
     .selectAll('disputes')
     .select([
-      'needs.title',
+      selectVisibleTitle(userId).as('title'),
       'needs.category',
       'quotes.amountCents',
       'client.id as clientId',

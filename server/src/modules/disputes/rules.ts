@@ -3,7 +3,8 @@ import type {
   DisputeStatus,
   NeedStatus,
 } from '../../database/generated/schema.js';
-import { getPartyRole, isTransitionAllowed } from '../needs/state-machine.js';
+import { getPartyRole, type NeedParties } from '../needs/parties.js';
+import { isTransitionAllowed } from '../needs/state-machine.js';
 
 // Bounds the timeline, which is sent whole.
 export const MAX_REPLIES_PER_PARTY = 20;
@@ -21,7 +22,7 @@ export function isUnresolved(dispute: { status: DisputeStatus }): boolean {
 
 /** Each party opens at most one dispute, and only a withdrawn one can be followed by another. */
 export function canOpenDispute(
-  need: { status: NeedStatus; clientId: string; awardedProviderId: string | null },
+  need: NeedParties & { status: NeedStatus },
   disputes: DisputeState[],
   userId: string,
 ): boolean {

@@ -6,6 +6,7 @@ import {
   partyRoleSchema,
 } from '../../http/schemas.js';
 import { limits } from '../../limits.js';
+import { actorRoleSchema } from '../needs/state-schemas.js';
 
 export const disputeReasonSchema = z
   .enum(['not_done', 'quality', 'price', 'other'])
@@ -26,7 +27,7 @@ export const disputeEventSchema = z
       'resolved_provider',
       'closed',
     ]),
-    actorRole: z.enum(['client', 'provider', 'agent', 'system']),
+    actorRole: actorRoleSchema,
     text: z.string().nullable(),
     photos: z.array(z.uuid()),
     createdAt: z.date(),
@@ -70,9 +71,3 @@ export const disputeReplySchema = z.object({
   photos: disputePhotosSchema,
 });
 export type DisputeReply = z.infer<typeof disputeReplySchema>;
-
-export const disputeResolutionSchema = z.object({
-  resolution: z.enum(['resolved_client', 'resolved_provider']),
-  note: createTextSchema(limits.decisionTextLength),
-});
-export type DisputeResolution = z.infer<typeof disputeResolutionSchema>;

@@ -2,19 +2,20 @@ import type { Database } from '../../database/database.js';
 import type { UnitOfWork } from '../../database/unit-of-work.js';
 import { ProblemError, requireFound } from '../../http/problem.js';
 import { scheduleAutoCompletion } from '../needs/auto-completion.js';
-import { getPartyRole } from '../needs/state-machine.js';
+import { lockNeedForParty } from '../needs/locks.js';
+import { getPartyRole } from '../needs/parties.js';
 import type { NeedRow } from '../needs/transition-queries.js';
-import { type Actor, lockNeedForParty, transitionNeed } from '../needs/transitions.js';
-import { settleNeed } from '../payments/settlement.js';
+import { transitionNeed, type Actor } from '../needs/transitions.js';
+import { schedulePaymentReminders, settleNeed } from '../payments/settlement.js';
 import { requireOwnPhotos } from '../photos/service.js';
-import { lockDispute, type LockedDispute, recordDisputeEvent } from './events.js';
+import { lockDispute, recordDisputeEvent, type LockedDispute } from './events.js';
 import { presentDispute } from './presentation.js';
 import {
-  type DisputeRow,
   findPartyDispute,
   insertDispute,
   listDisputeEvents,
   listNeedDisputes,
+  type DisputeRow,
 } from './queries.js';
 import { canOpenDispute, canReplyToDispute, canWithdrawDispute, isUnresolved } from './rules.js';
 import type { Dispute, DisputeInput, DisputeReply } from './schemas.js';
@@ -113,9 +114,12 @@ export async function withdrawDispute(
   }
   await recordDisputeEvent(unitOfWork, locked, { kind: 'closed', actorId: userId });
 
-  // An auto-completion job that ran during the dispute did nothing, and a charge may have succeeded.
+  // Jobs that ran during the dispute did nothing, and a charge may have succeeded.
   const need = await transitionNeed(unitOfWork, locked.need, 'withdraw_dispute', locked.actor);
   if (need.status === 'done_by_provider') await scheduleAutoCompletion(unitOfWork, need);
-  if (need.status === 'completed') await settleNeed(unitOfWork, need);
+  if (need.status === 'completed') {
+    await schedulePaymentReminders(unitOfWork, need);
+    await settleNeed(unitOfWork, need);
+  }
   return getDispute(unitOfWork.database, userId, disputeId);
 }

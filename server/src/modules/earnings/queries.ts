@@ -1,7 +1,8 @@
-import { type NotNull, type SelectQueryBuilder, sql } from 'kysely';
+import { sql, type NotNull, type SelectQueryBuilder } from 'kysely';
 import { isAfterCursor, type TimeCursor } from '../../database/cursor.js';
 import type { Database } from '../../database/database.js';
 import type { Category, DB } from '../../database/generated/schema.js';
+import { selectVisibleTitle } from '../needs/content-queries.js';
 
 function selectReceivedPayments(
   database: Database,
@@ -22,10 +23,10 @@ export function sumPaymentsByMonth(
   timeZone: string,
 ): Promise<{ month: string; amountCents: number; needCount: number }[]> {
   return selectReceivedPayments(database, providerId)
-    .select((eb) => [
+    .select((builder) => [
       sql<string>`date_trunc('month', settled_at at time zone ${timeZone})::date`.as('month'),
-      eb.fn.sum<number>('payments.amountCents').as('amountCents'),
-      eb.fn.countAll<number>().as('needCount'),
+      builder.fn.sum<number>('payments.amountCents').as('amountCents'),
+      builder.fn.countAll<number>().as('needCount'),
     ])
     .where('payments.settledAt', '>=', since)
     .groupBy('month')
@@ -41,7 +42,7 @@ export function listPaidNeedRows(
   return selectReceivedPayments(database, providerId)
     .select([
       'needs.id',
-      'needs.title',
+      selectVisibleTitle(providerId).as('title'),
       'needs.category',
       'payments.amountCents',
       'payments.settledAt as paidAt',
@@ -70,9 +71,9 @@ export function countDecidedQuotes(
 ): Promise<{ acceptedCount: number; decidedCount: number }> {
   return database
     .selectFrom('quotes')
-    .select((eb) => [
-      eb.fn.countAll<number>().filterWhere('status', '=', 'accepted').as('acceptedCount'),
-      eb.fn.countAll<number>().as('decidedCount'),
+    .select((builder) => [
+      builder.fn.countAll<number>().filterWhere('status', '=', 'accepted').as('acceptedCount'),
+      builder.fn.countAll<number>().as('decidedCount'),
     ])
     .where('providerId', '=', providerId)
     .where('status', 'in', ['accepted', 'lost'])
@@ -85,9 +86,9 @@ export function sumSavings(
 ): Promise<{ savedCents: number; paidNeedCount: number }> {
   return database
     .selectFrom('needs')
-    .select((eb) => [
+    .select((builder) => [
       sql<number>`coalesce(sum(budget_cents - awarded_amount_cents), 0)`.as('savedCents'),
-      eb.fn.countAll<number>().as('paidNeedCount'),
+      builder.fn.countAll<number>().as('paidNeedCount'),
     ])
     .where('clientId', '=', clientId)
     .where('status', '=', 'paid')

@@ -7,7 +7,7 @@ import { rankCandidates, type Candidate } from './scoring.js';
 import { tokenizeAddress } from './tokens.js';
 import type { Town } from './towns.js';
 
-export interface ResolvedAddress {
+interface ResolvedAddress {
   town: Town;
   alternatives: Town[];
 }

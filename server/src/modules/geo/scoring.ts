@@ -12,7 +12,7 @@ export interface Candidate {
   score: number;
 }
 
-export interface Evidence {
+interface Evidence {
   mentions: Mention[];
   postcodeArea?: PostcodeArea;
 }

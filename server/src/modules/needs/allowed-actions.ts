@@ -3,11 +3,12 @@ import { canOpenDispute } from '../disputes/rules.js';
 import { isReviewEditable } from '../reviews/rules.js';
 import type { User } from '../users/schemas.js';
 import { canConfirmVisit, canProposeVisit } from '../visits/rules.js';
+import { getPartyRole } from './parties.js';
 import type { NeedAction, NeedDetail } from './schemas.js';
-import { getEffectiveStatus, getPartyRole, isTransitionAllowed } from './state-machine.js';
+import { getEffectiveStatus, isTransitionAllowed } from './state-machine.js';
 import type { NeedRow } from './transition-queries.js';
 
-export interface ActionContext extends Pick<
+interface ActionContext extends Pick<
   NeedDetail,
   'viewerVerification' | 'ownQuote' | 'ownReview' | 'visit'
 > {

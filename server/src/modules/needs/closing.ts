@@ -1,7 +1,8 @@
 import type { UnitOfWork } from '../../database/unit-of-work.js';
 import { notifyUsers } from '../notifications/notify.js';
-import { loseActiveQuotes, type NeedRow } from './transition-queries.js';
-import { type Actor, transitionNeed } from './transitions.js';
+import { withdrawActiveQuotes } from '../quotes/withdrawal.js';
+import { lockOpenNeeds, loseActiveQuotes, type NeedRow } from './transition-queries.js';
+import { transitionNeed, type Actor } from './transitions.js';
 
 /** Ends an open need without an award. The caller holds the need's lock. */
 export async function closeOpenNeed(
@@ -18,4 +19,16 @@ export async function closeOpenNeed(
     needId: need.id,
   });
   return closedNeed;
+}
+
+/** Takes a user off the market. Their awarded needs continue. */
+export async function closeNeedsAndQuotes(
+  unitOfWork: UnitOfWork,
+  userId: string,
+  actor: Actor,
+): Promise<void> {
+  for (const need of await lockOpenNeeds(unitOfWork.database, userId)) {
+    await closeOpenNeed(unitOfWork, need, 'cancel', actor);
+  }
+  await withdrawActiveQuotes(unitOfWork, userId);
 }

@@ -1,18 +1,19 @@
 import type { Selectable } from 'kysely';
 import type { NeedEvents } from '../../database/generated/schema.js';
+import { getRatingAverage } from '../reviews/rules.js';
 import type { ClientRecordRow, ProviderQuoteRow } from './detail-queries.js';
+import { getActorRole } from './parties.js';
 import { getSavingsPercent } from './savings.js';
 import type { NeedClient, NeedEvent, NeedProvider, ReceivedQuote } from './schemas.js';
-import { getActorRole } from './state-machine.js';
 import type { NeedRow } from './transition-queries.js';
 
 export function presentProvider(quote: ProviderQuoteRow): NeedProvider {
-  const { providerId, displayName, verification, ratingAvg, ratingCount, completedCount } = quote;
+  const { providerId, displayName, verification, ratingCount, completedCount } = quote;
   return {
     id: providerId,
     displayName,
     isVerified: verification === 'verified',
-    ratingAvg,
+    ratingAvg: getRatingAverage(quote),
     ratingCount,
     completedCount,
   };
@@ -43,6 +44,7 @@ export function presentClient(
     id: need.clientId,
     displayName: isParty ? displayName : null,
     phone: isParty ? phone : null,
+    ratingAvg: getRatingAverage(record),
     awardedPercent: closedCount === 0 ? null : Math.round((awardedCount * 100) / closedCount),
   };
 }

@@ -1,4 +1,4 @@
-import { type Selectable, sql } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import type { Database } from '../../database/database.js';
 import type {
   NeedEvents,
@@ -7,6 +7,7 @@ import type {
   VerificationStatus,
 } from '../../database/generated/schema.js';
 import { isBlockedBetween } from '../blocks/block-queries.js';
+import { selectNeedPhotoIds } from './content-queries.js';
 import type { NeedRow } from './transition-queries.js';
 
 export interface NeedDetailRow extends NeedRow {
@@ -18,7 +19,7 @@ export interface NeedDetailRow extends NeedRow {
 export interface ClientRecordRow {
   displayName: string | null;
   phone: string | null;
-  ratingAvg: number | null;
+  ratingSum: number;
   ratingCount: number;
   paidCount: number;
   awardedCount: number;
@@ -29,7 +30,7 @@ export interface ProviderQuoteRow extends Selectable<Quotes> {
   displayName: string | null;
   phone: string | null;
   verification: VerificationStatus;
-  ratingAvg: number | null;
+  ratingSum: number;
   ratingCount: number;
   completedCount: number;
 }
@@ -43,9 +44,7 @@ export function findNeedDetail(
     .selectFrom('needs')
     .selectAll()
     .select([
-      sql<string[]>`array(
-        select photo_id from need_photos where need_id = needs.id order by position
-      )`.as('photos'),
+      selectNeedPhotoIds().as('photos'),
       sql<boolean>`${isBlockedBetween(sql.ref('needs.clientId'), viewerId)}`.as('isBlocked'),
     ])
     .where('id', '=', needId)
@@ -59,7 +58,7 @@ export function getClientRecord(database: Database, clientId: string): Promise<C
     .select(({ fn }) => [
       'displayName',
       'phone',
-      sql<number | null>`client_rating_sum::float / nullif(client_rating_count, 0)`.as('ratingAvg'),
+      'clientRatingSum as ratingSum',
       'clientRatingCount as ratingCount',
       fn.countAll<number>().filterWhere('status', '=', 'paid').as('paidCount'),
       fn.count<number>('awardedQuoteId').as('awardedCount'),
@@ -80,14 +79,7 @@ export function listProviderQuotes(
     .innerJoin('users', 'users.id', 'quotes.providerId')
     .innerJoin('providerProfiles', 'providerProfiles.userId', 'quotes.providerId')
     .selectAll('quotes')
-    .select([
-      'displayName',
-      'phone',
-      'verification',
-      sql<number | null>`rating_sum::float / nullif(rating_count, 0)`.as('ratingAvg'),
-      'ratingCount',
-      'completedCount',
-    ])
+    .select(['displayName', 'phone', 'verification', 'ratingSum', 'ratingCount', 'completedCount'])
     .where('needId', '=', needId)
     .orderBy('boosted', 'desc')
     .orderBy('amountCents')

@@ -1,7 +1,7 @@
 import type { Database } from '../../database/database.js';
 import type { UnitOfWork } from '../../database/unit-of-work.js';
 import { ProblemError, requireFound } from '../../http/problem.js';
-import { type DisputeRow, listNeedDisputes } from '../disputes/queries.js';
+import { listNeedDisputes, type DisputeRow } from '../disputes/queries.js';
 import { getDistanceKm } from '../geo/distance.js';
 import { findCurrentPayment } from '../payments/queries.js';
 import { findProviderProfile } from '../providers/queries.js';
@@ -16,8 +16,9 @@ import {
   presentReceivedQuotes,
 } from './detail-presentation.js';
 import * as queries from './detail-queries.js';
+import { getPartyRole } from './parties.js';
 import type { NeedDetail } from './schemas.js';
-import { getEffectiveStatus, getPartyRole } from './state-machine.js';
+import { getEffectiveStatus } from './state-machine.js';
 import { createNeedSummary } from './summary.js';
 
 type ReadContext = Pick<UnitOfWork, 'database' | 'now'>;

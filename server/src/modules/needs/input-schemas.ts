@@ -15,10 +15,12 @@ export const needInputSchema = z
     title: createTextSchema(limits.titleLength),
     category: categorySchema,
     description: createTextSchema(limits.descriptionLength),
-    photos: createPhotoIdsSchema(limits.needPhotoCount),
+    photos: createPhotoIdsSchema(limits.needPhotoCount).default([]),
     lat: latitudeSchema,
     lng: longitudeSchema,
-    addressText: createTextSchema(limits.addressLength),
+    addressText: createTextSchema(limits.addressLength)
+      .optional()
+      .describe('The nearest town, when absent'),
     budgetCents: createIntegerSchema(limits.budgetCents),
     deadlineDays: createIntegerSchema(limits.deadlineDays),
   })

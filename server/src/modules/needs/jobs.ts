@@ -1,15 +1,7 @@
-import { type JobType, needPayloadSchema } from '../../jobs/job.js';
+import { defineNeedJob } from '../../jobs/job.js';
 
-type NeedJobType = JobType<{ needId: string }>;
+export const expireNeedJob = defineNeedJob('expire_need');
 
-export const expireNeedJob: NeedJobType = { name: 'expire_need', payloadSchema: needPayloadSchema };
+export const autoCompleteNeedJob = defineNeedJob('auto_complete_need');
 
-export const autoCompleteNeedJob: NeedJobType = {
-  name: 'auto_complete_need',
-  payloadSchema: needPayloadSchema,
-};
-
-export const suggestHigherBudgetJob: NeedJobType = {
-  name: 'suggest_higher_budget',
-  payloadSchema: needPayloadSchema,
-};
+export const suggestHigherBudgetJob = defineNeedJob('suggest_higher_budget');

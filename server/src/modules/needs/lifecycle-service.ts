@@ -3,29 +3,17 @@ import type { UnitOfWork } from '../../database/unit-of-work.js';
 import { ProblemError } from '../../http/problem.js';
 import { athensTime } from '../../utils/athens-time.js';
 import { notifyUsers } from '../notifications/notify.js';
+import { hasNotificationSince } from '../notifications/queries.js';
 import { schedulePaymentReminders } from '../payments/settlement.js';
+import { listActiveQuotes } from '../quotes/queries.js';
 import { AUTO_COMPLETION_DAYS, scheduleAutoCompletion } from './auto-completion.js';
 import { shouldSuggestHigherBudget } from './budget-suggestion.js';
 import { closeOpenNeed } from './closing.js';
 import type { Acceptance } from './input-schemas.js';
-import { hasNotification, listQuoteStatuses } from './posting-queries.js';
-import {
-  acceptActiveQuote,
-  lockNeed,
-  loseActiveQuotes,
-  type NeedRow,
-  updateNeed,
-} from './transition-queries.js';
-import {
-  lockNeedForParty,
-  lockOpenNeedForClient,
-  systemActor,
-  transitionNeed,
-} from './transitions.js';
-
-function getAwardedProviderIds(need: NeedRow): string[] {
-  return need.awardedProviderId === null ? [] : [need.awardedProviderId];
-}
+import { lockNeedForParty, lockOpenNeedForClient } from './locks.js';
+import { getOtherPartyIds, getPartyIds } from './parties.js';
+import { acceptActiveQuote, lockNeed, loseActiveQuotes, updateNeed } from './transition-queries.js';
+import { systemActor, transitionNeed } from './transitions.js';
 
 export async function acceptQuote(
   unitOfWork: UnitOfWork,
@@ -85,7 +73,10 @@ export async function markReceived(
   const { need, actor } = await lockNeedForParty(unitOfWork, needId, clientId);
   const completedNeed = await transitionNeed(unitOfWork, need, 'mark_received', actor);
   await schedulePaymentReminders(unitOfWork, completedNeed);
-  await notifyUsers(unitOfWork, getAwardedProviderIds(need), { kind: 'work_received', needId });
+  await notifyUsers(unitOfWork, getOtherPartyIds(need, clientId), {
+    kind: 'work_received',
+    needId,
+  });
 }
 
 export async function expireNeedIfDue(unitOfWork: UnitOfWork, needId: string): Promise<void> {
@@ -100,17 +91,18 @@ export async function autoCompleteNeedIfDue(unitOfWork: UnitOfWork, needId: stri
   if (need.autoCompleteAt === null || need.autoCompleteAt > unitOfWork.now) return;
   const completedNeed = await transitionNeed(unitOfWork, need, 'auto_complete', systemActor);
   await schedulePaymentReminders(unitOfWork, completedNeed);
-  const partyIds = [need.clientId, ...getAwardedProviderIds(need)];
-  await notifyUsers(unitOfWork, partyIds, { kind: 'auto_completed', needId });
+
+  await notifyUsers(unitOfWork, getPartyIds(need), { kind: 'auto_completed', needId });
 }
 
 export async function suggestHigherBudget(unitOfWork: UnitOfWork, needId: string): Promise<void> {
   const { database, now } = unitOfWork;
   const need = await lockNeed(database, needId);
-  const quotes = await listQuoteStatuses(database, needId);
-  const activeQuoteCount = quotes.filter((quote) => quote.status === 'active').length;
-  if (!need || !shouldSuggestHigherBudget(need, activeQuoteCount, now)) return;
-  if (await hasNotification(database, need.clientId, needId, 'no_quotes')) return;
-  await notifyUsers(unitOfWork, [need.clientId], { kind: 'no_quotes', needId });
+  const activeQuotes = await listActiveQuotes(database, needId);
+  if (!need || !shouldSuggestHigherBudget(need, activeQuotes.length, now)) return;
+  const content = { kind: 'no_quotes', needId } as const;
+  if (await hasNotificationSince(database, { ...content, userId: need.clientId }, need.createdAt))
+    return;
+  await notifyUsers(unitOfWork, [need.clientId], content);
   unitOfWork.publishEvent({ type: 'need.changed', needId });
 }

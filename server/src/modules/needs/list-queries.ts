@@ -6,7 +6,7 @@ import type { NeedRow } from './transition-queries.js';
 const needGroups = ['waiting', 'open', 'in_progress', 'finished'] as const;
 type NeedGroup = (typeof needGroups)[number];
 
-export interface ClientNeedRow extends NeedRow {
+interface ClientNeedRow extends NeedRow {
   group: NeedGroup;
   groupSize: number;
   quoteAmountsCents: number[];

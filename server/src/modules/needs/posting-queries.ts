@@ -1,6 +1,6 @@
 import type { Insertable } from 'kysely';
 import type { Database } from '../../database/database.js';
-import type { Needs, NotificationKind, QuoteStatus } from '../../database/generated/schema.js';
+import type { Needs } from '../../database/generated/schema.js';
 import type { NeedRow } from './transition-queries.js';
 
 export function insertNeed(database: Database, need: Insertable<Needs>): Promise<NeedRow> {
@@ -20,28 +20,12 @@ export async function replaceNeedPhotos(
     .execute();
 }
 
-/** Lists the need's quotes in every status. */
-export function listQuoteStatuses(
-  database: Database,
-  needId: string,
-): Promise<{ providerId: string; status: QuoteStatus }[]> {
-  return database
+/** Counts the need's quotes in every status. */
+export async function countQuotes(database: Database, needId: string): Promise<number> {
+  const { count } = await database
     .selectFrom('quotes')
-    .select(['providerId', 'status'])
+    .select((builder) => builder.fn.countAll<number>().as('count'))
     .where('needId', '=', needId)
-    .execute();
-}
-
-export async function hasNotification(
-  database: Database,
-  userId: string,
-  needId: string,
-  kind: NotificationKind,
-): Promise<boolean> {
-  const row = await database
-    .selectFrom('notifications')
-    .select('id')
-    .where((notification) => notification.and({ userId, needId, kind }))
-    .executeTakeFirst();
-  return row !== undefined;
+    .executeTakeFirstOrThrow();
+  return count;
 }

@@ -9,12 +9,14 @@ import { isInsideGreece } from '../geo/boundary.js';
 import { findNearestTown } from '../geo/towns.js';
 import { notifyUsers } from '../notifications/notify.js';
 import { requireOwnPhotos } from '../photos/service.js';
+import { listActiveQuotes } from '../quotes/queries.js';
+import { lockActiveUser } from '../users/service.js';
 import { getBudgetSuggestionTime } from './budget-suggestion.js';
 import type { NeedInput } from './input-schemas.js';
 import { expireNeedJob, suggestHigherBudgetJob } from './jobs.js';
-import { insertNeed, listQuoteStatuses, replaceNeedPhotos } from './posting-queries.js';
-import { insertNeedEvent, type NeedRow, updateNeed } from './transition-queries.js';
-import { lockOpenNeedForClient } from './transitions.js';
+import { lockOpenNeedForClient } from './locks.js';
+import { countQuotes, insertNeed, replaceNeedPhotos } from './posting-queries.js';
+import { insertNeedEvent, updateNeed, type NeedRow } from './transition-queries.js';
 
 type InputColumns = Pick<
   NeedRow,
@@ -45,6 +47,7 @@ async function prepareColumns(
   const town = findNearestTown(fields);
   return {
     ...fields,
+    addressText: fields.addressText ?? town.name.el,
     searchTitle: createSearchText(fields.title),
     roundedLat: roundCoordinate(fields.lat),
     roundedLng: roundCoordinate(fields.lng),
@@ -66,6 +69,7 @@ export async function postNeed(
   input: NeedInput,
 ): Promise<string> {
   const { database, now } = unitOfWork;
+  await lockActiveUser(unitOfWork, clientId);
   const columns = await prepareColumns(unitOfWork, clientId, input);
   const need = await insertNeed(database, { ...columns, clientId, createdAt: now });
   const needId = need.id;
@@ -95,15 +99,16 @@ export async function editNeed(
 ): Promise<void> {
   const { database } = unitOfWork;
   await lockOpenNeedForClient(unitOfWork, needId, clientId);
-  const quotes = await listQuoteStatuses(database, needId);
-  if (quotes.length > 0) {
-    throw new ProblemError('need_has_quotes', `need ${needId} has ${quotes.length} quotes`);
+  const quoteCount = await countQuotes(database, needId);
+  if (quoteCount > 0) {
+    throw new ProblemError('need_has_quotes', `need ${needId} has ${quoteCount} quotes`);
   }
 
   const columns = await prepareColumns(unitOfWork, clientId, input);
   const editedNeed = await updateNeed(database, needId, columns);
   await replaceNeedPhotos(database, needId, input.photos);
   await scheduleExpiry(unitOfWork, editedNeed);
+  await enqueueJob(database, notifyMatchingProvidersJob, { needId });
   unitOfWork.publishEvent({ type: 'need.changed', needId });
 }
 
@@ -123,8 +128,7 @@ export async function raiseBudget(
   }
 
   await updateNeed(database, needId, { budgetCents, updatedAt: now });
-  const quotes = await listQuoteStatuses(database, needId);
-  const providerIds = new Set(quotes.map((quote) => quote.providerId));
-  await notifyUsers(unitOfWork, [...providerIds], { kind: 'budget_raised', needId });
+  const providerIds = (await listActiveQuotes(database, needId)).map((quote) => quote.providerId);
+  await notifyUsers(unitOfWork, providerIds, { kind: 'budget_raised', needId });
   unitOfWork.publishEvent({ type: 'need.changed', needId });
 }

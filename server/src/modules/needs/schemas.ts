@@ -6,7 +6,7 @@ import { paymentSchema } from '../payments/schemas.js';
 import { quoteSchema, standingSchema } from '../quotes/schemas.js';
 import { reviewSchema } from '../reviews/schemas.js';
 import { visitSchema } from '../visits/schemas.js';
-import { needStatusSchema } from './status-schema.js';
+import { actorRoleSchema, needStatusSchema } from './state-schemas.js';
 
 const needActionSchema = z
   .enum([
@@ -48,7 +48,7 @@ const needEventSchema = z
       'resolve_for_provider',
     ]),
     status: needStatusSchema,
-    actorRole: z.enum(['client', 'provider', 'agent', 'system']),
+    actorRole: actorRoleSchema,
     createdAt: z.date(),
   })
   .meta({ id: 'NeedEvent' });

@@ -1,7 +1,7 @@
-import type { NeedEventKind, NeedStatus, PartyRole } from '../../database/generated/schema.js';
+import type { NeedEventKind, NeedStatus } from '../../database/generated/schema.js';
+import type { ActorRole } from './parties.js';
 
 export type Transition = Exclude<NeedEventKind, 'post'>;
-export type ActorRole = PartyRole | 'agent' | 'system';
 
 interface TransitionRule {
   from: NeedStatus[];
@@ -47,20 +47,4 @@ export function getEffectiveStatus(
   now: Date,
 ): NeedStatus {
   return need.status === 'open' && need.deadline <= now ? 'expired' : need.status;
-}
-
-export function getPartyRole(
-  need: { clientId: string; awardedProviderId: string | null },
-  userId: string,
-): PartyRole | undefined {
-  if (need.clientId === userId) return 'client';
-  return need.awardedProviderId === userId ? 'provider' : undefined;
-}
-
-/** The role of whoever caused an event. An actor who is not a party is a support agent. */
-export function getActorRole(
-  need: { clientId: string; awardedProviderId: string | null },
-  actorId: string | null,
-): ActorRole {
-  return actorId === null ? 'system' : (getPartyRole(need, actorId) ?? 'agent');
 }

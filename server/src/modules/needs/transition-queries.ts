@@ -63,3 +63,14 @@ export async function loseActiveQuotes(
     .execute();
   return rows.map((row) => row.providerId);
 }
+
+export function lockOpenNeeds(database: Database, clientId: string): Promise<NeedRow[]> {
+  return database
+    .selectFrom('needs')
+    .selectAll()
+    .where('clientId', '=', clientId)
+    .where('status', '=', 'open')
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+}

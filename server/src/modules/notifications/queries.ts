@@ -1,7 +1,8 @@
-import { type Expression, type Selectable, sql } from 'kysely';
+import { sql, type Expression, type Selectable } from 'kysely';
 import { isAfterCursor, type TimeCursor } from '../../database/cursor.js';
 import type { Database } from '../../database/database.js';
 import type { Category, NotificationKind, Notifications } from '../../database/generated/schema.js';
+import { selectVisibleTitle } from '../needs/content-queries.js';
 
 // A badge shows "99+" from here on.
 const MAX_UNREAD_COUNT = 100;
@@ -12,7 +13,7 @@ export interface NotificationContent {
   note?: string;
 }
 
-export type NotificationRow = Selectable<Notifications>;
+type NotificationRow = Selectable<Notifications>;
 
 /** Writes one notification for each row of `recipients`, in one statement. */
 export function insertNotifications(
@@ -41,14 +42,14 @@ export function listNotifications(
   cursor: TimeCursor | undefined,
   rowCount: number,
 ): Promise<(NotificationRow & { needTitle: string | null; needCategory: Category | null })[]> {
-  const visibleTitle = sql<string | null>`case
-    when needs.hidden_reason is not null and needs.client_id <> ${userId} then '' else needs.title
-  end`;
   return database
     .selectFrom('notifications')
     .leftJoin('needs', 'needs.id', 'notifications.needId')
     .selectAll('notifications')
-    .select([visibleTitle.as('needTitle'), 'needs.category as needCategory'])
+    .select([
+      selectVisibleTitle(userId).$castTo<string | null>().as('needTitle'),
+      'needs.category as needCategory',
+    ])
     .where('userId', '=', userId)
     .where(isAfterCursor(['notifications.createdAt', 'notifications.id'], 'desc', cursor))
     .orderBy('notifications.createdAt', 'desc')
@@ -103,4 +104,18 @@ export async function markNotificationsPushed(database: Database, ids: string[])
     .set({ isPushed: true })
     .where('id', '=', sql<string>`any(${ids})`)
     .execute();
+}
+
+export async function hasNotificationSince(
+  database: Database,
+  notification: { userId: string; needId: string; kind: NotificationKind },
+  since: Date,
+): Promise<boolean> {
+  const row = await database
+    .selectFrom('notifications')
+    .select('id')
+    .where((builder) => builder.and(notification))
+    .where('createdAt', '>=', since)
+    .executeTakeFirst();
+  return row !== undefined;
 }

@@ -8,7 +8,7 @@ const notificationKindSchema = z
   .enum(Object.keys(groupByKind) as NotificationKind[])
   .meta({ id: 'NotificationKind' });
 
-export const notificationGroupSchema = z
+const notificationGroupSchema = z
   .enum(['messages', 'new_needs', 'quotes', 'progress', 'visits', 'payments', 'support'])
   .meta({ id: 'NotificationGroup' });
 

@@ -1,17 +1,11 @@
 import { z } from 'zod';
-import { type JobType, needPayloadSchema } from '../../jobs/job.js';
+import { defineNeedJob, needPayloadSchema, type JobType } from '../../jobs/job.js';
 
 /** Charges a need after a dispute was resolved for its provider. */
-export const collectPaymentJob: JobType<{ needId: string }> = {
-  name: 'collect_payment',
-  payloadSchema: needPayloadSchema,
-};
+export const collectPaymentJob = defineNeedJob('collect_payment');
 
 /** Refunds the charge of a cancelled need, if it has one. */
-export const refundPaymentJob: JobType<{ needId: string }> = {
-  name: 'refund_payment',
-  payloadSchema: needPayloadSchema,
-};
+export const refundPaymentJob = defineNeedJob('refund_payment');
 
 export const reconcilePaymentJob: JobType<{ needId: string; lookupIndex: number }> = {
   name: 'reconcile_payment',

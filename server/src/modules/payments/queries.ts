@@ -1,6 +1,7 @@
-import { type Insertable, type Selectable, sql, type Updateable } from 'kysely';
+import { sql, type Insertable, type Selectable, type Updateable } from 'kysely';
 import type { Database } from '../../database/database.js';
 import type { Category, Payments } from '../../database/generated/schema.js';
+import { selectVisibleTitle } from '../needs/content-queries.js';
 
 export type PaymentRow = Selectable<Payments>;
 
@@ -60,25 +61,9 @@ export async function incrementCompletedCount(
 ): Promise<void> {
   await database
     .updateTable('providerProfiles')
-    .set((eb) => ({ completedCount: eb('completedCount', '+', 1) }))
+    .set((builder) => ({ completedCount: builder('completedCount', '+', 1) }))
     .where('userId', '=', providerId)
     .execute();
-}
-
-export async function wasClientRemindedSince(
-  database: Database,
-  need: { id: string; clientId: string },
-  since: Date,
-): Promise<boolean> {
-  const reminder = await database
-    .selectFrom('notifications')
-    .select('id')
-    .where('userId', '=', need.clientId)
-    .where('createdAt', '>=', since)
-    .where('needId', '=', need.id)
-    .where('kind', '=', 'payment_reminder')
-    .executeTakeFirst();
-  return reminder !== undefined;
 }
 
 interface ReceiptNeedRow {
@@ -101,13 +86,15 @@ export function findReceiptNeed(
     .innerJoin('users as provider', 'provider.id', 'needs.awardedProviderId')
     .select([
       'needs.clientId',
-      'needs.title',
+      selectVisibleTitle(userId).as('title'),
       'needs.category',
       'needs.budgetCents',
       'client.displayName as clientName',
       'provider.displayName as providerName',
     ])
     .where('needs.id', '=', needId)
-    .where((eb) => eb.or([eb('client.id', '=', userId), eb('provider.id', '=', userId)]))
+    .where((builder) =>
+      builder.or([builder('client.id', '=', userId), builder('provider.id', '=', userId)]),
+    )
     .executeTakeFirst();
 }

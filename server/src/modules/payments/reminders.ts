@@ -2,7 +2,7 @@ import { runInTransaction } from '../../database/unit-of-work.js';
 import type { Dependencies } from '../../dependencies.js';
 import { lockNeed } from '../needs/transition-queries.js';
 import { notifyUsers } from '../notifications/notify.js';
-import { wasClientRemindedSince } from './queries.js';
+import { hasNotificationSince } from '../notifications/queries.js';
 
 export async function remindClientToPay(
   dependencies: Dependencies,
@@ -13,7 +13,9 @@ export async function remindClientToPay(
   await runInTransaction(dependencies, async (unitOfWork) => {
     const need = await lockNeed(unitOfWork.database, needId);
     if (need?.status !== 'completed') return;
-    if (await wasClientRemindedSince(unitOfWork.database, need, new Date(dueAt))) return;
-    await notifyUsers(unitOfWork, [need.clientId], { kind: 'payment_reminder', needId });
+    const content = { kind: 'payment_reminder', needId } as const;
+    const reminder = { ...content, userId: need.clientId };
+    if (await hasNotificationSince(unitOfWork.database, reminder, new Date(dueAt))) return;
+    await notifyUsers(unitOfWork, [need.clientId], content);
   });
 }

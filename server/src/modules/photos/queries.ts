@@ -1,6 +1,12 @@
-import { type Insertable, sql } from 'kysely';
+import {
+  sql,
+  type Expression,
+  type ExpressionBuilder,
+  type Insertable,
+  type SqlBool,
+} from 'kysely';
 import type { Database } from '../../database/database.js';
-import type { Photos } from '../../database/generated/schema.js';
+import type { DB, Photos } from '../../database/generated/schema.js';
 import { isBlockedBetween } from '../blocks/block-queries.js';
 
 export async function insertPhoto(database: Database, photo: Insertable<Photos>): Promise<void> {
@@ -77,20 +83,38 @@ export async function isPhotoVisible(
   return row !== undefined;
 }
 
+function isUnattached({
+  and,
+  not,
+  exists,
+  selectFrom,
+}: ExpressionBuilder<DB, 'photos'>): Expression<SqlBool> {
+  const tables = ['needPhotos', 'disputePhotos', 'reportPhotos', 'verificationDocs'] as const;
+  return and(
+    tables.map((table) =>
+      not(exists(selectFrom(table).select('photoId').whereRef('photoId', '=', 'photos.id'))),
+    ),
+  );
+}
+
+/** Call it in a transaction. It skips a photo that another transaction is attaching. */
 export async function deleteUnattachedPhotos(
   database: Database,
   uploadedBefore: Date,
 ): Promise<string[]> {
+  const lockedRows = await database
+    .selectFrom('photos')
+    .select('id')
+    .where('createdAt', '<', uploadedBefore)
+    .where(isUnattached)
+    .forUpdate()
+    .skipLocked()
+    .execute();
+  // A new statement also sees an attachment that committed just before its photo was locked.
   const rows = await database
     .deleteFrom('photos')
-    .where('createdAt', '<', uploadedBefore)
-    .where(({ and, not, exists, selectFrom }) =>
-      and(
-        (['needPhotos', 'disputePhotos', 'verificationDocs'] as const).map((table) =>
-          not(exists(selectFrom(table).select('photoId').whereRef('photoId', '=', 'photos.id'))),
-        ),
-      ),
-    )
+    .where('id', '=', sql<string>`any(${lockedRows.map((row) => row.id)})`)
+    .where(isUnattached)
     .returning('id')
     .execute();
   return rows.map((row) => row.id);

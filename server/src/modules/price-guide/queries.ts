@@ -9,7 +9,7 @@ interface Area {
   lng: number;
 }
 
-export interface PriceQuartiles {
+interface PriceQuartiles {
   paidCount: number;
   lowCents: number | null;
   highCents: number | null;

@@ -37,3 +37,23 @@ export const ownProviderProfileSchema = z
   })
   .meta({ id: 'OwnProviderProfile' });
 export type OwnProviderProfile = z.infer<typeof ownProviderProfileSchema>;
+
+export const publicProviderSchema = z
+  .object({
+    id: z.uuid(),
+    displayName: z.string().nullable(),
+    ...ownProviderProfileSchema.pick({
+      bio: true,
+      categories: true,
+      regionName: true,
+      radiusKm: true,
+      verification: true,
+      ratingAvg: true,
+      ratingCount: true,
+      completedCount: true,
+    }).shape,
+    /** From five stars down to one. */
+    ratingHistogram: z.array(z.object({ stars: z.int(), count: z.int() })),
+  })
+  .meta({ id: 'PublicProvider' });
+export type PublicProvider = z.infer<typeof publicProviderSchema>;

@@ -1,19 +1,24 @@
 import type { Database } from '../../database/database.js';
+import type { Locale } from '../../database/generated/schema.js';
 import type { UnitOfWork } from '../../database/unit-of-work.js';
 import { ProblemError, requireFound } from '../../http/problem.js';
 import { isInsideGreece } from '../geo/boundary.js';
 import { findNearestTown } from '../geo/towns.js';
+import { getRatingAverage } from '../reviews/rules.js';
 import { updateUser } from '../users/queries.js';
 import type { User } from '../users/schemas.js';
-import { findProviderProfile, type ProviderProfileRow, upsertProviderProfile } from './queries.js';
+import { findProviderProfile, upsertProviderProfile, type ProviderProfileRow } from './queries.js';
 import type { OwnProviderProfile, ProviderProfileInput } from './schemas.js';
 
-function toOwnProviderProfile(profile: ProviderProfileRow, user: User): OwnProviderProfile {
-  const { baseLat, baseLng, ratingSum, ratingCount } = profile;
+/** Each response schema keeps the fields that its viewer may see. */
+export function presentProviderProfile(
+  profile: ProviderProfileRow,
+  locale: Locale,
+): OwnProviderProfile {
   return {
     ...profile,
-    regionName: findNearestTown({ lat: baseLat, lng: baseLng }).name[user.locale],
-    ratingAvg: ratingCount === 0 ? null : ratingSum / ratingCount,
+    regionName: findNearestTown({ lat: profile.baseLat, lng: profile.baseLng }).name[locale],
+    ratingAvg: getRatingAverage(profile),
   };
 }
 
@@ -22,7 +27,7 @@ export async function getOwnProviderProfile(
   user: User,
 ): Promise<OwnProviderProfile> {
   const profile = await findProviderProfile(database, user.id);
-  return toOwnProviderProfile(requireFound(profile, `provider profile ${user.id}`), user);
+  return presentProviderProfile(requireFound(profile, `provider profile ${user.id}`), user.locale);
 }
 
 export async function saveProviderProfile(
@@ -36,5 +41,5 @@ export async function saveProviderProfile(
   requireFound(await updateUser(database, user.id, { isProvider: true }), `user ${user.id}`);
   const profile = await upsertProviderProfile(database, { ...input, userId: user.id });
   publishEvent({ type: 'user.changed', userId: user.id });
-  return toOwnProviderProfile(profile, user);
+  return presentProviderProfile(profile, user.locale);
 }

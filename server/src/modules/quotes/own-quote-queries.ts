@@ -1,12 +1,13 @@
-import { type RawBuilder, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { isAfterCursor, type TimeCursor } from '../../database/cursor.js';
 import type { Database } from '../../database/database.js';
 import type { DB, NeedStatus } from '../../database/generated/schema.js';
+import { selectVisibleTitle } from '../needs/content-queries.js';
 import type { NeedRow } from '../needs/transition-queries.js';
 import type { QuoteRow } from './queries.js';
 import { selectStanding, type Standing } from './standing-queries.js';
 
-export interface OwnQuoteFilter {
+interface OwnQuoteFilter {
   providerId: string;
   now: Date;
   /** A need paid after this time waits for the provider's review. */
@@ -14,17 +15,10 @@ export interface OwnQuoteFilter {
   cursor: (TimeCursor & { groupIndex: number }) | undefined;
 }
 
-const needColumns = [
-  'title',
-  'category',
-  'townNameEl',
-  'townNameEn',
-  'budgetCents',
-  'deadline',
-  'hiddenReason',
-] as const;
+const needColumns = ['category', 'townNameEl', 'townNameEn', 'budgetCents', 'deadline'] as const;
 
 export interface OwnQuoteRow extends QuoteRow, Pick<NeedRow, (typeof needColumns)[number]> {
+  title: string;
   needStatus: NeedStatus;
   groupIndex: number;
   standing: Standing;
@@ -63,6 +57,7 @@ function selectOwnQuotes(
     .selectAll('quotes')
     .select(needColumns)
     .select([
+      selectVisibleTitle(filter.providerId).as('title'),
       'needs.status as needStatus',
       selectGroupIndex(filter).as('groupIndex'),
       selectStanding(sql.ref('needs.id'), filter.providerId).as('standing'),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createPageSchema, timeCursorSchema } from '../../http/pagination.js';
 import { categorySchema } from '../../http/schemas.js';
-import { needStatusSchema } from '../needs/status-schema.js';
+import { needStatusSchema } from '../needs/state-schemas.js';
 import { quoteSchema, standingSchema } from './schemas.js';
 
 /** In the order of the list. */

@@ -10,7 +10,7 @@ import { type OwnQuote, ownQuoteCursorSchema, quoteGroups } from './own-quote-sc
 
 const REVIEW_PROMPT_DAYS = 14;
 
-function toOwnQuote(row: OwnQuoteRow, locale: Locale, now: Date): OwnQuote {
+function presentOwnQuote(row: OwnQuoteRow, locale: Locale, now: Date): OwnQuote {
   const needStatus = getEffectiveStatus({ status: row.needStatus, deadline: row.deadline }, now);
   return {
     ...row,
@@ -19,7 +19,7 @@ function toOwnQuote(row: OwnQuoteRow, locale: Locale, now: Date): OwnQuote {
     standing: row.status === 'withdrawn' ? null : row.standing,
     need: {
       id: row.needId,
-      title: row.hiddenReason === null ? row.title : '',
+      title: row.title,
       category: row.category,
       status: needStatus,
       regionName: getRegionName(row, locale),
@@ -51,5 +51,5 @@ export async function listOwnQuotes(
     time: createdAt,
     id,
   }));
-  return { items: items.map((row) => toOwnQuote(row, user.locale, now)), nextCursor };
+  return { items: items.map((row) => presentOwnQuote(row, user.locale, now)), nextCursor };
 }

@@ -1,7 +1,6 @@
-import { type Insertable, type Selectable, sql, type Updateable } from 'kysely';
+import type { Insertable, Selectable, Updateable } from 'kysely';
 import type { Database } from '../../database/database.js';
 import type { Quotes } from '../../database/generated/schema.js';
-import { isBlockedBetween } from '../blocks/block-queries.js';
 
 export type QuoteRow = Selectable<Quotes>;
 
@@ -28,17 +27,6 @@ export function listActiveQuotes(
     .where('needId', '=', needId)
     .where('status', '=', 'active')
     .execute();
-}
-
-export async function hasBlockBetween(
-  database: Database,
-  providerId: string,
-  clientId: string,
-): Promise<boolean> {
-  const { isBlocked } = await database
-    .selectNoFrom(sql<boolean>`${isBlockedBetween(providerId, clientId)}`.as('isBlocked'))
-    .executeTakeFirstOrThrow();
-  return isBlocked;
 }
 
 export function insertQuote(database: Database, quote: Insertable<Quotes>): Promise<QuoteRow> {

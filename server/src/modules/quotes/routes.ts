@@ -3,7 +3,12 @@ import { defineRoute, defineTransactionalRoute, type Route } from '../../http/ro
 import { idParamsSchema } from '../../http/schemas.js';
 import { ownQuotePageSchema } from './own-quote-schemas.js';
 import { listOwnQuotes } from './own-quote-service.js';
-import { quoteInputSchema, quoteSchema, recentMessagesSchema } from './schemas.js';
+import {
+  quoteInputSchema,
+  quoteSchema,
+  quoteUpdateSchema,
+  recentMessagesSchema,
+} from './schemas.js';
 import { editQuote, listRecentMessages, submitQuote, withdrawQuote } from './service.js';
 
 export const quoteRoutes: Route[] = [
@@ -29,7 +34,7 @@ export const quoteRoutes: Route[] = [
       summary: 'Edit an own active quote',
       access: 'active',
       params: idParamsSchema,
-      body: quoteInputSchema.partial(),
+      body: quoteUpdateSchema,
       response: quoteSchema,
     },
     (unitOfWork, { user, params, body }) => editQuote(unitOfWork, user.id, params.id, body),

@@ -6,12 +6,19 @@ export const quoteStatusSchema = z
   .enum(['active', 'withdrawn', 'accepted', 'lost'])
   .meta({ id: 'QuoteStatus' });
 
-export const quoteInputSchema = z.object({
+const quoteFieldsSchema = z.object({
   amountCents: createIntegerSchema(limits.quoteAmountCents),
   message: createTextSchema(limits.quoteMessageLength),
   startDate: z.iso.date(),
 });
+
+export const quoteInputSchema = quoteFieldsSchema.extend({
+  message: quoteFieldsSchema.shape.message.default(''),
+});
 export type QuoteInput = z.infer<typeof quoteInputSchema>;
+
+// Without the default, which would clear the message of an edit that omits it.
+export const quoteUpdateSchema = quoteFieldsSchema.partial();
 
 export const quoteSchema = z
   .object({

@@ -1,11 +1,14 @@
 import type { Database } from '../../database/database.js';
 import type { UnitOfWork } from '../../database/unit-of-work.js';
 import { ProblemError, requireFound } from '../../http/problem.js';
+import { hasBlockBetween } from '../blocks/block-queries.js';
 import { openThread } from '../chat/thread-queries.js';
+import { requireOpenNeed } from '../needs/locks.js';
 import { lockNeed, type NeedRow } from '../needs/transition-queries.js';
-import { requireOpenNeed } from '../needs/transitions.js';
 import { notifyUsers } from '../notifications/notify.js';
 import { lockVerificationStatus } from '../providers/queries.js';
+import { lockActiveUser } from '../users/service.js';
+import { lockOwnQuote } from './locks.js';
 import { alertOutbidProviders } from './outbid-alerts.js';
 import * as queries from './queries.js';
 import { requireValidStartDate, requireVerified, requireWithinBudget } from './rules.js';
@@ -24,7 +27,7 @@ async function lockNeedForNewQuote(
     throw new ProblemError('own_need', `need ${needId} belongs to the caller`);
   }
   const isHidden = need.hiddenReason !== null;
-  if (isHidden || (await queries.hasBlockBetween(database, providerId, need.clientId))) {
+  if (isHidden || (await hasBlockBetween(database, providerId, need.clientId))) {
     throw new ProblemError('not_found', `need ${needId} was not found`);
   }
   requireOpenNeed(need, now);
@@ -36,14 +39,8 @@ async function lockActiveQuote(
   quoteId: string,
   providerId: string,
 ): Promise<{ need: NeedRow; quote: Quote }> {
-  const getQuote = async (): Promise<Quote> =>
-    requireFound(await queries.findOwnQuote(database, quoteId, providerId), `quote ${quoteId}`);
-  const { needId } = await getQuote();
-  const need = requireFound(await lockNeed(database, needId), `need ${needId}`);
+  const { need, quote } = await lockOwnQuote(database, quoteId, providerId);
   requireOpenNeed(need, now);
-
-  // Read again, because the quote can change until its need is locked.
-  const quote = await getQuote();
   if (quote.status !== 'active') {
     throw new ProblemError('quote_not_active', `quote ${quoteId} is ${quote.status}`);
   }
@@ -57,6 +54,7 @@ export async function submitQuote(
   input: QuoteInput,
 ): Promise<Quote> {
   const { database, now } = unitOfWork;
+  await lockActiveUser(unitOfWork, providerId);
   // The profile is locked before the need, in the same order as a revocation locks them.
   requireVerified(await lockVerificationStatus(database, providerId));
   const need = await lockNeedForNewQuote(unitOfWork, needId, providerId);

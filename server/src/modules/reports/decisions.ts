@@ -1,22 +1,31 @@
+import type { Database } from '../../database/database.js';
 import type { ReportStatus } from '../../database/generated/schema.js';
 import type { UnitOfWork } from '../../database/unit-of-work.js';
 import { ProblemError, requireFound } from '../../http/problem.js';
-import { lockOpenNeeds } from '../account/deletion-queries.js';
-import { closeOpenNeed } from '../needs/closing.js';
+import { closeNeedsAndQuotes, closeOpenNeed } from '../needs/closing.js';
 import { lockNeed, updateNeed } from '../needs/transition-queries.js';
 import type { Actor } from '../needs/transitions.js';
 import { notifyUsers } from '../notifications/notify.js';
-import { withdrawActiveQuotes } from '../quotes/withdrawal.js';
 import { findReview } from '../reviews/queries.js';
 import { hideReview } from '../reviews/service.js';
 import { requireImpartialAgent } from '../users/agent-rules.js';
 import { updateUser } from '../users/queries.js';
-import { findReport, lockOpenReports, type ReportRow, updateReports } from './queries.js';
+import { findReport, lockOpenReports, updateReports, type ReportRow } from './queries.js';
 import { clearProviderBio, hideMessage } from './target-queries.js';
 
 interface Decision {
   status: Exclude<ReportStatus, 'open'>;
   reason?: string;
+}
+
+/** Whoever received a review gains from its removal, also when somebody else reported it. */
+export async function listReportPartyIds(
+  database: Database,
+  report: ReportRow,
+): Promise<(string | null)[]> {
+  const review =
+    report.targetType === 'review' ? await findReview(database, report.targetId) : undefined;
+  return [report.reporterId, report.authorId, review?.targetId ?? null];
 }
 
 /** A dismissal decides one report. Hiding the content decides every open report of it. */
@@ -27,10 +36,7 @@ async function decideReport(
   { status, reason }: Decision,
 ): Promise<ReportRow> {
   const report = requireFound(await findReport(database, reportId), `report ${reportId}`);
-  // Whoever received a review gains from its removal, also when somebody else reported it.
-  const review =
-    report.targetType === 'review' ? await findReview(database, report.targetId) : null;
-  requireImpartialAgent(agentId, [report.reporterId, report.authorId, review?.targetId ?? null]);
+  requireImpartialAgent(agentId, await listReportPartyIds(database, report));
   const openReportIds = await lockOpenReports(database, report);
   if (!openReportIds.includes(reportId)) {
     throw new ProblemError('case_already_decided', `report ${reportId} is not open`);
@@ -109,13 +115,10 @@ export async function suspendReportedAuthor(
   const report = await decideReport(unitOfWork, agentId, reportId, decision);
   const authorId = requireFound(report.authorId, `the author of report ${reportId}`);
 
-  await hideContent(unitOfWork, agent, report, reason);
-  for (const need of await lockOpenNeeds(database, authorId)) {
-    await closeOpenNeed(unitOfWork, need, 'cancel', agent);
-  }
-  await withdrawActiveQuotes(unitOfWork, authorId);
   const author = await updateUser(database, authorId, { suspensionReason: reason });
   requireFound(author, `user ${authorId}`);
+  await hideContent(unitOfWork, agent, report, reason);
+  await closeNeedsAndQuotes(unitOfWork, authorId, agent);
   await notifyUsers(unitOfWork, [authorId], { kind: 'account_suspended', note: reason });
   unitOfWork.publishEvent({ type: 'user.changed', userId: authorId });
 }

@@ -7,19 +7,42 @@ export type ReportRow = Selectable<Reports>;
 /** A reporter's second report of the same content replaces their open one. */
 export function storeReport(
   database: Database,
-  report: Insertable<Reports>,
+  { createdAt, ...changes }: Insertable<Reports>,
 ): Promise<{ id: string }> {
   return database
     .insertInto('reports')
-    .values(report)
+    .values({ ...changes, createdAt })
     .onConflict((conflict) =>
       conflict
         .columns(['targetType', 'targetId', 'reporterId'])
         .where('status', '=', 'open')
-        .doUpdateSet({ reason: report.reason, description: report.description }),
+        .doUpdateSet(changes),
     )
     .returning('id')
     .executeTakeFirstOrThrow();
+}
+
+export async function replaceReportPhotos(
+  database: Database,
+  reportId: string,
+  photoIds: string[],
+): Promise<void> {
+  await database.deleteFrom('reportPhotos').where('reportId', '=', reportId).execute();
+  if (photoIds.length === 0) return;
+  await database
+    .insertInto('reportPhotos')
+    .values(photoIds.map((photoId, position) => ({ reportId, photoId, position })))
+    .execute();
+}
+
+export async function listReportPhotoIds(database: Database, reportId: string): Promise<string[]> {
+  const rows = await database
+    .selectFrom('reportPhotos')
+    .select('photoId')
+    .where('reportId', '=', reportId)
+    .orderBy('position')
+    .execute();
+  return rows.map((row) => row.photoId);
 }
 
 export function findReport(database: Database, reportId: string): Promise<ReportRow | undefined> {

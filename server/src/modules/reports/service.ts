@@ -2,12 +2,12 @@ import type { ReportTargetType } from '../../database/generated/schema.js';
 import type { UnitOfWork } from '../../database/unit-of-work.js';
 import { ProblemError, requireFound } from '../../http/problem.js';
 import { getNeedDetail } from '../needs/detail-service.js';
-import { findVisibleProfile } from '../reviews/profile-queries.js';
+import { findVisibleProfile } from '../providers/public-profile-queries.js';
 import { findReview } from '../reviews/queries.js';
 import type { User } from '../users/schemas.js';
-import { storeReport } from './queries.js';
+import { replaceReportPhotos, storeReport } from './queries.js';
 import type { ReportInput } from './schemas.js';
-import { findThreadMessage } from './target-queries.js';
+import { findThreadMessage, getReportedContent } from './target-queries.js';
 
 /** Returns undefined if the reporter cannot see the content. An anonymised review has no author. */
 type AuthorFinder = (
@@ -49,10 +49,19 @@ export async function submitReport(
   if (authorId === reporter.id) {
     throw new ProblemError('forbidden', `${description} belongs to the reporter`);
   }
-  return storeReport(unitOfWork.database, {
+  const { database, now } = unitOfWork;
+  const { photoIds = [], ...content } = await getReportedContent(
+    database,
+    input.targetType,
+    input.targetId,
+  );
+  const report = await storeReport(database, {
     ...input,
+    ...content,
     authorId,
     reporterId: reporter.id,
-    createdAt: unitOfWork.now,
+    createdAt: now,
   });
+  await replaceReportPhotos(database, report.id, photoIds);
+  return report;
 }

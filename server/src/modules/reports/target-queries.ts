@@ -1,4 +1,6 @@
 import type { Database } from '../../database/database.js';
+import type { ReportTargetType } from '../../database/generated/schema.js';
+import { selectNeedPhotoIds } from '../needs/content-queries.js';
 
 export function findThreadMessage(
   database: Database,
@@ -38,4 +40,49 @@ export async function clearProviderBio(database: Database, userId: string): Prom
     .set({ bio: '' })
     .where('userId', '=', userId)
     .execute();
+}
+
+interface ReportedContent {
+  contentTitle?: string | null;
+  contentText: string;
+  contentStars?: number;
+  photoIds?: string[];
+}
+
+export function getReportedContent(
+  database: Database,
+  targetType: ReportTargetType,
+  targetId: string,
+): Promise<ReportedContent> {
+  switch (targetType) {
+    case 'need':
+      return database
+        .selectFrom('needs')
+        .select([
+          'title as contentTitle',
+          'description as contentText',
+          selectNeedPhotoIds().as('photoIds'),
+        ])
+        .where('id', '=', targetId)
+        .executeTakeFirstOrThrow();
+    case 'profile':
+      return database
+        .selectFrom('providerProfiles')
+        .innerJoin('users', 'users.id', 'userId')
+        .select(['displayName as contentTitle', 'bio as contentText'])
+        .where('userId', '=', targetId)
+        .executeTakeFirstOrThrow();
+    case 'review':
+      return database
+        .selectFrom('reviews')
+        .select(['text as contentText', 'stars as contentStars'])
+        .where('id', '=', targetId)
+        .executeTakeFirstOrThrow();
+    case 'message':
+      return database
+        .selectFrom('messages')
+        .select('body as contentText')
+        .where('id', '=', targetId)
+        .executeTakeFirstOrThrow();
+  }
 }

@@ -43,18 +43,18 @@ export async function addToRating(
   if (targetRole === 'provider') {
     await database
       .updateTable('providerProfiles')
-      .set((eb) => ({
-        ratingSum: eb('ratingSum', '+', change.stars),
-        ratingCount: eb('ratingCount', '+', change.count),
+      .set((builder) => ({
+        ratingSum: builder('ratingSum', '+', change.stars),
+        ratingCount: builder('ratingCount', '+', change.count),
       }))
       .where('userId', '=', targetId)
       .execute();
   } else {
     await database
       .updateTable('users')
-      .set((eb) => ({
-        clientRatingSum: eb('clientRatingSum', '+', change.stars),
-        clientRatingCount: eb('clientRatingCount', '+', change.count),
+      .set((builder) => ({
+        clientRatingSum: builder('clientRatingSum', '+', change.stars),
+        clientRatingCount: builder('clientRatingCount', '+', change.count),
       }))
       .where('id', '=', targetId)
       .execute();

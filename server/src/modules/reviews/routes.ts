@@ -1,13 +1,6 @@
-import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
-import { defineRoute, defineTransactionalRoute, type Route } from '../../http/route.js';
+import { defineTransactionalRoute, type Route } from '../../http/route.js';
 import { idParamsSchema } from '../../http/schemas.js';
-import { getPublicProvider, listProviderReviews } from './profile-service.js';
-import {
-  providerReviewSchema,
-  publicProviderSchema,
-  reviewInputSchema,
-  reviewSchema,
-} from './schemas.js';
+import { reviewInputSchema, reviewSchema } from './schemas.js';
 import { createReview, editReview } from './service.js';
 
 export const reviewRoutes: Route[] = [
@@ -37,31 +30,5 @@ export const reviewRoutes: Route[] = [
       response: reviewSchema,
     },
     (unitOfWork, { user, params, body }) => editReview(unitOfWork, params.id, user.id, body),
-  ),
-  defineRoute(
-    {
-      method: 'get',
-      path: '/providers/{id}',
-      operationId: 'getProvider',
-      summary: 'Get the profile of a provider who has quoted the caller',
-      access: 'signedIn',
-      params: idParamsSchema,
-      response: publicProviderSchema,
-    },
-    ({ database }, { user, params }) => getPublicProvider(database, params.id, user),
-  ),
-  defineRoute(
-    {
-      method: 'get',
-      path: '/providers/{id}/reviews',
-      operationId: 'listProviderReviews',
-      summary: "List a provider's reviews, newest first",
-      access: 'signedIn',
-      params: idParamsSchema,
-      query: pageQuerySchema,
-      response: createPageSchema(providerReviewSchema),
-    },
-    ({ database }, { user, params, query }) =>
-      listProviderReviews(database, params.id, user.id, query),
   ),
 ];

@@ -1,10 +1,5 @@
 import { z } from 'zod';
-import {
-  categorySchema,
-  createIntegerSchema,
-  createTextSchema,
-  verificationStatusSchema,
-} from '../../http/schemas.js';
+import { categorySchema, createIntegerSchema, createTextSchema } from '../../http/schemas.js';
 import { limits } from '../../limits.js';
 
 export const reviewInputSchema = z.object({
@@ -28,21 +23,3 @@ export const providerReviewSchema = z
   })
   .meta({ id: 'ProviderReview' });
 export type ProviderReview = z.infer<typeof providerReviewSchema>;
-
-export const publicProviderSchema = z
-  .object({
-    id: z.uuid(),
-    displayName: z.string().nullable(),
-    bio: z.string(),
-    categories: z.array(categorySchema),
-    regionName: z.string(),
-    radiusKm: z.int(),
-    verification: verificationStatusSchema,
-    ratingAvg: z.number().nullable(),
-    ratingCount: z.int(),
-    completedCount: z.int(),
-    /** From five stars down to one. */
-    ratingHistogram: z.array(z.object({ stars: z.int(), count: z.int() })),
-  })
-  .meta({ id: 'PublicProvider' });
-export type PublicProvider = z.infer<typeof publicProviderSchema>;

@@ -1,9 +1,8 @@
 import type { UnitOfWork } from '../../database/unit-of-work.js';
-import { ProblemError, requireFound } from '../../http/problem.js';
-import { lockNeed } from '../needs/transition-queries.js';
-import { lockNeedForParty } from '../needs/transitions.js';
+import { ProblemError } from '../../http/problem.js';
+import { lockNeedForParty, lockOwningNeed } from '../needs/locks.js';
 import { notifyUsers } from '../notifications/notify.js';
-import { addToRating, findReview, insertReview, type ReviewRow, updateReview } from './queries.js';
+import { addToRating, findReview, insertReview, updateReview, type ReviewRow } from './queries.js';
 import { isReviewEditable } from './rules.js';
 import type { ReviewInput } from './schemas.js';
 
@@ -17,11 +16,13 @@ async function changeRating(
   publishEvent({ type: 'user.changed', userId: review.targetId });
 }
 
-/** Reads the review again under its need's lock, so that rating changes use its current stars. */
 async function lockReview({ database }: UnitOfWork, reviewId: string): Promise<ReviewRow> {
-  const { needId } = requireFound(await findReview(database, reviewId), `review ${reviewId}`);
-  await lockNeed(database, needId);
-  return requireFound(await findReview(database, reviewId), `review ${reviewId}`);
+  const { row } = await lockOwningNeed(
+    database,
+    () => findReview(database, reviewId),
+    `review ${reviewId}`,
+  );
+  return row;
 }
 
 export async function createReview(

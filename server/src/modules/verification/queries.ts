@@ -8,7 +8,7 @@ import type {
 
 export type VerificationRow = Selectable<Verifications>;
 
-export interface VerificationDoc {
+interface VerificationDoc {
   kind: VerificationDocKind;
   photoId: string;
 }

@@ -1,6 +1,3 @@
-import { type JobType, needPayloadSchema } from '../../jobs/job.js';
+import { defineNeedJob } from '../../jobs/job.js';
 
-export const remindOfVisitJob: JobType<{ needId: string }> = {
-  name: 'remind_of_visit',
-  payloadSchema: needPayloadSchema,
-};
+export const remindOfVisitJob = defineNeedJob('remind_of_visit');

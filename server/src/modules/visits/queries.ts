@@ -2,7 +2,7 @@ import type { Insertable, Selectable, Updateable } from 'kysely';
 import type { Database } from '../../database/database.js';
 import type { Visits } from '../../database/generated/schema.js';
 
-export type VisitRow = Selectable<Visits>;
+type VisitRow = Selectable<Visits>;
 
 export function findVisit(database: Database, needId: string): Promise<VisitRow | undefined> {
   return database.selectFrom('visits').selectAll().where('needId', '=', needId).executeTakeFirst();

@@ -2,9 +2,9 @@ import { addYears, isWithinInterval } from 'date-fns';
 import type { UnitOfWork } from '../../database/unit-of-work.js';
 import { ProblemError } from '../../http/problem.js';
 import { enqueueJob } from '../../jobs/job.js';
-import { getPartyIds } from '../needs/parties.js';
+import { lockNeedForParty } from '../needs/locks.js';
+import { getOtherPartyIds, getPartyIds } from '../needs/parties.js';
 import { lockNeed, type NeedRow } from '../needs/transition-queries.js';
-import { lockNeedForParty } from '../needs/transitions.js';
 import { notifyUsers } from '../notifications/notify.js';
 import { remindOfVisitJob } from './jobs.js';
 import { findVisit, replaceVisit, updateVisit } from './queries.js';
@@ -25,8 +25,7 @@ async function announceVisit(
   actorId: string,
   kind: 'visit_proposed' | 'visit_confirmed',
 ): Promise<void> {
-  const recipientIds = getPartyIds(need).filter((userId) => userId !== actorId);
-  await notifyUsers(unitOfWork, recipientIds, { kind, needId: need.id });
+  await notifyUsers(unitOfWork, getOtherPartyIds(need, actorId), { kind, needId: need.id });
   unitOfWork.publishEvent({ type: 'need.changed', needId: need.id });
 }
 

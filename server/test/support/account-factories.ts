@@ -1,21 +1,11 @@
 import { sql } from 'kysely';
-import { runInTransaction } from '../../src/database/unit-of-work.js';
-import { resolveDispute } from '../../src/modules/disputes/resolution.js';
-import type { TestServer } from '../support/test-server.js';
-import { createUser, type TestUser } from '../support/user-factories.js';
+import type { DisputeResolution } from '../../src/modules/disputes/decisions.js';
+import type { TestServer } from './test-server.js';
+import { resolveDisputeAsAgent } from './trust-factories.js';
+import type { TestUser } from './user-factories.js';
 
 export function requestDeletion(user: TestUser) {
   return user.post('/me/deletion-request');
-}
-
-export async function openDispute(
-  user: TestUser,
-  needId: string,
-  fields: object = {},
-): Promise<string> {
-  const input = { reason: 'quality', description: 'Η δουλειά έμεινε στη μέση.', ...fields };
-  const response = await user.post(`/needs/${needId}/disputes`, input).expect(201);
-  return response.body.id;
 }
 
 export function listUnresolvedDisputes(server: TestServer) {
@@ -28,13 +18,10 @@ export function listUnresolvedDisputes(server: TestServer) {
 
 export async function resolveAllDisputes(
   server: TestServer,
-  resolution: 'resolved_client' | 'resolved_provider',
+  resolution: DisputeResolution['resolution'],
 ) {
-  const agent = await createUser(server, { isAgent: true, displayName: 'Υποστήριξη' });
   for (const { id } of await listUnresolvedDisputes(server)) {
-    await runInTransaction(server.dependencies, (unitOfWork) =>
-      resolveDispute(unitOfWork, agent.id, id, { resolution, note: 'Εξετάστηκαν τα στοιχεία.' }),
-    );
+    await resolveDisputeAsAgent(server, id, resolution);
   }
   await server.runDueJobs();
 }

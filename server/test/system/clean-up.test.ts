@@ -1,11 +1,14 @@
 import { readdir } from 'node:fs/promises';
 import { describe, expect, it } from 'vitest';
-import { enqueueJob } from '../src/jobs/job.js';
-import { cleanUpJob } from '../src/modules/system/jobs.js';
-import { needInput, postNeed } from './support/need-factories.js';
-import { uploadPhoto } from './support/photo-factories.js';
-import { useTestServer } from './support/test-server.js';
-import { createUser } from './support/user-factories.js';
+import { enqueueJob } from '../../src/jobs/job.js';
+import { replaceNeedPhotos } from '../../src/modules/needs/posting-queries.js';
+import { cleanUpJob } from '../../src/modules/system/jobs.js';
+import { deleteExpiredData } from '../../src/modules/system/service.js';
+import { runDuringTransaction } from '../support/concurrency.js';
+import { needInput, postNeed } from '../support/need-factories.js';
+import { uploadPhoto } from '../support/photo-factories.js';
+import { useTestServer } from '../support/test-server.js';
+import { createUser } from '../support/user-factories.js';
 
 const server = useTestServer();
 
@@ -64,5 +67,20 @@ describe('the clean-up job', () => {
     expect(await server.database.selectFrom('idempotentResponses').selectAll().execute()).toEqual(
       [],
     );
+  });
+
+  it('keeps an old upload that is being attached', async () => {
+    const client = await createUser(server);
+    const photoId = await uploadPhoto(client);
+    const needId = await postNeed(client);
+    server.clock.advanceTime({ days: 8 });
+
+    await runDuringTransaction(
+      server,
+      ({ database }) => replaceNeedPhotos(database, needId, [photoId]),
+      [() => deleteExpiredData(server.dependencies)],
+    );
+
+    expect(await countPhotoFiles(photoId)).toBe(2);
   });
 });

@@ -1,9 +1,9 @@
 import { readdir } from 'node:fs/promises';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
-import { createImage, sendUpload, uploadPhoto } from './support/photo-factories.js';
-import { useTestServer } from './support/test-server.js';
-import { createUser } from './support/user-factories.js';
+import { createImage, sendUpload, uploadPhoto } from '../support/photo-factories.js';
+import { useTestServer } from '../support/test-server.js';
+import { createUser } from '../support/user-factories.js';
 
 const server = useTestServer();
 

@@ -5,8 +5,9 @@ import {
   createDoneNeed,
   createPaidNeed,
   createQuotedNeed,
-} from '../support/need-factories.js';
-import type { TestServer } from '../support/test-server.js';
+} from './need-factories.js';
+import type { TestServer } from './test-server.js';
+import { openDispute } from './trust-factories.js';
 
 export type NeedScenario = Awaited<ReturnType<typeof createQuotedNeed>>;
 
@@ -30,8 +31,7 @@ export const needFactories: Record<NeedStatus, (server: TestServer) => Promise<N
   },
   async disputed(server) {
     const scenario = await createDoneNeed(server);
-    const dispute = { reason: 'quality', description: 'Ο θερμοσίφωνας στάζει ακόμη.' };
-    await scenario.client.post(`/needs/${scenario.needId}/disputes`, dispute).expect(201);
+    await openDispute(scenario.client, scenario.needId);
     return scenario;
   },
 };

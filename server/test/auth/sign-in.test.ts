@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { createLocalIdTokens } from '../dev/local-id-tokens.js';
-import { createApiClient } from './support/api-client.js';
-import { useTestServer } from './support/test-server.js';
-import { createUser } from './support/user-factories.js';
+import { createLocalIdTokens } from '../../dev/local-id-tokens.js';
+import { createApiClient } from '../support/api-client.js';
+import { useTestServer } from '../support/test-server.js';
+import { createUser } from '../support/user-factories.js';
 
 const server = useTestServer();
 

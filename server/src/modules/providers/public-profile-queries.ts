@@ -27,7 +27,9 @@ export function findVisibleProfile(
     .select('users.displayName')
     .where('users.id', '=', providerId)
     .where('users.deletionRequestedAt', 'is', null)
-    .$if(providerId !== viewerId, (query) => query.where((eb) => eb.exists(quotesToViewer)))
+    .$if(providerId !== viewerId, (query) =>
+      query.where((builder) => builder.exists(quotesToViewer)),
+    )
     .executeTakeFirst();
 }
 
@@ -37,7 +39,7 @@ export function countReviewsByStars(
 ): Promise<{ stars: number; count: number }[]> {
   return database
     .selectFrom('reviews')
-    .select((eb) => ['stars', eb.fn.countAll<number>().as('count')])
+    .select((builder) => ['stars', builder.fn.countAll<number>().as('count')])
     .where('targetId', '=', providerId)
     .where('targetRole', '=', 'provider')
     .where('hiddenReason', 'is', null)

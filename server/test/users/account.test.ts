@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { useTestServer } from './support/test-server.js';
-import { createUser } from './support/user-factories.js';
+import { useTestServer } from '../support/test-server.js';
+import { createUser } from '../support/user-factories.js';
 
 const server = useTestServer();
 

@@ -3,21 +3,21 @@ import type { Locale } from '../../database/generated/schema.js';
 import {
   createPage,
   decodeCursor,
+  timeCursorSchema,
   type Page,
   type PageQuery,
-  timeCursorSchema,
 } from '../../http/pagination.js';
 import { requireFound } from '../../http/problem.js';
-import { categorySchema } from '../../http/schemas.js';
-import { findNearestTown } from '../geo/towns.js';
+import { abbreviateName } from '../reviews/rules.js';
+import type { ProviderReview } from '../reviews/schemas.js';
 import {
   countReviewsByStars,
   findVisibleProfile,
   listProviderReviewRows,
   type VisibleProfileRow,
-} from './profile-queries.js';
-import { abbreviateName } from './rules.js';
-import type { ProviderReview, PublicProvider } from './schemas.js';
+} from './public-profile-queries.js';
+import type { PublicProvider } from './schemas.js';
+import { presentProviderProfile } from './service.js';
 
 const HISTOGRAM_STARS = [5, 4, 3, 2, 1];
 
@@ -37,13 +37,10 @@ export async function getPublicProvider(
 ): Promise<PublicProvider> {
   const profile = await requireVisibleProfile(database, providerId, viewer.id);
   const counts = await countReviewsByStars(database, providerId);
-  const baseTown = findNearestTown({ lat: profile.baseLat, lng: profile.baseLng });
   return {
-    ...profile,
+    ...presentProviderProfile(profile, viewer.locale),
     id: providerId,
-    categories: categorySchema.array().parse(profile.categories),
-    regionName: baseTown.name[viewer.locale],
-    ratingAvg: profile.ratingCount > 0 ? profile.ratingSum / profile.ratingCount : null,
+    displayName: profile.displayName,
     ratingHistogram: HISTOGRAM_STARS.map(
       (stars) => counts.find((row) => row.stars === stars) ?? { stars, count: 0 },
     ),

@@ -2,12 +2,17 @@ import type { UnitOfWork } from '../../database/unit-of-work.js';
 import { ProblemError } from '../../http/problem.js';
 import { enqueueJob } from '../../jobs/job.js';
 import { getPartyIds } from '../needs/parties.js';
-import { type Actor, transitionNeed } from '../needs/transitions.js';
+import { transitionNeed, type Actor } from '../needs/transitions.js';
 import { collectPaymentJob, refundPaymentJob } from '../payments/jobs.js';
+import { schedulePaymentReminders } from '../payments/settlement.js';
 import { requireImpartialAgent } from '../users/agent-rules.js';
-import { lockDispute, type LockedDispute, recordDisputeEvent } from './events.js';
+import { lockDispute, recordDisputeEvent, type LockedDispute } from './events.js';
 import { isUnresolved } from './rules.js';
-import type { DisputeResolution } from './schemas.js';
+
+export interface DisputeResolution {
+  resolution: 'resolved_client' | 'resolved_provider';
+  note: string;
+}
 
 async function lockDisputeForAgent(
   unitOfWork: UnitOfWork,
@@ -55,5 +60,6 @@ export async function resolveDispute(
   } else {
     await transitionNeed(unitOfWork, locked.need, 'resolve_for_provider', actor);
     await enqueueJob(unitOfWork.database, collectPaymentJob, payload);
+    await schedulePaymentReminders(unitOfWork, locked.need);
   }
 }

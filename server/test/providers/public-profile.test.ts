@@ -1,7 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { abbreviateName } from '../../src/modules/reviews/rules.js';
-import { createQuotedNeed, submitQuote } from '../support/need-factories.js';
-import { createReviewedNeed } from '../support/payment-factories.js';
+import { createQuotedNeed, createReviewedNeed, submitQuote } from '../support/need-factories.js';
 import { useTestServer } from '../support/test-server.js';
 import { createVerifiedProvider } from '../support/user-factories.js';
 

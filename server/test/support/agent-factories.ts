@@ -1,16 +1,16 @@
 import supertest from 'supertest';
-import { uploadPhoto } from '../support/photo-factories.js';
-import type { TestServer } from '../support/test-server.js';
-import { createUser, createVerifiedProvider, type TestUser } from '../support/user-factories.js';
+import { uploadPhoto } from './photo-factories.js';
+import type { TestServer } from './test-server.js';
+import { createUser, createVerifiedProvider, type TestUser } from './user-factories.js';
 
-export const reason = 'Ελέγξαμε τα στοιχεία της υπόθεσης.';
+const reason = 'Ελέγξαμε τα στοιχεία της υπόθεσης.';
 
 export async function sendSignIn(server: TestServer, subject: string, claims?: object) {
   const idToken = await server.signIdToken(subject, { ...claims });
   return server.anonymous.post('/backoffice/api/sign-in', { idToken });
 }
 
-export type TestAgent = Awaited<ReturnType<typeof signInAgent>>;
+type TestAgent = Awaited<ReturnType<typeof signInAgent>>;
 
 /** Paths are relative to /backoffice/api. */
 export async function signInAgent(server: TestServer, user?: TestUser) {

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+export const actorRoleSchema = z.enum(['client', 'provider', 'agent', 'system']);
+
 export const needStatusSchema = z
   .enum([
     'open',

@@ -1,5 +1,5 @@
 import { FakePushGateway } from '../../dev/fake-push-gateway.js';
-import { describePushGatewayContract } from '../support/push-gateway-contract.js';
+import { describePushGatewayContract } from './push-gateway-contract.js';
 
 describePushGatewayContract('FakePushGateway', () => {
   const gateway = new FakePushGateway();
