@@ -44,7 +44,7 @@ test('keeps a filter in the URL of a case', async ({ server, page }) => {
   const { reportId } = await createReport(server);
   await openBackoffice(page, server, '/reports');
 
-  await page.getByLabel('Reason').selectOption('Fraud');
+  await page.getByLabel('Reason').selectOption('Scam');
   await expect(page).toHaveURL(/reason=fraud/);
   await page.getByRole('link', { name: 'Κώστας Δρόσος' }).click();
 

@@ -35,6 +35,38 @@ test('rejects a verification from the keyboard alone', async ({ server, page }) 
   expect(submission?.reason).toBe('The photo is blurred.');
 });
 
+test('names the decided case above the next one', async ({ server, page }) => {
+  await createApplicant(server, 'Anna Karali');
+  await createApplicant(server, 'Giorgos Manas');
+  await openBackoffice(page, server, '/');
+  await page.getByRole('link', { name: 'Anna Karali' }).click();
+
+  await confirmDecision(page, 'Approve');
+
+  await expect(page.getByRole('status')).toHaveText('Verification approved · Anna Karali');
+});
+
+test("inserts a common reason in the provider's language", async ({ server, page }) => {
+  const provider = await createApplicant(server, 'Anna Karali');
+  await provider.api.patch('/me', { body: { locale: 'el' } });
+  await openBackoffice(page, server, '/');
+  await page.getByRole('link', { name: 'Anna Karali' }).click();
+  await pressButton(page, 'Reject');
+
+  await pressButton(page, 'Expired document');
+
+  await expect(page.getByLabel('Reason for the user')).toHaveValue(/^Το έγγραφό σου έχει λήξει/);
+});
+
+test('shows the whole queue again when the search is emptied', async ({ server, page }) => {
+  await createApplicant(server, 'Anna Karali');
+  await openBackoffice(page, server, '/verifications?search=manas');
+
+  await page.getByRole('searchbox').clear();
+
+  await expect(page.getByRole('link', { name: 'Anna Karali' })).toBeVisible();
+});
+
 test('keeps the typed reason when the dialog is closed', async ({ server, page }) => {
   await createApplicant(server, 'Anna Karali');
   await openBackoffice(page, server, '/');
@@ -85,6 +117,7 @@ test('tells the second agent that the case was already decided', async ({
   await page.keyboard.press('Enter');
 
   await expect(page.getByRole('alert')).toContainText('your decision wasn’t saved');
+  await expect(page.getByRole('dialog')).toBeHidden();
 });
 
 test('logs a second view of the same document', async ({ server, page }) => {

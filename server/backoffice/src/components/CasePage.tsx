@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link, type To, useLocation, useNavigate } from 'react-router';
 import { getProblemCode } from '../api/client';
-import type { Case, CaseKind, Decision } from '../api/types';
+import type { Case, CaseKind, Decision, Schemas } from '../api/types';
 import { formatReference, useFormat } from '../hooks/use-format';
 import { useWaitingCounts } from '../hooks/use-waiting-counts';
 import { NotFoundPage } from '../pages/NotFoundPage';
@@ -17,6 +17,8 @@ interface CasePageProps<Data extends Case> {
   kind: CaseKind;
   query: UseQueryResult<Data>;
   getTitle(data: Data): string;
+  /** The language of the one user who reads the agent's reason. */
+  getRecipientLocale?(data: Data): Schemas['Locale'] | undefined;
   renderEvidence(data: Data): ReactNode;
   renderDetails(data: Data): ReactNode;
   sendDecision(id: string, decision: Decision<Data['allowedActions'][number]>): Promise<void>;
@@ -26,6 +28,7 @@ export function CasePage<Data extends Case>({
   kind,
   query,
   getTitle,
+  getRecipientLocale,
   renderEvidence,
   renderDetails,
   sendDecision,
@@ -83,9 +86,12 @@ export function CasePage<Data extends Case>({
         {(caseData) => (
           <div key={caseData.id} className="case">
             <div className="stack">{renderEvidence(caseData)}</div>
-            <div className="stack">
+            <div className="stack case-details">
               <DecisionCard<Data['allowedActions'][number]>
                 caseData={caseData}
+                caseTitle={getTitle(caseData)}
+                guidance={caseData.status === 'approved' ? undefined : t(`${kind}.guidance`)}
+                recipientLocale={getRecipientLocale?.(caseData)}
                 sendDecision={(decision) => sendDecision(caseData.id, decision)}
                 openNextCase={openNextCase}
               />

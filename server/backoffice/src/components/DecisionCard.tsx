@@ -3,7 +3,7 @@ import { Info } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CASES_KEY } from '../api/query-client';
-import type { Case, Decision, DecisionAction } from '../api/types';
+import type { Case, Decision, DecisionAction, Schemas } from '../api/types';
 import { useFormat } from '../hooks/use-format';
 import { useToast } from '../hooks/use-toast';
 import { Card } from './Card';
@@ -13,12 +13,19 @@ import { ErrorMessage } from './ErrorMessage';
 
 interface DecisionCardProps<Action extends DecisionAction> {
   caseData: Pick<Case, 'decisions' | 'isOwnCase'> & { allowedActions: Action[] };
+  caseTitle: string;
+  /** What to check before deciding. */
+  guidance: string | undefined;
+  recipientLocale: Schemas['Locale'] | undefined;
   sendDecision(decision: Decision<Action>): Promise<void>;
   openNextCase(): Promise<void>;
 }
 
 export function DecisionCard<Action extends DecisionAction>({
   caseData: { allowedActions, decisions, isOwnCase },
+  caseTitle,
+  guidance,
+  recipientLocale,
   sendDecision,
   openNextCase,
 }: DecisionCardProps<Action>): ReactNode {
@@ -35,7 +42,8 @@ export function DecisionCard<Action extends DecisionAction>({
     async onSuccess(_result, action) {
       if (actionBehaviors[action].opensNextCase) await openNextCase();
       setDialogAction(undefined);
-      showToast(t(`actions.${action as DecisionAction}.done`));
+      // The toast outlives the case, so it names the case that it is about.
+      showToast(`${t(`actions.${action as DecisionAction}.done`)} · ${caseTitle}`);
     },
     onSettled: () => queryClient.invalidateQueries({ queryKey: [CASES_KEY] }),
   });
@@ -81,12 +89,16 @@ export function DecisionCard<Action extends DecisionAction>({
       {!isOwnCase && allowedActions.length + decisions.length === 0 && (
         <p className="secondary-text">{t('case.nothingToDecide')}</p>
       )}
+      {guidance && allowedActions.length > 0 && <small>{guidance}</small>}
       {allowedActions.length > 0 && (
         <div className="actions">{allowedActions.map(renderButton)}</div>
       )}
-      {dialogAction ? (
+      {/* The dialog closes when another agent decides first, and the card shows that decision. */}
+      {dialogAction && allowedActions.includes(dialogAction) ? (
         <DecisionDialog
           action={dialogAction}
+          caseTitle={caseTitle}
+          recipientLocale={recipientLocale}
           reason={reason}
           isSubmitting={decision.isPending}
           error={decision.error}

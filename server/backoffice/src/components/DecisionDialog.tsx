@@ -1,14 +1,17 @@
-import { type KeyboardEvent, type ReactNode, type SyntheticEvent, useId, useState } from 'react';
+import { type ReactNode, type SyntheticEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { DecisionAction } from '../api/types';
+import type { DecisionAction, Schemas } from '../api/types';
 import { limits } from '../generated/limits';
 import { actionBehaviors } from './decision-actions';
 import { Dialog } from './Dialog';
 import { ErrorMessage } from './ErrorMessage';
+import { ReasonField } from './ReasonField';
 import { Tile } from './Tile';
 
 interface DecisionDialogProps {
   action: DecisionAction;
+  caseTitle: string;
+  recipientLocale: Schemas['Locale'] | undefined;
   reason: string;
   isSubmitting: boolean;
   error: Error | null;
@@ -17,15 +20,12 @@ interface DecisionDialogProps {
   onClose(): void;
 }
 
-const { min: minLength, max: maxLength } = limits.decisionTextLength;
-
-function submitOnModifiedEnter(event: KeyboardEvent<HTMLTextAreaElement>): void {
-  if (event.key === 'Enter' && (event.ctrlKey || event.metaKey))
-    event.currentTarget.form?.requestSubmit();
-}
+const minLength = limits.decisionTextLength.min;
 
 export function DecisionDialog({
   action,
+  caseTitle,
+  recipientLocale,
   reason,
   isSubmitting,
   error,
@@ -34,12 +34,10 @@ export function DecisionDialog({
   onClose,
 }: DecisionDialogProps): ReactNode {
   const { t } = useTranslation();
-  const hintId = useId();
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const { icon, variant, input } = actionBehaviors[action];
+  const { icon, variant, input, templateNames = [] } = actionBehaviors[action];
   const hasTextField = input === 'reason' || input === 'note';
   const isTooShort = hasTextField && [...reason.trim()].length < minLength;
-  const showsLengthError = hasSubmitted && isTooShort;
   const isDestructive = variant === 'danger';
 
   function handleSubmit(event: SyntheticEvent): void {
@@ -53,31 +51,21 @@ export function DecisionDialog({
       <form className="stack" onSubmit={handleSubmit}>
         <div className="identity">
           <Tile icon={icon} tone={isDestructive ? 'danger' : 'accent'} />
-          <h2>{t(`actions.${action}.question`)}</h2>
+          <div>
+            <h2>{t(`actions.${action}.question`)}</h2>
+            <small>{caseTitle}</small>
+          </div>
         </div>
         <p className="secondary-text">{t(`actions.${action}.consequence`)}</p>
         {hasTextField && (
-          <div>
-            <label className="field">
-              {t(`case.${input}`)}
-              <textarea
-                rows={4}
-                value={reason}
-                maxLength={maxLength}
-                aria-invalid={showsLengthError}
-                aria-describedby={hintId}
-                onChange={(event) => onReasonChange(event.target.value)}
-                onKeyDown={submitOnModifiedEnter}
-              />
-            </label>
-            <small
-              id={hintId}
-              className={showsLengthError ? 'field-error' : undefined}
-              aria-live="polite"
-            >
-              {showsLengthError ? t('case.tooShort', { minLength }) : t('case.submitHint')}
-            </small>
-          </div>
+          <ReasonField
+            label={t(`case.${input}`)}
+            value={reason}
+            error={hasSubmitted && isTooShort ? t('case.tooShort', { minLength }) : undefined}
+            templateNames={templateNames}
+            recipientLocale={recipientLocale}
+            onChange={onReasonChange}
+          />
         )}
         <ErrorMessage error={error} />
         <div className="dialog-actions">

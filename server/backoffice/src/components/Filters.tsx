@@ -34,8 +34,8 @@ export function SelectFilter<Option extends string>({
   label,
   options,
   renderOption,
-}: FilterProps<Option>): ReactNode {
-  const { t } = useTranslation();
+  anyLabel,
+}: FilterProps<Option> & { anyLabel: string }): ReactNode {
   const { getOption, setValue } = useFilterParams();
   return (
     <div className="select">
@@ -44,7 +44,7 @@ export function SelectFilter<Option extends string>({
         value={getOption(name, options) ?? ''}
         onChange={(event) => setValue(name, event.target.value)}
       >
-        <option value="">{t('queue.anyValue', { label })}</option>
+        <option value="">{anyLabel}</option>
         {options.map((option) => (
           <option key={option} value={option}>
             {renderOption(option)}
@@ -72,6 +72,7 @@ export function SearchFilter({ name, label }: { name: string; label: string }): 
         placeholder={label}
         defaultValue={getText(name)}
         maxLength={limits.searchLength.max}
+        onChange={(event) => event.target.value === '' && setValue(name, '')}
       />
       <button className="icon-button" aria-label={t('queue.search')}>
         <Search />

@@ -10,14 +10,21 @@ import {
   X,
 } from 'lucide-react';
 import type { DecisionAction } from '../api/types';
+import type { templates } from '../i18n/en/templates';
+
+export type TemplateName = keyof typeof templates;
 
 interface ActionBehavior {
   icon: LucideIcon;
   variant: 'primary' | 'secondary' | 'danger';
   /** What the agent gives before the action is sent. */
   input: 'none' | 'confirmation' | 'reason' | 'note';
+  templateNames?: readonly TemplateName[];
   opensNextCase: boolean;
 }
+
+const documentTemplateNames = ['unreadable', 'nameMismatch', 'wrongDocument', 'expired'] as const;
+const contentTemplateNames = ['spam', 'offensive', 'fraud'] as const;
 
 export const actionBehaviors: Record<DecisionAction, ActionBehavior> = {
   approve_verification: {
@@ -26,7 +33,13 @@ export const actionBehaviors: Record<DecisionAction, ActionBehavior> = {
     input: 'confirmation',
     opensNextCase: true,
   },
-  reject_verification: { icon: X, variant: 'danger', input: 'reason', opensNextCase: true },
+  reject_verification: {
+    icon: X,
+    variant: 'danger',
+    input: 'reason',
+    templateNames: documentTemplateNames,
+    opensNextCase: true,
+  },
   revoke_verification: {
     icon: ShieldOff,
     variant: 'danger',
@@ -37,6 +50,18 @@ export const actionBehaviors: Record<DecisionAction, ActionBehavior> = {
   resolve_for_client: { icon: House, variant: 'secondary', input: 'note', opensNextCase: true },
   resolve_for_provider: { icon: Wrench, variant: 'secondary', input: 'note', opensNextCase: true },
   dismiss_report: { icon: Check, variant: 'secondary', input: 'confirmation', opensNextCase: true },
-  hide_content: { icon: EyeOff, variant: 'danger', input: 'reason', opensNextCase: true },
-  suspend_author: { icon: Ban, variant: 'danger', input: 'reason', opensNextCase: true },
+  hide_content: {
+    icon: EyeOff,
+    variant: 'danger',
+    input: 'reason',
+    templateNames: contentTemplateNames,
+    opensNextCase: true,
+  },
+  suspend_author: {
+    icon: Ban,
+    variant: 'danger',
+    input: 'reason',
+    templateNames: contentTemplateNames,
+    opensNextCase: true,
+  },
 };

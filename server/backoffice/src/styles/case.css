@@ -49,6 +49,22 @@
   font-size: 1.125rem;
 }
 
+.templates {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+  margin-top: 16px;
+  padding: 0;
+  border: 0;
+}
+
+.templates legend {
+  margin-bottom: 8px;
+  padding: 0;
+  font-size: 0.875rem;
+  font-weight: 600;
+}
+
 .dialog-actions {
   display: flex;
   flex-flow: row-reverse wrap;
@@ -191,6 +207,19 @@
 
 [data-quarter-turns='3'] img {
   rotate: 270deg;
+}
+
+/* The decision stays in view beside a long chat. The padding keeps the cards' shadows unclipped. */
+@media (width >= 1100px) {
+  .case-details {
+    position: sticky;
+    top: 12px;
+    max-height: calc(100vh - 24px);
+    margin: -4px;
+    padding: 4px;
+    overflow-y: auto;
+    scrollbar-width: thin;
+  }
 }
 
 @media (width < 1100px) {

@@ -211,6 +211,7 @@ tbody tr:has(.row-link):is(:hover, :focus-within) {
   bottom: 24px;
   display: flex;
   gap: 10px;
+  max-width: calc(100vw - 48px);
   padding: 14px 20px;
   border-radius: 12px;
   background: var(--success-fill);

@@ -61,6 +61,20 @@
   background: var(--background);
 }
 
+.chip {
+  min-height: 44px;
+  padding: 0 16px;
+  border: 1px solid var(--border);
+  border-radius: 999px;
+  font-size: 0.875rem;
+  font-weight: 500;
+}
+
+.chip:hover {
+  background: var(--primary-tint);
+  color: var(--accent);
+}
+
 input,
 select,
 textarea {

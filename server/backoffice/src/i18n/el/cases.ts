@@ -5,7 +5,8 @@ export const cases: typeof english = {
     queueTitle: 'Επαληθεύσεις',
     caseTitle: 'Επαλήθευση',
     subject: 'Επαγγελματίας',
-    emptyMessage: 'Όταν κάποιος επαγγελματίας στείλει έγγραφα, θα τα δεις εδώ.',
+    emptyMessage: 'Όταν ένας επαγγελματίας στείλει έγγραφα, θα τα δεις εδώ.',
+    guidance: 'Έλεγξε ότι η ταυτότητα διαβάζεται, ισχύει και γράφει το όνομα του προφίλ.',
     search: 'Όνομα ή τηλέφωνο',
     documents: 'Έγγραφα',
     id: 'Ταυτότητα',
@@ -19,6 +20,8 @@ export const cases: typeof english = {
     caseTitle: 'Διαφωνία',
     subject: 'Δουλειά',
     emptyMessage: 'Όταν ανοίξει μια διαφωνία για κάποια δουλειά, θα τη δεις εδώ.',
+    guidance:
+      'Σύγκρινε όσα λένε οι δύο πλευρές με το αίτημα, την προσφορά και τη συνομιλία. Αν η μία δεν έχει απαντήσει, τηλεφώνησέ της πρώτα.',
     evidence: 'Τι λέει κάθε πλευρά',
     escalated:
       'Άνοιξε αυτόματα, επειδή η δουλειά εκκρεμεί και καθυστερεί μια διαγραφή λογαριασμού.',
@@ -26,7 +29,7 @@ export const cases: typeof english = {
     quote: 'Προσφορά που έγινε δεκτή',
     category: 'Κατηγορία',
     address: 'Διεύθυνση',
-    statusBefore: 'Πριν τη διαφωνία',
+    statusBefore: 'Πριν από τη διαφωνία',
     amount: 'Τιμή',
     budget: 'Όριο πελάτη',
     startDate: 'Έναρξη',
@@ -34,7 +37,7 @@ export const cases: typeof english = {
     earlierMessages: 'Δες παλαιότερα μηνύματα',
     noMessages: 'Οι δύο πλευρές δεν αντάλλαξαν μηνύματα.',
     payment: 'Πληρωμή',
-    paymentTime: 'Ενημέρωση',
+    paymentTime: 'Τελευταία κίνηση',
     paymentReference: 'Κωδικός',
     paymentStatus: {
       none: 'Χωρίς χρέωση',
@@ -46,8 +49,8 @@ export const cases: typeof english = {
     reasons: {
       not_done: 'Η δουλειά δεν έγινε',
       quality: 'Ποιότητα δουλειάς',
-      price: 'Τιμή',
-      other: 'Άλλο',
+      price: 'Διαφωνία στην τιμή',
+      other: 'Κάτι άλλο',
     },
     events: {
       opened: 'Άνοιξε τη διαφωνία',
@@ -63,7 +66,10 @@ export const cases: typeof english = {
     caseTitle: 'Αναφορά',
     subject: 'Περιεχόμενο και συντάκτης',
     emptyMessage: 'Οι αναφορές για αιτήματα, προφίλ, αξιολογήσεις και μηνύματα εμφανίζονται εδώ.',
+    guidance:
+      'Κρύψε ό,τι παραβιάζει τους όρους χρήσης. Η αναστολή είναι για σοβαρές ή επανειλημμένες παραβάσεις.',
     type: 'Είδος',
+    anyType: 'Όλα τα είδη',
     content: 'Περιεχόμενο που αναφέρθηκε',
     complaint: 'Τι λέει η αναφορά',
     author: 'Συντάκτης',
@@ -84,10 +90,10 @@ export const cases: typeof english = {
       message: 'Αναφορά για μήνυμα',
     },
     reasons: {
-      spam: 'Ανεπιθύμητο',
+      spam: 'Σπαμ',
       offensive: 'Προσβλητικό',
       fraud: 'Απάτη',
-      other: 'Άλλο',
+      other: 'Κάτι άλλο',
     },
   },
   audit: {
@@ -98,7 +104,7 @@ export const cases: typeof english = {
     agent: 'Από',
     time: 'Πότε',
     command: 'Εντολή διακομιστή',
-    emptyTitle: 'Καμία εγγραφή ακόμη',
+    emptyTitle: 'Καμία εγγραφή ακόμα',
     emptyMessage: 'Οι αποφάσεις και τα ανοίγματα εγγράφων καταγράφονται εδώ μόλις γίνουν.',
     types: {
       all: 'Όλα',

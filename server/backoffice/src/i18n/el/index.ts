@@ -1,5 +1,6 @@
 import { actions } from './actions';
 import { cases } from './cases';
 import { common } from './common';
+import { templates } from './templates';
 
-export const el = { ...common, ...cases, actions };
+export const el = { ...common, ...cases, actions, templates };

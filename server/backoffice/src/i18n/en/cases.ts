@@ -4,6 +4,7 @@ export const cases = {
     caseTitle: 'Verification',
     subject: 'Professional',
     emptyMessage: 'When a professional sends their documents, they appear here.',
+    guidance: 'Check that the ID is readable and valid, and that its name matches the profile.',
     search: 'Name or phone',
     documents: 'Documents',
     id: 'ID',
@@ -17,6 +18,8 @@ export const cases = {
     caseTitle: 'Dispute',
     subject: 'Job',
     emptyMessage: 'When a client or professional opens a dispute, it appears here.',
+    guidance:
+      'Compare both sides with the request, the quote and the chat. If one has not replied, call them first.',
     evidence: 'What each side says',
     escalated: 'Opened automatically, because this unfinished job delays an account deletion.',
     need: 'Request',
@@ -60,7 +63,10 @@ export const cases = {
     caseTitle: 'Report',
     subject: 'Content and author',
     emptyMessage: 'When someone reports a request, profile, review or message, it appears here.',
+    guidance:
+      'Hide content that breaks the terms of use. Suspend only for serious or repeated abuse.',
     type: 'Type',
+    anyType: 'All types',
     content: 'Reported content',
     complaint: 'What the report says',
     author: 'Author',
@@ -82,7 +88,7 @@ export const cases = {
     reasons: {
       spam: 'Spam',
       offensive: 'Offensive',
-      fraud: 'Fraud',
+      fraud: 'Scam',
       other: 'Other',
     },
   },

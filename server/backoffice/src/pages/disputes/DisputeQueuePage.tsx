@@ -26,6 +26,7 @@ export function DisputeQueuePage(): ReactNode {
           <SelectFilter
             name="reason"
             label={t('queue.reason')}
+            anyLabel={t('queue.anyReason')}
             options={disputeReasons}
             renderOption={(reason) => t(`dispute.reasons.${reason}`)}
           />

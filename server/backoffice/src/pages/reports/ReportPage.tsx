@@ -60,6 +60,7 @@ export function ReportPage(): ReactNode {
       kind="report"
       query={query}
       getTitle={({ targetType }) => t(`report.titles.${targetType}`)}
+      getRecipientLocale={({ author }) => author?.locale}
       renderEvidence={(report) => <ReportEvidence report={report} />}
       renderDetails={({ author, reporter }) => (
         <>

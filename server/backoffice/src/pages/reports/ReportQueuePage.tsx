@@ -31,12 +31,14 @@ export function ReportQueuePage(): ReactNode {
           <SelectFilter
             name="targetType"
             label={t('report.type')}
+            anyLabel={t('report.anyType')}
             options={reportTargetTypes}
             renderOption={(targetType) => t(`report.targetTypes.${targetType}`)}
           />
           <SelectFilter
             name="reason"
             label={t('queue.reason')}
+            anyLabel={t('queue.anyReason')}
             options={reportReasons}
             renderOption={(reason) => t(`report.reasons.${reason}`)}
           />

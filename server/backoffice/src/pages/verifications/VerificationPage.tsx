@@ -64,6 +64,7 @@ export function VerificationPage(): ReactNode {
       kind="verification"
       query={query}
       getTitle={({ provider }) => formatName(provider.displayName)}
+      getRecipientLocale={({ provider }) => provider.locale}
       renderEvidence={({ documents }) => <DocumentsCard documents={documents} />}
       renderDetails={(verification) => <VerificationDetails verification={verification} />}
       sendDecision={decideVerification}
