@@ -39,9 +39,7 @@ export function Card({
           )}
         />
       )}
-      {isHighlighted && (
-        <View className="absolute bottom-0 left-0 right-0 top-0 rounded-card border-2 border-savings" />
-      )}
+      {isHighlighted && <View className="absolute inset-0 rounded-card border-2 border-savings" />}
       {children}
     </>
   );

@@ -35,7 +35,7 @@ export function Input({
       {/* The border is a layer of its own, so that its width can change without moving the text. */}
       <View
         className={clsx(
-          'absolute bottom-0 left-0 right-0 top-0 rounded-control bg-surface',
+          'absolute inset-0 rounded-control bg-surface',
           getBorderClassName(Boolean(error), isFocused),
         )}
       />

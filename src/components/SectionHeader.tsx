@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
-import type { Tone } from '../theme/tones';
-import { Pill } from './Pill';
+import { toneStyles, type Tone } from '../theme/tones';
 import { Text } from './Text';
 
 interface SectionHeaderProps {
@@ -24,7 +23,13 @@ export function SectionHeader({
         <Text role="heading" variant="heading" className="shrink">
           {title}
         </Text>
-        {count !== undefined && <Pill label={String(count)} tone={tone} />}
+        {count !== undefined && (
+          <View className="min-w-6 items-center rounded-full border border-border bg-surface px-2 py-0.5">
+            <Text variant="micro" weight="semibold" color={toneStyles[tone].color}>
+              {count}
+            </Text>
+          </View>
+        )}
       </View>
       {action && (
         <Pressable

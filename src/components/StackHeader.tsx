@@ -13,7 +13,6 @@ interface StackHeaderProps {
   subtitle?: string;
   leading?: ReactNode;
   actions?: ReactNode;
-  onBack?: () => void;
   children?: ReactNode;
 }
 
@@ -22,26 +21,25 @@ export function StackHeader({
   subtitle,
   leading,
   actions,
-  onBack,
   children,
 }: StackHeaderProps): ReactElement {
   const { t } = useTranslation('common');
   const navigation = useNavigation();
   const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
-  const isCrowded = Boolean(leading) || (isNarrow && Boolean(actions));
+  const hasCompactTitle = Boolean(leading) || (isNarrow && Boolean(actions));
   return (
     <View className="gap-3 px-4 pb-3 pt-2">
       <View className="flex-row items-center gap-3">
         <IconButton
           icon={ChevronLeft}
           label={t('action.back')}
-          onPress={onBack ?? (() => navigation.goBack())}
+          onPress={() => navigation.goBack()}
         />
         {leading}
         <View className="flex-1">
           <Text
             role="heading"
-            variant={isCrowded ? 'subheading' : 'heading'}
+            variant={hasCompactTitle ? 'subheading' : 'heading'}
             numberOfLines={leading ? 1 : 2}
           >
             {title}

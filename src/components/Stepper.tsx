@@ -1,11 +1,12 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 interface StepperProps {
   /** Names the value for screen readers. */
@@ -30,15 +31,22 @@ export function Stepper({
   caption,
 }: StepperProps): ReactElement {
   const { t } = useTranslation('common');
+  const [wasStepped, setWasStepped] = useState(false);
+  useAnnouncement(wasStepped ? valueLabel : null);
+
+  function stepTo(nextValue: number): void {
+    setWasStepped(true);
+    onChange(nextValue);
+  }
   return (
     <View className="flex-row items-center gap-2">
       <IconButton
         icon={Minus}
         label={t('action.decrease', { label })}
         isDisabled={value <= min}
-        onPress={() => onChange(Math.max(min, value - step))}
+        onPress={() => stepTo(Math.max(min, value - step))}
       />
-      <View accessible aria-live="polite" className="flex-1">
+      <View accessible className="flex-1">
         <Text variant="heading" className="text-center">
           {valueLabel}
         </Text>
@@ -52,7 +60,7 @@ export function Stepper({
         icon={Plus}
         label={t('action.increase', { label })}
         isDisabled={value >= max}
-        onPress={() => onChange(Math.min(max, value + step))}
+        onPress={() => stepTo(Math.min(max, value + step))}
       />
     </View>
   );

@@ -7,15 +7,9 @@ import { RowContent, type RowContentProps } from './RowContent';
 interface SwitchRowProps extends RowContentProps {
   value: boolean;
   onValueChange: (value: boolean) => void;
-  isDisabled?: boolean;
 }
 
-export function SwitchRow({
-  value,
-  onValueChange,
-  isDisabled = false,
-  ...contentProps
-}: SwitchRowProps): ReactElement {
+export function SwitchRow({ value, onValueChange, ...contentProps }: SwitchRowProps): ReactElement {
   const colors = useThemeColors();
   return (
     <RowContent {...contentProps}>
@@ -23,7 +17,6 @@ export function SwitchRow({
         aria-label={contentProps.label}
         value={value}
         onValueChange={onValueChange}
-        disabled={isDisabled}
         hitSlop={8}
         trackColor={{ false: colors.inputBorder, true: colors.primary }}
         thumbColor={colors.white}

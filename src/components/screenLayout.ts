@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 
 export const GUTTER = 16;
-/** Below this width, titles step down a size. */
+/** Below this width, titles use the next smaller size. */
 export const NARROW_WINDOW_WIDTH = 360;
 const CARD_GAP = 12;
 

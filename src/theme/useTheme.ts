@@ -1,5 +1,6 @@
 import { createContext, useContext } from 'react';
 
+import { useRequiredContext } from '../contexts/useRequiredContext';
 import { themeColors, type ColorSchemeName, type ThemeColors } from './colors';
 
 export const appearances = ['system', 'light', 'dark'] as const;
@@ -23,7 +24,5 @@ export function useThemeColors(): ThemeColors {
 }
 
 export function useAppearance(): AppearanceSetting {
-  const setting = useContext(AppearanceContext);
-  if (!setting) throw new Error('useAppearance requires a ThemeProvider ancestor');
-  return setting;
+  return useRequiredContext(AppearanceContext, 'AppearanceContext');
 }
