@@ -67,5 +67,5 @@ it('signs out when the socket closes and HTTP confirms that the token is refused
 
   server.closeSockets();
 
-  await waitFor(() => expect(screen.queryByText(/old|new/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/old|new/)).not.toBeOnTheScreen());
 });

@@ -64,7 +64,7 @@ it('drops the explanation once the permission is granted', async () => {
 
   await userEvent.press(await screen.findByRole('button', { name: 'Turn on notifications' }));
 
-  await waitFor(() => expect(screen.queryByText('Hear about it first')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Hear about it first')).not.toBeOnTheScreen());
 });
 
 it("points to the phone's settings after a denial", async () => {

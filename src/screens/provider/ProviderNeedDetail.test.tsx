@@ -1,7 +1,8 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createConfig } from '../../../test/factories';
 import { createFakeApi, type FakeApi } from '../../../test/fakeApi';
+import { pressButton } from '../../../test/pressButton';
 import {
   createProviderNeed,
   createQuote,
@@ -22,10 +23,6 @@ beforeEach(() => {
 function renderNeed(need: NeedDetail): Promise<RenderResult> {
   api.on('get', '/needs/{id}', need);
   return renderScreen(NeedDetailScreen, { name: 'NeedDetail', params: { needId: need.id }, api });
-}
-
-async function pressButton(name: string): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test.each([
@@ -81,7 +78,9 @@ test('hides Boost when the server has the capability off', async () => {
   await renderNeed(createQuotedProviderNeed());
 
   await screen.findByRole('button', { name: 'Edit quote' });
-  await waitFor(() => expect(screen.queryByRole('button', { name: 'Boost' })).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByRole('button', { name: 'Boost' })).not.toBeOnTheScreen(),
+  );
 });
 
 test('marks the work done after a confirmation', async () => {
@@ -109,4 +108,22 @@ test('shows the rank and the price difference after a loss', async () => {
   expect(
     await screen.findByText('You were 2nd of 3, €35 above the accepted price.'),
   ).toBeOnTheScreen();
+});
+
+test('leads on to other needs from one that was lost', async () => {
+  const { getCurrentRoute } = await renderNeed(
+    createProviderNeed({ status: 'expired', allowedActions: [] }),
+  );
+
+  await pressButton('Find more jobs');
+
+  expect(getCurrentRoute()?.name).toBe('Home');
+});
+
+test('leads a restricted account to the Quote Form, which explains the restriction', async () => {
+  const { getCurrentRoute } = await renderNeed(createProviderNeed({ allowedActions: [] }));
+
+  await pressButton('Make a quote');
+
+  expect(getCurrentRoute()?.name).toBe('QuoteForm');
 });
