@@ -1,5 +1,3 @@
-import { screen, userEvent } from '@testing-library/react-native';
-
 import type { Schemas } from '../src/services/apiTypes';
 
 export const openingEvent: Schemas['DisputeEvent'] = {
@@ -30,13 +28,4 @@ export function createDispute(fields: Partial<Schemas['Dispute']> = {}): Schemas
     allowedActions: ['reply', 'withdraw'],
     ...fields,
   };
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
-export async function addGalleryPhoto(fieldLabel: string): Promise<void> {
-  await pressButton(`Add a photo: ${fieldLabel}`);
-  await pressButton('Choose from gallery');
 }

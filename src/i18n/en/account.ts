@@ -32,6 +32,7 @@ export const account = {
   },
   settings: {
     title: 'Settings',
+    summary: 'Language, notifications, your data',
     language: 'Language',
     appearance: 'Appearance',
     appearances: { system: 'Automatic', light: 'Light', dark: 'Dark' },
@@ -68,6 +69,10 @@ export const account = {
     submit: 'Request deletion',
     confirmTitle: 'Delete your account?',
     confirmMessage: 'You can’t undo this or get your data back.',
+    confirmDelayed:
+      'You can’t undo this. Your data is erased once your awarded jobs are finished, and until then you can only finish them.',
+    keepCopy: 'Before you go',
+    unfinished: 'Left to finish first',
     confirm: 'Delete permanently',
     erased: 'Your account has been deleted',
     blocked: {
@@ -81,7 +86,6 @@ export const account = {
       message:
         'Your data will be erased when the jobs below are finished. Any still unfinished on {{date}} will be decided by support.',
       messageFinished: 'Your jobs are finished. Your data will be erased shortly.',
-      unfinished: 'Left to finish',
     },
   },
 };

@@ -7,6 +7,10 @@ export const legal = {
   },
   help: {
     title: 'Help',
+    summary: {
+      title: 'How Timio works',
+      text: 'The client sets a budget, professionals quote within it, and payment follows the work.',
+    },
     sections: {
       clients: {
         title: 'If you need a job done',
@@ -26,12 +30,16 @@ export const legal = {
       },
       disputes: {
         title: 'If something goes wrong',
-        text: 'Open a dispute from the job’s page at any time between acceptance and payment. Payment is put on hold, both sides explain what happened, and support decides.',
+        text: 'At any time between acceptance and payment, you can report a problem from the job’s page, which opens a dispute. Payment is put on hold, both sides explain what happened, and support decides.',
       },
     },
   },
   privacy: {
     title: 'Privacy notice',
+    summary: {
+      title: 'Your data is yours',
+      text: 'We keep only what the service needs and sell none of it. You can export or delete it in Settings.',
+    },
     sections: {
       collected: {
         title: 'What we store',
@@ -47,7 +55,7 @@ export const legal = {
       },
       visibility: {
         title: 'Who sees what',
-        text: 'Before a quote is accepted, professionals see a request’s town and its position to about 1 km. Only verified ones see its photos. The address and both phone numbers are shared with the chosen professional and the client alone.\n\nA quote’s author and message are seen only by the client. A professional’s profile and reviews are visible to users.\n\nSupport sees verification documents, reported content and, in a dispute, the job with its chat and contact details. Each view of a document is logged.',
+        text: 'Before a quote is accepted, professionals see a request’s town and its position to about 1 km. Only verified ones see its photos. They see the client’s rating and job history in figures, but no name. Afterwards the address and both phone numbers are shared between the client and the chosen professional alone.\n\nA quote’s author and message are seen only by the client. Other professionals see the lowest amount. A professional’s profile and reviews are visible to users, each review with its author’s first name and initial.\n\nSupport sees verification documents with their owner’s profile and phone, reported content with who wrote and who reported it and, in a dispute, the job with its chat and contact details. Each view of a document is logged.',
       },
       thirdParties: {
         title: 'Other companies',
@@ -59,7 +67,7 @@ export const legal = {
       },
       retention: {
         title: 'How long',
-        text: 'Until you delete your account. Erasure is immediate, or follows your last awarded job within 30 days; only an unresolved dispute can delay it.\n\nPayment amounts, star ratings and each request’s category, town and approximate area stay, without your name. For a suspended account we keep a one-way code of its Google identifier, so that it cannot register again.',
+        text: 'Until you delete your account. Erasure is immediate, or follows your last awarded job within 30 days; only an unresolved dispute can delay it.\n\nPayment amounts, star ratings and each request’s category, town and approximate area stay, without your name. So does what others wrote to you or about you. For a suspended account we keep a one-way code of its Google identifier, so that it cannot register again.',
       },
       rights: {
         title: 'Your rights',
@@ -69,6 +77,10 @@ export const legal = {
   },
   terms: {
     title: 'Terms of use',
+    summary: {
+      title: 'In short',
+      text: 'An accepted quote binds both sides. The client pays that price after the work, with no commission.',
+    },
     sections: {
       service: {
         title: 'The service',

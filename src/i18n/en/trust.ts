@@ -3,6 +3,7 @@ export const trust = {
     uploading: 'Uploading photos…',
     failed: 'A photo was not uploaded. Try it again or remove it.',
   },
+  supportNote: 'Note from support',
   verification: {
     title: 'Verification',
     intro: {
@@ -17,7 +18,6 @@ export const trust = {
       title: 'Your verification was revoked',
       message: 'Your active quotes were withdrawn. Send your documents to quote again.',
     },
-    reason: 'Reason from support',
     idPhoto: 'ID card or passport',
     idPhotoHint: 'The side with your photo, well lit, with all four corners showing.',
     idPhotoMissing: 'The ID photo is missing.',
@@ -26,13 +26,14 @@ export const trust = {
     certificatesHint: 'A trade licence, degree or training certificate.',
     privacy: 'Only you and support can see your documents. Clients never do.',
     submit: 'Send for review',
+    sent: 'Your documents were sent.',
     pending: {
       title: 'We are checking your documents',
       message: 'You will get a notification with the answer. Until then, see the jobs near you.',
     },
     verified: {
       title: 'You are verified',
-      message: 'You can quote on any job, and clients see the badge beside your name.',
+      message: 'You can send quotes, and clients see the badge beside your name.',
     },
     noProfile: {
       title: 'Start with your profile',
@@ -53,6 +54,10 @@ export const trust = {
     once: 'You can open one dispute for each job.',
     submit: 'Open the dispute',
     opened: 'The dispute is open.',
+    alreadyOpen: {
+      title: 'A dispute is already open',
+      message: 'A job has one dispute at a time. Give your side there.',
+    },
     unavailable: {
       title: 'You cannot open a dispute',
       message: 'Each side can open one, between the award and the payment.',
@@ -66,6 +71,7 @@ export const trust = {
     title: 'Your side',
     text: 'What should support know?',
     placeholder: 'Say what happened, with dates and amounts where you can.',
+    otherParty: 'What the other side said',
     submit: 'Send',
     sent: 'Added to the dispute.',
   },
@@ -101,7 +107,6 @@ export const trust = {
         message: 'The job continued from where it had stopped.',
       },
     },
-    note: 'Note from support',
     escalated:
       'One side asked to delete their account and the job is still unfinished, so support will close it.',
     reason: 'Reason',
@@ -157,7 +162,9 @@ export const trust = {
       fraud: { label: 'Scam', description: 'False details or an attempt to deceive' },
       other: { label: 'Something else', description: 'Explain it below' },
     },
-    description: 'Details (optional)',
+    description: 'Details',
+    optionalDescription: 'Details (optional)',
+    descriptionRequired: 'Tell us what the problem is.',
     privacy: 'The other person is not told who reported them.',
     submit: 'Send report',
     sent: {
@@ -182,6 +189,7 @@ export const trust = {
   },
   blockedUsers: {
     title: 'Blocked users',
+    hint: 'You and the people here see none of each other’s open requests, and can chat only about a job already awarded.',
     unnamed: 'Client',
     since: 'Since {{date}}',
     unblock: 'Unblock',

@@ -1,6 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
 import { AttributionsScreen } from './AttributionsScreen';
 import { HelpScreen } from './HelpScreen';
@@ -10,9 +11,14 @@ import { TermsScreen } from './TermsScreen';
 describe('help and legal screens', () => {
   it('explains how quotes are ordered', async () => {
     await renderScreen(HelpScreen);
-    expect(
-      await screen.findByRole('heading', { name: 'How quotes are ordered' }),
-    ).toBeOnTheScreen();
+    await pressButton('How quotes are ordered');
+    expect(screen.getByText(/^By price, lowest first/)).toBeOnTheScreen();
+  });
+
+  it('tells screen readers that a section is expanded', async () => {
+    await renderScreen(PrivacyScreen);
+    await pressButton('Your rights');
+    expect(screen.getByRole('button', { name: 'Your rights' })).toBeExpanded();
   });
 
   it.each([PrivacyScreen, TermsScreen])(
@@ -27,7 +33,7 @@ describe('help and legal screens', () => {
     jest.spyOn(Linking, 'openURL').mockRejectedValueOnce(new Error('no handler for mailto'));
     await renderScreen(HelpScreen);
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Email support' }));
+    await pressButton('Email support');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/support@example.com/);
   });

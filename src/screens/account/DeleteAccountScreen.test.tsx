@@ -1,6 +1,7 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeApi, type FakeApi } from '../../../test/fakeApi';
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen, type RenderResult } from '../../../test/renderScreen';
 import type { DeletionStatus } from '../../hooks/useAccount';
 import { DeleteAccountScreen } from './DeleteAccountScreen';
@@ -21,12 +22,22 @@ const disputeRefusal = {
 async function confirmDeletion(api: FakeApi): Promise<RenderResult> {
   api.setDefault('get', PATH, notRequested);
   const result = await renderScreen(DeleteAccountScreen, { name: 'DeleteAccount', api });
-  await userEvent.press(await screen.findByRole('button', { name: 'Request deletion' }));
-  await userEvent.press(screen.getByRole('button', { name: 'Delete permanently' }));
+  await pressButton('Request deletion');
+  await pressButton('Delete permanently');
   return result;
 }
 
 describe('DeleteAccountScreen', () => {
+  it('warns before the confirmation that an unfinished job delays erasure', async () => {
+    const api = createFakeApi();
+    api.on('get', PATH, notRequested);
+    await renderScreen(DeleteAccountScreen, { name: 'DeleteAccount', api });
+
+    await pressButton('Request deletion');
+
+    expect(screen.getByText(/erased once your awarded jobs are finished/)).toBeOnTheScreen();
+  });
+
   it('removes the token after an immediate erasure', async () => {
     const api = createFakeApi();
     api.on('post', PATH, { status: 'erased', escalatesAt: null, unfinishedNeeds: [] });
@@ -50,7 +61,8 @@ describe('DeleteAccountScreen', () => {
 
     await confirmDeletion(api);
 
-    expect(await screen.findByRole('button', { name: 'Water heater' })).toBeOnTheScreen();
+    await screen.findByText('Deletion requested');
+    expect(screen.getByRole('button', { name: 'Water heater' })).toBeOnTheScreen();
   });
 
   it('names the job whose dispute blocks the request', async () => {
@@ -65,7 +77,7 @@ describe('DeleteAccountScreen', () => {
     api.fail('post', PATH, disputeRefusal);
     const { getCurrentRoute } = await confirmDeletion(api);
 
-    await userEvent.press(await screen.findByRole('button', { name: 'View dispute' }));
+    await pressButton('View dispute');
 
     expect(getCurrentRoute()).toMatchObject({
       name: 'Dispute',

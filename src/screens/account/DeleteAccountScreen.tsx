@@ -20,12 +20,14 @@ export function DeleteAccountScreen(): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   const { error } = requestDeletion;
   const refusal = hasErrorCode(error, 'deletion_blocked_by_dispute') ? error.problem : null;
+  const hasUnfinishedNeeds = Boolean(statusQuery.data?.unfinishedNeeds.length);
   const canRequest = statusQuery.data?.status === 'not_requested' && refusal === null;
 
   function renderBody(deletion: DeletionStatus): ReactElement {
-    if (refusal)
+    if (refusal) {
       return <DeletionRefusal problem={refusal} unfinishedNeeds={deletion.unfinishedNeeds} />;
-    return canRequest ? <DeletionEffects /> : <PendingDeletion status={deletion} />;
+    }
+    return canRequest ? <DeletionEffects {...deletion} /> : <PendingDeletion {...deletion} />;
   }
 
   function openConfirmation(): void {
@@ -49,7 +51,7 @@ export function DeleteAccountScreen(): ReactElement {
         isVisible={isConfirming && canRequest}
         onClose={() => setIsConfirming(false)}
         title={t('deletion.confirmTitle')}
-        message={t('deletion.confirmMessage')}
+        message={t(hasUnfinishedNeeds ? 'deletion.confirmDelayed' : 'deletion.confirmMessage')}
         confirmLabel={t('deletion.confirm')}
         onConfirm={() => requestDeletion.mutate()}
         isDestructive

@@ -6,8 +6,10 @@ import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '../../components/RowGroup';
 import { Text } from '../../components/Text';
+import type { DeletionStatus } from '../../hooks/useAccount';
 import { ExportDataRow } from './ExportDataRow';
 import { TextSection } from './TextSection';
+import { UnfinishedNeeds } from './UnfinishedNeeds';
 
 const EFFECTS = [
   { name: 'now', icon: EyeOff, tone: 'warning' },
@@ -15,7 +17,7 @@ const EFFECTS = [
   { name: 'kept', icon: Archive, tone: 'neutral' },
 ] as const;
 
-export function DeletionEffects(): ReactElement {
+export function DeletionEffects({ unfinishedNeeds }: DeletionStatus): ReactElement {
   const { t } = useTranslation('account');
   return (
     <>
@@ -29,7 +31,8 @@ export function DeletionEffects(): ReactElement {
           text={t(`deletion.effects.${name}.text`)}
         />
       ))}
-      <RowGroup>
+      <UnfinishedNeeds needs={unfinishedNeeds} />
+      <RowGroup title={t('deletion.keepCopy')}>
         <ExportDataRow />
       </RowGroup>
     </>

@@ -2,6 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createUser } from '../../../test/factories';
 import { createFakeApi } from '../../../test/fakeApi';
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
 import { EditAccountScreen } from './EditAccountScreen';
 
@@ -17,7 +18,7 @@ describe('EditAccountScreen', () => {
     const { getCurrentRoute } = await renderScreen(EditAccountScreen, { name: 'EditAccount', api });
 
     await userEvent.paste(screen.getByLabelText('Full name'), 'Eleni Pappa');
-    await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+    await pressButton('Save');
 
     await waitFor(() => expect(getCurrentRoute()?.name).toBe('Home'));
   });

@@ -2,6 +2,7 @@ import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,9 +21,9 @@ export function HelpScreen(): ReactElement {
   const { t } = useTranslation('legal');
   return (
     <Article
-      title={t('help.title')}
-      sections={t('help.sections', { returnObjects: true })}
-      icons={SECTION_ICONS}
+      content={t('help', { returnObjects: true })}
+      icon={LifeBuoy}
+      sectionIcons={SECTION_ICONS}
     />
   );
 }

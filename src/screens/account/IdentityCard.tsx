@@ -4,10 +4,13 @@ import { View } from 'react-native';
 
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
+import { Rating } from '../../components/Rating';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
+import { VerifiedBadge } from '../../components/VerifiedBadge';
 import { useRole } from '../../contexts/RoleContext';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useOwnProviderProfile } from '../../hooks/useProviderProfile';
 import { useSwitchRole } from '../../hooks/useSwitchRole';
 import { formatPhone } from '../../utils/phone';
 
@@ -16,13 +19,22 @@ export function IdentityCard(): ReactElement {
   const user = useCurrentUser();
   const { role } = useRole();
   const switchRole = useSwitchRole();
+  const { data: profile } = useOwnProviderProfile();
   return (
     <Card>
-      <View className="flex-row items-center gap-4">
+      <View className="items-center gap-2">
         <Avatar name={user.displayName} size="large" />
-        <View className="flex-1">
-          <Text variant="heading">{user.displayName}</Text>
+        <View className="max-w-full items-center">
+          <View className="max-w-full flex-row items-center gap-1.5">
+            <Text variant="heading" className="shrink text-center">
+              {user.displayName}
+            </Text>
+            {profile?.verification === 'verified' && <VerifiedBadge />}
+          </View>
           {user.phone !== null && <Text color="secondary">{formatPhone(user.phone)}</Text>}
+          {profile && role === 'provider' && (
+            <Rating average={profile.ratingAvg} count={profile.ratingCount} />
+          )}
         </View>
       </View>
       {user.isProvider && (
@@ -33,7 +45,7 @@ export function IdentityCard(): ReactElement {
             { value: 'provider', label: t('role.provider') },
           ]}
           value={role}
-          onChange={switchRole}
+          onChange={(nextRole) => nextRole !== role && switchRole(nextRole)}
         />
       )}
     </Card>

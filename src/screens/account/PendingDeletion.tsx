@@ -1,21 +1,18 @@
-import { useNavigation } from '@react-navigation/native';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/EmptyState';
-import { ListRow } from '../../components/ListRow';
-import { RowGroup } from '../../components/RowGroup';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import type { DeletionStatus } from '../../hooks/useAccount';
 import { useFormatters } from '../../hooks/useFormatters';
-import { categoryIcons } from '../../theme/categories';
+import { UnfinishedNeeds } from './UnfinishedNeeds';
 
-export function PendingDeletion({ status }: { status: DeletionStatus }): ReactElement {
-  const { t } = useTranslation(['account', 'common']);
-  const navigation = useNavigation();
+export function PendingDeletion({ escalatesAt, unfinishedNeeds }: DeletionStatus): ReactElement {
+  const { t } = useTranslation('account');
   const { formatDate } = useFormatters();
-  const { escalatesAt, unfinishedNeeds } = status;
   const isWaiting = escalatesAt !== null && unfinishedNeeds.length > 0;
+  useAnnouncement(t('deletion.pending.title'));
   return (
     <>
       <EmptyState
@@ -28,18 +25,7 @@ export function PendingDeletion({ status }: { status: DeletionStatus }): ReactEl
             : t('deletion.pending.messageFinished')
         }
       />
-      {isWaiting && (
-        <RowGroup title={t('deletion.pending.unfinished')}>
-          {unfinishedNeeds.map(({ id, title, category }) => (
-            <ListRow
-              key={id}
-              icon={categoryIcons[category]}
-              label={title || t(`common:category.${category}`)}
-              onPress={() => navigation.navigate('NeedDetail', { needId: id })}
-            />
-          ))}
-        </RowGroup>
-      )}
+      <UnfinishedNeeds needs={unfinishedNeeds} />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import Clock from 'lucide-react-native/icons/clock';
 import Database from 'lucide-react-native/icons/database';
 import Eye from 'lucide-react-native/icons/eye';
+import Lock from 'lucide-react-native/icons/lock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Share2 from 'lucide-react-native/icons/share-2';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -26,9 +27,9 @@ export function PrivacyScreen(): ReactElement {
   const { t } = useTranslation('legal');
   return (
     <Article
-      title={t('privacy.title')}
-      sections={t('privacy.sections', { returnObjects: true })}
-      icons={SECTION_ICONS}
+      content={t('privacy', { returnObjects: true })}
+      icon={Lock}
+      sectionIcons={SECTION_ICONS}
     />
   );
 }

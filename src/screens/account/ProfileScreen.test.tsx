@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { createUser } from '../../../test/factories';
 import { createFakeApi } from '../../../test/fakeApi';
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen, type RenderResult } from '../../../test/renderScreen';
 import type { Schemas, User } from '../../services/apiTypes';
 import { ProfileScreen } from './ProfileScreen';
@@ -41,7 +42,7 @@ describe('ProfileScreen', () => {
 
   it('leads a client to the provider form', async () => {
     const { getCurrentRoute } = await renderProfile();
-    await userEvent.press(screen.getByRole('button', { name: 'Become a professional' }));
+    await pressButton('Become a professional');
     expect(getCurrentRoute()?.name).toBe('ProviderProfileForm');
   });
 
@@ -56,6 +57,13 @@ describe('ProfileScreen', () => {
     expect(getCurrentRoute()?.name).toBe('Home');
   });
 
+  it('stays on the screen when the current role is pressed', async () => {
+    const { getCurrentRoute } = await renderProfile({ isProvider: true });
+    const expectedRoute = getCurrentRoute();
+    await userEvent.press(screen.getByRole('radio', { name: 'Professional' }));
+    expect(getCurrentRoute()).toEqual(expectedRoute);
+  });
+
   it('gives the reason for a suspension', async () => {
     await renderProfile({ suspensionReason: 'Fake requests' });
     expect(await screen.findByText('Reason: Fake requests')).toBeOnTheScreen();
@@ -65,7 +73,7 @@ describe('ProfileScreen', () => {
     const { getCurrentRoute } = await renderProfile({
       deletionRequestedAt: '2027-01-10T10:00:00.000Z',
     });
-    await userEvent.press(screen.getByRole('button', { name: 'See what’s left' }));
+    await pressButton('See what’s left');
     expect(getCurrentRoute()?.name).toBe('DeleteAccount');
   });
 });

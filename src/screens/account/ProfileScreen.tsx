@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import FileText from 'lucide-react-native/icons/file-text';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Settings from 'lucide-react-native/icons/settings';
@@ -10,7 +9,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
@@ -21,9 +20,10 @@ import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { EarningsSummary } from '../payment/EarningsSummary';
 import { SavingsSummary } from '../payment/SavingsSummary';
 import { AccountNotices } from './AccountNotices';
+import { canBecomeProvider } from './canBecomeProvider';
 import { IdentityCard } from './IdentityCard';
+import { ProviderInvitation } from './ProviderInvitation';
 import { ProviderRows } from './ProviderRows';
-import { TextSection } from './TextSection';
 
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation(['account', 'legal']);
@@ -31,30 +31,28 @@ export function ProfileScreen(): ReactElement {
   const queryClient = useQueryClient();
   const user = useCurrentUser();
   const isProviderRole = useRole().role === 'provider';
-  const canBecomeProvider =
-    !user.isProvider && user.suspensionReason === null && user.deletionRequestedAt === null;
 
   return (
-    <Screen header={<TabHeader title={t('profile.title')} />}>
+    <Screen
+      header={
+        <TabHeader
+          title={t('profile.title')}
+          actions={
+            <IconButton
+              icon={Settings}
+              label={t('settings.title')}
+              onPress={() => navigation.navigate('Settings')}
+            />
+          }
+        />
+      }
+    >
       <ScrollBody onRefresh={() => queryClient.invalidateQueries()}>
         <AccountNotices />
         <IdentityCard />
         {isProviderRole ? <EarningsSummary /> : <SavingsSummary />}
         {isProviderRole && <ProviderRows />}
-        {canBecomeProvider && (
-          <TextSection
-            icon={BriefcaseBusiness}
-            title={t('profile.becomeProvider.title')}
-            text={t('profile.becomeProvider.message')}
-          >
-            <Button
-              variant="secondary"
-              size="small"
-              label={t('profile.becomeProvider.action')}
-              onPress={() => navigation.navigate('ProviderProfileForm')}
-            />
-          </TextSection>
-        )}
+        {canBecomeProvider(user) && <ProviderInvitation />}
         <RowGroup title={t('profile.account')}>
           <ListRow
             icon={UserRound}
@@ -64,6 +62,7 @@ export function ProfileScreen(): ReactElement {
           <ListRow
             icon={Settings}
             label={t('settings.title')}
+            description={t('settings.summary')}
             onPress={() => navigation.navigate('Settings')}
           />
         </RowGroup>

@@ -3,12 +3,9 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createUser } from '../../../test/factories';
 import { createFakeApi } from '../../../test/fakeApi';
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
 import { SettingsScreen } from './SettingsScreen';
-
-function pressButton(name: string | RegExp): Promise<void> {
-  return userEvent.press(screen.getByRole('button', { name }));
-}
 
 describe('SettingsScreen', () => {
   it('changes the language', async () => {
@@ -59,6 +56,23 @@ describe('SettingsScreen', () => {
     });
     await pressButton('Switch to client');
     expect(getCurrentRoute()?.name).toBe('Home');
+  });
+
+  it('does not offer a suspended user the provider form', async () => {
+    const user = createUser({ suspensionReason: 'Fake requests' });
+    await renderScreen(SettingsScreen, { name: 'Settings', user });
+    expect(screen.queryByRole('button', { name: 'Become a professional' })).toBeNull();
+  });
+
+  it('shows progress while the server is slow to sign out', async () => {
+    const api = createFakeApi();
+    api.on('post', '/auth/sign-out', () => new Promise<never>(() => undefined));
+    await renderScreen(SettingsScreen, { name: 'Settings', api });
+    await pressButton('Sign out');
+
+    await pressButton('Yes, sign out');
+
+    expect(screen.getByRole('button', { name: 'Yes, sign out' })).toBeBusy();
   });
 
   it('signs out after a confirmation', async () => {

@@ -1,5 +1,6 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Bell from 'lucide-react-native/icons/bell';
+import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import Trash from 'lucide-react-native/icons/trash';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactElement } from 'react';
@@ -14,13 +15,14 @@ import { useRole } from '../../contexts/RoleContext';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useSwitchRole } from '../../hooks/useSwitchRole';
 import type { ScreenProps } from '../../navigation/types';
+import { canBecomeProvider } from './canBecomeProvider';
 import { ExportDataRow } from './ExportDataRow';
 import { PreferencesCard } from './PreferencesCard';
 import { SignOutButton } from './SignOutButton';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const { t } = useTranslation('account');
-  const { isProvider } = useCurrentUser();
+  const user = useCurrentUser();
   const otherRole = useRole().role === 'client' ? 'provider' : 'client';
   const switchRole = useSwitchRole();
   return (
@@ -33,15 +35,16 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             label={t('settings.notifications')}
             onPress={() => navigation.navigate('NotificationSettings')}
           />
-          {isProvider ? (
+          {user.isProvider && (
             <ListRow
               icon={ArrowLeftRight}
               label={t(`settings.switchTo.${otherRole}`)}
               onPress={() => switchRole(otherRole)}
             />
-          ) : (
+          )}
+          {canBecomeProvider(user) && (
             <ListRow
-              icon={ArrowLeftRight}
+              icon={BriefcaseBusiness}
               label={t('profile.becomeProvider.action')}
               onPress={() => navigation.navigate('ProviderProfileForm')}
             />

@@ -10,10 +10,14 @@ export function SignOutButton(): ReactElement {
   const { t } = useTranslation('account');
   const { signOut } = useAuth();
   const [isConfirming, setIsConfirming] = useState(false);
-  const confirmSignOut = (): void => {
-    setIsConfirming(false);
+  const [isSigningOut, setIsSigningOut] = useState(false);
+
+  // Revoking the token can take seconds on a weak signal. The screen unmounts when it ends.
+  function confirmSignOut(): void {
+    setIsSigningOut(true);
     void signOut();
-  };
+  }
+
   return (
     <>
       <Button
@@ -29,6 +33,7 @@ export function SignOutButton(): ReactElement {
         title={t('settings.signOutTitle')}
         message={t('settings.signOutMessage')}
         confirmLabel={t('settings.signOutConfirm')}
+        isLoading={isSigningOut}
         onConfirm={confirmSignOut}
       />
     </>

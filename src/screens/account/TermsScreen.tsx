@@ -1,5 +1,6 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import CreditCard from 'lucide-react-native/icons/credit-card';
+import FileText from 'lucide-react-native/icons/file-text';
 import Flag from 'lucide-react-native/icons/flag';
 import Gavel from 'lucide-react-native/icons/gavel';
 import Handshake from 'lucide-react-native/icons/handshake';
@@ -26,9 +27,9 @@ export function TermsScreen(): ReactElement {
   const { t } = useTranslation('legal');
   return (
     <Article
-      title={t('terms.title')}
-      sections={t('terms.sections', { returnObjects: true })}
-      icons={SECTION_ICONS}
+      content={t('terms', { returnObjects: true })}
+      icon={FileText}
+      sectionIcons={SECTION_ICONS}
     />
   );
 }

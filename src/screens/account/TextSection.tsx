@@ -10,7 +10,6 @@ import type { Tone } from '../../theme/tones';
 interface TextSectionProps {
   icon: LucideIcon;
   title: string;
-  /** Paragraphs are separated by an empty line. */
   text: string;
   tone?: Tone;
   children?: ReactNode;
@@ -25,11 +24,7 @@ export function TextSection({ icon, title, text, tone, children }: TextSectionPr
           {title}
         </Text>
       </View>
-      {text.split('\n\n').map((paragraph) => (
-        <Text key={paragraph} color="secondary">
-          {paragraph}
-        </Text>
-      ))}
+      <Text color="secondary">{text}</Text>
       {children}
     </Card>
   );

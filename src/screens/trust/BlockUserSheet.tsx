@@ -17,7 +17,7 @@ export function BlockUserSheet({ block }: { block: BlockFlow }): ReactElement {
   return (
     <ConfirmSheet
       isDestructive
-      isVisible={block.target !== null}
+      isVisible={block.isConfirming}
       title={t('block.title')}
       message={t('block.message')}
       confirmLabel={t('block.action')}

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeApi } from '../../../test/fakeApi';
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen, type RenderResult } from '../../../test/renderScreen';
-import { pressButton } from '../../../test/trustFactories';
 import { BlockedUsersScreen } from './BlockedUsersScreen';
 
 function renderBlockedUser(displayName: string | null): Promise<RenderResult> {

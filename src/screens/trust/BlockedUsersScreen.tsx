@@ -1,3 +1,4 @@
+import Info from 'lucide-react-native/icons/info';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,7 @@ import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { IconText } from '../../components/IconText';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
@@ -54,6 +56,11 @@ export function BlockedUsersScreen(): ReactElement {
         query={query}
         keyExtractor={(block) => block.userId}
         renderItem={({ item }) => <BlockRow block={item} />}
+        footer={
+          query.data?.pages[0]?.items.length ? (
+            <IconText icon={Info} text={t('blockedUsers.hint')} className="px-1" />
+          ) : undefined
+        }
         empty={
           <EmptyState
             icon={ShieldCheck}

@@ -1,53 +1,12 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Avatar } from '../../components/Avatar';
-import { Card } from '../../components/Card';
 import { IconText } from '../../components/IconText';
-import { PhotoStrip } from '../../components/PhotoStrip';
 import { SectionHeader } from '../../components/SectionHeader';
-import { Text } from '../../components/Text';
-import { useCurrentUser } from '../../hooks/useCurrentUser';
 import type { Dispute } from '../../hooks/useDisputes';
-import { useFormatters } from '../../hooks/useFormatters';
-import {
-  hasOtherPartyStatement,
-  isStatement,
-  isUnresolved,
-  type Statement,
-} from './disputeStatements';
-
-interface StatementCardProps {
-  statement: Statement;
-  dispute: Dispute;
-}
-
-function StatementCard({ statement, dispute }: StatementCardProps): ReactElement {
-  const { t } = useTranslation(['trust', 'common']);
-  const { formatDateTime } = useFormatters();
-  const user = useCurrentUser();
-  const isOwn = statement.actorRole === dispute.viewerRole;
-  const otherPartyLabel = dispute.otherPartyName ?? t('common:deletedUser');
-  return (
-    <Card>
-      <View className="flex-row items-center gap-3">
-        <Avatar name={isOwn ? user.displayName : dispute.otherPartyName} size="small" />
-        <View className="flex-1">
-          <Text weight="semibold">{isOwn ? t('dispute.you') : otherPartyLabel}</Text>
-          <Text variant="caption" color="secondary">
-            {t(`dispute.party.${statement.actorRole}`)} · {formatDateTime(statement.createdAt)}
-          </Text>
-        </View>
-      </View>
-      <Text selectable color={statement.text ? 'text' : 'secondary'}>
-        {statement.text ?? t('dispute.erasedText')}
-      </Text>
-      <PhotoStrip photoIds={statement.photos} />
-    </Card>
-  );
-}
+import { findOtherPartyStatement, isStatement, isUnresolved } from './disputeStatements';
+import { StatementCard } from './StatementCard';
 
 export function DisputeEvidence({ dispute }: { dispute: Dispute }): ReactElement | null {
   const { t } = useTranslation('trust');
@@ -59,7 +18,7 @@ export function DisputeEvidence({ dispute }: { dispute: Dispute }): ReactElement
       {statements.map((statement) => (
         <StatementCard key={statement.id} statement={statement} dispute={dispute} />
       ))}
-      {isUnresolved(dispute) && !hasOtherPartyStatement(dispute) && (
+      {isUnresolved(dispute) && !findOtherPartyStatement(dispute) && (
         <IconText icon={Hourglass} text={t('dispute.awaitingOther')} className="px-1" />
       )}
     </>

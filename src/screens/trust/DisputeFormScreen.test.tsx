@@ -1,9 +1,11 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { addGalleryPhoto } from '../../../test/addGalleryPhoto';
 import { createFakeApi } from '../../../test/fakeApi';
 import { createAwardedNeedDetail } from '../../../test/needFactories';
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen, type RenderResult } from '../../../test/renderScreen';
-import { addGalleryPhoto, createDispute, pressButton } from '../../../test/trustFactories';
+import { createDispute } from '../../../test/trustFactories';
 import { DisputeFormScreen } from './DisputeFormScreen';
 
 const description = 'The new heater leaks.';
@@ -83,4 +85,11 @@ it('explains a need that takes no dispute', async () => {
   await renderForm(createAwardedNeedDetail({ status: 'paid', allowedActions: [] }));
 
   expect(await screen.findByText('You cannot open a dispute')).toBeOnTheScreen();
+});
+
+it('points to the dispute that the other party opened first', async () => {
+  const dispute = { id: 'dispute-1', status: 'open' } as const;
+  await renderForm(createAwardedNeedDetail({ status: 'disputed', allowedActions: [], dispute }));
+
+  expect(await screen.findByText('A dispute is already open')).toBeOnTheScreen();
 });

@@ -13,6 +13,7 @@ import { useNeedTitle } from '../../hooks/useNeedTitle';
 import type { ScreenProps } from '../../navigation/types';
 import { DisputeCard } from './DisputeCard';
 import { DisputeForm } from './DisputeForm';
+import { isUnresolved } from './disputeStatements';
 
 export function DisputeFormScreen({ route, navigation }: ScreenProps<'DisputeForm'>): ReactElement {
   const { needId } = route.params;
@@ -32,6 +33,8 @@ export function DisputeFormScreen({ route, navigation }: ScreenProps<'DisputeFor
   if (query.data?.allowedActions.includes('open_dispute')) {
     return <DisputeForm header={header} needId={needId} onOpened={showDispute} />;
   }
+  const dispute = query.data?.dispute;
+  const refusal = dispute && isUnresolved(dispute) ? 'alreadyOpen' : 'unavailable';
   return (
     <Screen header={header}>
       <QueryView query={query}>
@@ -39,8 +42,8 @@ export function DisputeFormScreen({ route, navigation }: ScreenProps<'DisputeFor
           <ScrollBody>
             <EmptyState
               icon={Scale}
-              title={t('disputeForm.unavailable.title')}
-              message={t('disputeForm.unavailable.message')}
+              title={t(`disputeForm.${refusal}.title`)}
+              message={t(`disputeForm.${refusal}.message`)}
             />
             <DisputeCard need={need} />
           </ScrollBody>

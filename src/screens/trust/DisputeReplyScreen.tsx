@@ -5,18 +5,22 @@ import { z } from 'zod';
 import { DiscardSheet } from '../../components/DiscardSheet';
 import { FormBody } from '../../components/FormBody';
 import { Screen } from '../../components/Screen';
+import { SectionHeader } from '../../components/SectionHeader';
 import { StackHeader } from '../../components/StackHeader';
 import { useToast } from '../../contexts/ToastContext';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useReplyToDispute } from '../../hooks/useDisputes';
+import { useDispute, useReplyToDispute } from '../../hooks/useDisputes';
 import { useFieldRules } from '../../hooks/useFieldRules';
 import { useFormDraft } from '../../hooks/useFormDraft';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useNeedTitle } from '../../hooks/useNeedTitle';
 import { useTextField } from '../../hooks/useTextField';
 import { useZodForm } from '../../hooks/useZodForm';
 import type { ScreenProps } from '../../navigation/types';
 import { limits } from '../../services/generated/limits';
+import { findOtherPartyStatement } from './disputeStatements';
 import { EvidenceFields } from './EvidenceFields';
+import { StatementCard } from './StatementCard';
 import { SubmitFooter } from './SubmitFooter';
 import { usePhotoField } from './usePhotoField';
 
@@ -28,6 +32,10 @@ export function DisputeReplyScreen({
   const { t } = useTranslation('trust');
   const showToast = useToast();
   const rules = useFieldRules();
+  const getNeedTitle = useNeedTitle();
+  // The form works without the dispute, which only adds context.
+  const { data: dispute } = useDispute(disputeId);
+  const otherPartyStatement = dispute && findOtherPartyStatement(dispute);
   const replyToDispute = useReplyToDispute(disputeId);
   const form = useZodForm(
     z.object({ text: rules.text(limits.disputeTextLength), photos: z.array(z.string()) }),
@@ -51,7 +59,9 @@ export function DisputeReplyScreen({
 
   return (
     <Screen
-      header={<StackHeader title={t('reply.title')} subtitle={t('dispute.title')} />}
+      header={
+        <StackHeader title={t('reply.title')} subtitle={dispute && getNeedTitle(dispute.need)} />
+      }
       footer={<SubmitFooter {...submission} label={t('reply.submit')} photoFields={[photoField]} />}
     >
       <FormBody>
@@ -61,6 +71,12 @@ export function DisputeReplyScreen({
           placeholder={t('reply.placeholder')}
           photoField={photoField}
         />
+        {otherPartyStatement && (
+          <>
+            <SectionHeader title={t('reply.otherParty')} />
+            <StatementCard statement={otherPartyStatement} dispute={dispute} />
+          </>
+        )}
       </FormBody>
       <DiscardSheet guard={guard} />
     </Screen>

@@ -26,9 +26,9 @@ function DisputeSummary({ dispute }: { dispute: Dispute }): ReactElement {
   const { formatMoney } = useFormatters();
   const isEscalated = dispute.openedBy === null;
   return (
-    <DisputeStatusCard status={dispute.status}>
+    <DisputeStatusCard hasStrip status={dispute.status}>
       {dispute.resolutionNote ? (
-        <SupportNote tone="primary" title={t('dispute.note')} text={dispute.resolutionNote} />
+        <SupportNote tone="primary" title={t('supportNote')} text={dispute.resolutionNote} />
       ) : null}
       {isUnresolved(dispute) && isEscalated && (
         <Band tone="neutral" icon={Info} text={t('dispute.escalated')} />

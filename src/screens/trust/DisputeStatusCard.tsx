@@ -13,6 +13,7 @@ import { SummaryRow } from './SummaryRow';
 
 interface DisputeStatusCardProps {
   status: Dispute['status'];
+  hasStrip?: boolean;
   children: ReactNode;
 }
 
@@ -25,11 +26,15 @@ const statusStyles: Record<Dispute['status'], { icon: LucideIcon; tone: Tone }> 
   closed: { icon: Undo2, tone: 'neutral' },
 };
 
-export function DisputeStatusCard({ status, children }: DisputeStatusCardProps): ReactElement {
+export function DisputeStatusCard({
+  status,
+  hasStrip = false,
+  children,
+}: DisputeStatusCardProps): ReactElement {
   const { t } = useTranslation('trust');
   const { icon, tone } = statusStyles[status];
   return (
-    <Card stripTone={tone}>
+    <Card stripTone={hasStrip ? tone : undefined}>
       <SummaryRow
         icon={icon}
         tone={tone}

@@ -9,6 +9,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { ScrollBody } from '../../components/ScrollBody';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import type { RootStackParamList } from '../../navigation/types';
 import { BlockUserSheet } from './BlockUserSheet';
 import { SummaryRow } from './SummaryRow';
@@ -19,6 +20,7 @@ export function ReportConfirmation({ authorId }: { authorId: string | undefined 
   const navigation = useNavigation<NativeStackNavigationProp<RootStackParamList>>();
   // The screen beneath may show a need that the block hides.
   const block = useBlockUser({ onBlocked: () => navigation.popToTop() });
+  useAnnouncement(t('report.sent.title'));
   return (
     <ScrollBody>
       <EmptyState

@@ -1,8 +1,9 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { createFakeApi } from '../../../test/fakeApi';
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen, type RenderResult } from '../../../test/renderScreen';
-import { pressButton } from '../../../test/trustFactories';
 import { ReportScreen } from './ReportScreen';
 
 const target = { targetType: 'message', targetId: 'message-1' } as const;
@@ -43,6 +44,24 @@ it('requires a reason', async () => {
   await pressButton('Send report');
 
   expect(await screen.findByText('Choose what the problem is.')).toBeOnTheScreen();
+});
+
+it('requires details when no listed reason fits', async () => {
+  await renderReport();
+  await userEvent.press(screen.getByRole('radio', { name: /Something else/ }));
+
+  await pressButton('Send report');
+
+  expect(await screen.findByText('Tell us what the problem is.')).toBeOnTheScreen();
+});
+
+it('announces the sent report to screen readers', async () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+  await renderReport();
+
+  await submitScamReport();
+
+  expect(announce).toHaveBeenCalledWith('Thanks for telling us');
 });
 
 it('offers no block when the author is unknown', async () => {

@@ -32,13 +32,22 @@ export function ReportScreen({ route, navigation }: ScreenProps<'Report'>): Reac
   const rules = useFieldRules();
   const submitReport = useSubmitReport();
   const form = useZodForm(
-    z.object({
-      reason: rules.choice(reasons, t('report.reasonRequired')),
-      description: rules.text(limits.reportTextLength),
-    }),
+    z
+      .object({
+        reason: rules.choice(reasons, t('report.reasonRequired')),
+        description: rules.text(limits.reportTextLength),
+      })
+      .refine((values) => values.reason !== 'other' || values.description !== '', {
+        path: ['description'],
+        error: t('report.descriptionRequired'),
+      }),
     { reason: null, description: '' },
   );
-  const reason = useController({ control: form.control, name: 'reason' });
+  const reason = useController({
+    control: form.control,
+    name: 'reason',
+    rules: { deps: 'description' },
+  });
   const description = useTextField(form.control, 'description');
   const guard = useDiscardGuard(description.value !== '' && !submitReport.isSuccess);
   const submission = useFormSubmit(form, (values) =>
@@ -74,7 +83,9 @@ export function ReportScreen({ route, navigation }: ScreenProps<'Report'>): Reac
         <Card>
           <TextField
             multiline
-            label={t('report.description')}
+            label={t(
+              reason.field.value === 'other' ? 'report.description' : 'report.optionalDescription',
+            )}
             characterLimit={limits.reportTextLength.max}
             {...description}
           />

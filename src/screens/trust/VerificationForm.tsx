@@ -1,6 +1,4 @@
-import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Lock from 'lucide-react-native/icons/lock';
-import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -11,44 +9,25 @@ import { IconText } from '../../components/IconText';
 import { PhotoPicker } from '../../components/PhotoPicker';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
+import { useToast } from '../../contexts/ToastContext';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useFormDraft } from '../../hooks/useFormDraft';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useSubmitVerification, type Verification } from '../../hooks/useVerification';
 import { useZodForm } from '../../hooks/useZodForm';
 import { limits } from '../../services/generated/limits';
 import { SubmitFooter } from './SubmitFooter';
-import { SummaryRow } from './SummaryRow';
-import { SupportNote } from './SupportNote';
 import { usePhotoField } from './usePhotoField';
+import { VerificationIntro } from './VerificationIntro';
 
 interface VerificationFormProps {
   header: ReactElement;
   verification: Verification;
 }
 
-function VerificationIntro({ status, submission }: Verification): ReactElement {
-  const { t } = useTranslation('trust');
-  const rejectionKind = submission?.isRevoked ? 'revoked' : 'rejected';
-  const isRejected = status === 'rejected';
-  const kind = isRejected ? rejectionKind : 'intro';
-  const tone = isRejected ? 'danger' : 'primary';
-  return (
-    <Card stripTone={tone}>
-      <SummaryRow
-        icon={isRejected ? ShieldAlert : BadgeCheck}
-        tone={tone}
-        title={t(`verification.${kind}.title`)}
-        message={t(`verification.${kind}.message`)}
-      />
-      {submission?.reason ? (
-        <SupportNote tone="danger" title={t('verification.reason')} text={submission.reason} />
-      ) : null}
-    </Card>
-  );
-}
-
 export function VerificationForm({ header, verification }: VerificationFormProps): ReactElement {
   const { t } = useTranslation('trust');
+  const showToast = useToast();
   const submitVerification = useSubmitVerification();
   const form = useZodForm(
     z.object({
@@ -67,10 +46,14 @@ export function VerificationForm({ header, verification }: VerificationFormProps
     'certificatePhotos',
     limits.certificateCount.max,
   );
-  const guard = useDiscardGuard(form.formState.isDirty);
-  const submission = useFormSubmit(form, ({ idPhotos: [idPhoto], certificatePhotos }) =>
-    submitVerification.mutateAsync({ idPhoto, certificatePhotos }),
-  );
+  // Android can end the app while its camera is open, which would lose the earlier photos.
+  const draft = useFormDraft(form, 'verification');
+  const guard = useDiscardGuard(form.formState.isDirty, draft.clear);
+  const submission = useFormSubmit(form, async ({ idPhotos: [idPhoto], certificatePhotos }) => {
+    await submitVerification.mutateAsync({ idPhoto, certificatePhotos });
+    draft.clear();
+    showToast(t('verification.sent'));
+  });
 
   return (
     <Screen

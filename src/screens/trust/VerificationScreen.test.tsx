@@ -1,8 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { addGalleryPhoto } from '../../../test/addGalleryPhoto';
 import { createFakeApi } from '../../../test/fakeApi';
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen, type RenderResult } from '../../../test/renderScreen';
-import { addGalleryPhoto, pressButton } from '../../../test/trustFactories';
 import type { Verification } from '../../hooks/useVerification';
 import { VerificationScreen } from './VerificationScreen';
 
@@ -30,7 +31,9 @@ function renderVerification(fields: Partial<Verification> = {}): Promise<RenderR
 
 async function submitIdPhoto(): Promise<void> {
   await addGalleryPhoto('ID card or passport');
-  await waitFor(() => expect(screen.queryByLabelText(/^Add a photo: ID card/)).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByLabelText(/^Add a photo: ID card/)).not.toBeOnTheScreen(),
+  );
   await pressButton('Send for review');
 }
 
@@ -48,6 +51,20 @@ it('shows the pending status after the documents are sent', async () => {
   await submitIdPhoto();
 
   expect(await screen.findByText('We are checking your documents')).toBeOnTheScreen();
+});
+
+it('keeps an uploaded photo across a restart', async () => {
+  await renderVerification();
+  await addGalleryPhoto('ID card or passport');
+  await screen.findByRole('button', { name: 'Remove photo 1' });
+  await waitFor(() =>
+    expect(screen.getByRole('button', { name: 'Send for review' })).toBeEnabled(),
+  );
+  await act(async () => screen.unmount());
+
+  await renderVerification();
+
+  expect(await screen.findByRole('button', { name: 'Remove photo 1' })).toBeOnTheScreen();
 });
 
 it('holds the submission back after a failed upload', async () => {

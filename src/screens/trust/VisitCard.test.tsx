@@ -4,10 +4,11 @@ import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 
 import { createAwardedNeedDetail } from '../../../test/needFactories';
+import { pressButton } from '../../../test/pressButton';
 import { renderWithProviders, type RenderResult } from '../../../test/renderScreen';
-import { pressButton } from '../../../test/trustFactories';
 import type { DateTimePickerProps } from '../../adapters/dateTimePicker';
 import type { NeedDetail } from '../../hooks/useNeeds';
+import type { Visit } from '../../hooks/useVisit';
 import { VisitCard } from './VisitCard';
 
 function getTime(dayOffset: number, hours: number): Date {
@@ -62,6 +63,24 @@ it('refuses a time that has passed', async () => {
   await pressButton('Pick');
 
   expect(screen.getByText('That time has passed. Choose a later one.')).toBeOnTheScreen();
+});
+
+it('keeps the sheet open while the proposal is being sent', async () => {
+  const { api } = await renderCard({});
+  let sendResponse: (visit: Visit) => void;
+  api.on(
+    'put',
+    '/needs/{id}/visit',
+    () => new Promise<Visit>((resolve) => (sendResponse = resolve)),
+  );
+  await pressButton('Propose a time');
+  await pressButton('Send proposal');
+
+  await pressButton('Close');
+
+  expect(screen.getByText('When suits you?')).toBeOnTheScreen();
+  sendResponse!(proposal);
+  await screen.findByText('Your proposal was sent.');
 });
 
 it('confirms the time on screen', async () => {

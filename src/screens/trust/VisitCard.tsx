@@ -21,7 +21,7 @@ export function VisitCard({ need }: VisitCardProps): ReactElement | null {
   const { t } = useTranslation('visit');
   const showToast = useToast();
   const confirmVisit = useConfirmVisit(need.id);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { visit, allowedActions } = need;
   if (!allowedActions.includes('propose_visit')) return null;
 
@@ -40,7 +40,7 @@ export function VisitCard({ need }: VisitCardProps): ReactElement | null {
           size="small"
           className="grow"
           label={visit ? changeLabel : t('propose')}
-          onPress={() => setIsSheetOpen(true)}
+          onPress={() => setIsSheetVisible(true)}
         />
         {visit && canConfirm && (
           <Button
@@ -55,9 +55,12 @@ export function VisitCard({ need }: VisitCardProps): ReactElement | null {
           />
         )}
       </View>
-      {isSheetOpen && (
-        <VisitSheet needId={need.id} visit={visit} onClose={() => setIsSheetOpen(false)} />
-      )}
+      <VisitSheet
+        isVisible={isSheetVisible}
+        needId={need.id}
+        visit={visit}
+        onClose={() => setIsSheetVisible(false)}
+      />
     </Card>
   );
 }

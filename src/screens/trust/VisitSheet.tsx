@@ -3,6 +3,7 @@ import { addYears } from 'date-fns/addYears';
 import { isFuture } from 'date-fns/isFuture';
 import { set } from 'date-fns/set';
 import { startOfDay } from 'date-fns/startOfDay';
+import { startOfToday } from 'date-fns/startOfToday';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -23,6 +24,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useProposeVisit, type Visit } from '../../hooks/useVisit';
 
 interface VisitSheetProps {
+  isVisible: boolean;
   needId: string;
   visit: Visit | null;
   onClose: () => void;
@@ -39,23 +41,34 @@ function combineDayAndTime(day: Date, time: Date): Date {
   return set(startOfDay(day), { hours: time.getHours(), minutes: time.getMinutes() });
 }
 
-/** Mounted only while open, so that each opening starts from the current visit. */
-export function VisitSheet({ needId, visit, onClose }: VisitSheetProps): ReactElement {
+export function VisitSheet({ isVisible, needId, visit, onClose }: VisitSheetProps): ReactElement {
   const { t } = useTranslation('visit');
   const { DateTimePicker } = useAdapters();
   const { formatDay, formatTime } = useFormatters();
   const showToast = useToast();
   const proposeVisit = useProposeVisit(needId);
-  const [openedAt] = useState(() => new Date());
-  const [time, setTime] = useState(() => getInitialTime(visit));
+  const [pickedTime, setPickedTime] = useState<Date | null>(null);
   const [pickerMode, setPickerMode] = useState<'date' | 'time' | null>(null);
+  const today = startOfToday();
+  const time = pickedTime ?? getInitialTime(visit);
   const hasPassed = !isFuture(time);
   const isUnchanged = visit !== null && new Date(visit.scheduledAt).getTime() === time.getTime();
+
+  function closeSheet(): void {
+    setPickedTime(null);
+    proposeVisit.reset();
+    onClose();
+  }
+
+  // The sheet stays open while the request runs, so that its error has somewhere to show.
+  function closeWhenIdle(): void {
+    if (!proposeVisit.isPending) closeSheet();
+  }
 
   function sendProposal(): void {
     proposeVisit.mutate(time, {
       onSuccess: () => {
-        onClose();
+        closeSheet();
         showToast(t('sheet.sent'));
       },
     });
@@ -63,9 +76,9 @@ export function VisitSheet({ needId, visit, onClose }: VisitSheetProps): ReactEl
 
   return (
     <BottomSheet
-      isVisible
+      isVisible={isVisible}
       title={t('sheet.title')}
-      onClose={onClose}
+      onClose={closeWhenIdle}
       footer={
         <>
           <FormError message={hasPassed ? t('sheet.timePassed') : proposeVisit.errorMessage} />
@@ -97,14 +110,15 @@ export function VisitSheet({ needId, visit, onClose }: VisitSheetProps): ReactEl
       {visit?.confirmedAt && (
         <Band tone="warning" icon={TriangleAlert} text={t('sheet.replacesConfirmed')} />
       )}
+      {/* iOS presents a picker over a sheet only when it is that sheet's child. */}
       <DateTimePicker
         mode="date"
         title={t('sheet.datePicker')}
         isVisible={pickerMode === 'date'}
         value={time}
-        minimumDate={openedAt}
-        maximumDate={addYears(openedAt, 1)}
-        onConfirm={(day) => setTime(combineDayAndTime(day, time))}
+        minimumDate={today}
+        maximumDate={addYears(today, 1)}
+        onConfirm={(day) => setPickedTime(combineDayAndTime(day, time))}
         onClose={() => setPickerMode(null)}
       />
       <DateTimePicker
@@ -112,7 +126,7 @@ export function VisitSheet({ needId, visit, onClose }: VisitSheetProps): ReactEl
         title={t('sheet.timePicker')}
         isVisible={pickerMode === 'time'}
         value={time}
-        onConfirm={(pickedTime) => setTime(combineDayAndTime(time, pickedTime))}
+        onConfirm={(timeOfDay) => setPickedTime(combineDayAndTime(time, timeOfDay))}
         onClose={() => setPickerMode(null)}
       />
     </BottomSheet>

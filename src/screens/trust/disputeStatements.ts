@@ -11,10 +11,11 @@ export function hasOwnStatement({ events, viewerRole }: Dispute): boolean {
   return events.some((event) => isStatement(event) && event.actorRole === viewerRole);
 }
 
-export function hasOtherPartyStatement({ events, viewerRole }: Dispute): boolean {
-  return events.some((event) => isStatement(event) && event.actorRole !== viewerRole);
+/** Returns the latest one. */
+export function findOtherPartyStatement({ events, viewerRole }: Dispute): Statement | undefined {
+  return events.filter(isStatement).findLast(({ actorRole }) => actorRole !== viewerRole);
 }
 
-export function isUnresolved({ status }: Dispute): boolean {
+export function isUnresolved({ status }: Pick<Dispute, 'status'>): boolean {
   return status === 'open' || status === 'in_review';
 }

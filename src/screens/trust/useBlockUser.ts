@@ -10,7 +10,8 @@ interface BlockTarget {
 }
 
 export interface BlockFlow {
-  /** The user awaiting confirmation, or null while the sheet is closed. */
+  isConfirming: boolean;
+  /** Stays set after the sheet closes, so that its content is stable while it slides out. */
   target: BlockTarget | null;
   isBlocking: boolean;
   errorMessage: string | null;
@@ -24,21 +25,24 @@ export function useBlockUser({ onBlocked }: { onBlocked?: () => void } = {}): Bl
   const { t } = useTranslation('trust');
   const showToast = useToast();
   const [target, setTarget] = useState<BlockTarget | null>(null);
+  const [isConfirming, setIsConfirming] = useState(false);
   const createBlock = useCreateBlock(() => {
-    setTarget(null);
+    setIsConfirming(false);
     showToast(t('block.done'));
     onBlocked?.();
   });
 
   return {
+    isConfirming,
     target,
     isBlocking: createBlock.isPending,
     errorMessage: createBlock.errorMessage,
     open: (nextTarget) => {
       createBlock.reset();
       setTarget(nextTarget);
+      setIsConfirming(true);
     },
-    close: () => setTarget(null),
+    close: () => setIsConfirming(false),
     confirm: () => {
       if (target) createBlock.mutate(target.id);
     },

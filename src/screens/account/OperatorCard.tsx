@@ -10,7 +10,7 @@ import { EmailSupportButton } from './EmailSupportButton';
 import { TextSection } from './TextSection';
 
 /** The operator's name and email address, from the server's configuration. */
-export function ContactCard(): ReactElement {
+export function OperatorCard(): ReactElement {
   const { t } = useTranslation('legal');
   const config = useConfig();
   if (!config.data) return <QueryFallback query={config} skeleton={<SkeletonCards count={1} />} />;
