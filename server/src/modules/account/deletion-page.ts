@@ -38,19 +38,30 @@ const translations = {
 };
 
 const styles = `
-  :root { color-scheme: light dark; font: 16px/1.5 Inter, system-ui, sans-serif; }
+  :root { color-scheme: light dark; font: 15px/1.5 Inter, system-ui, sans-serif; }
   body { margin: 0; background: light-dark(#f3f4f6, #0b0f1a); color: light-dark(#111827, #f3f4f6); }
-  header { padding: 32px 16px 72px; background: #4f46e5; color: #fff; font-size: 28px; font-weight: 700; text-align: center; }
-  header nav, header a { color: inherit; font-size: 16px; font-weight: 400; }
+  header { background: radial-gradient(circle at 95% 0, #ffffff1f 150px, transparent 151px) #4f46e5; color: #fff; }
+  header div { display: flex; flex-wrap: wrap; align-items: center; gap: 10px; max-width: 960px; margin: auto; padding: 20px 16px 68px; font-size: 22px; font-weight: 700; }
+  nav { display: flex; gap: 6px; margin-left: auto; }
+  nav a { padding: 0 14px; border-radius: 22px; background: #ffffff1f; color: #fff; font-size: 14px; line-height: 44px; }
   main { display: flex; flex-wrap: wrap; gap: 16px; max-width: 960px; margin: -48px auto 0; padding: 0 16px; }
-  section { flex: 1 1 320px; padding: 24px; border-radius: 16px; background: light-dark(#fff, #171c2c); }
-  h1 { margin: 0; font-size: 22px; line-height: 1.3; }
-  h2 { margin: 20px 0 0; font-size: 16px; }
+  section { flex: 1 1 320px; min-width: 0; padding: 20px; border-radius: 16px; background: light-dark(#fff, #171c2c); }
+  h1 { margin: 0; font-size: 20px; line-height: 1.3; }
+  h2 { margin: 16px 0 0; font-size: 16px; }
   p { margin: 4px 0 0; color: light-dark(#4b5563, #a8b0c0); }
-  ol { padding-left: 20px; }
-  a { color: light-dark(#4f46e5, #a5b4fc); }
-  .contact { margin-top: 20px; }
-  footer { padding: 24px; text-align: center; }`;
+  ol { padding: 0 0 8px; border-bottom: 1px solid light-dark(#e5e7eb, #2b3247); list-style: none; }
+  li { position: relative; margin-bottom: 12px; padding: 3px 0 3px 40px; }
+  li::before { position: absolute; top: 0; left: 0; width: 28px; border-radius: 50%; background: #4f46e5; color: #fff; font-weight: 600; line-height: 28px; text-align: center; content: counter(list-item); }
+  a { color: light-dark(#4f46e5, #a5b4fc); font-weight: 600; text-decoration: none; }
+  .contact { margin-top: 20px; padding: 16px 16px 4px; border-radius: 12px; background: light-dark(#eef2ff, #252a55); }
+  .contact a { display: block; padding: 11px 0; overflow-wrap: anywhere; }
+  footer { padding: 24px; color: light-dark(#4b5563, #a8b0c0); text-align: center; }`;
+
+const logo = `
+  <svg width="36" height="36" viewBox="0 0 48 48" aria-hidden="true">
+    <rect width="48" height="48" rx="13" fill="#fff" />
+    <path d="M13.5 13.5h21M24 13.5v21.5M16 27l8 8 8-8" fill="none" stroke="#4f46e5" stroke-width="4.6" stroke-linecap="round" stroke-linejoin="round" />
+  </svg>`;
 
 function escapeHtml(text: string): string {
   return text.replaceAll(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
@@ -79,7 +90,12 @@ export function renderDeletionPage(operator: Config['operator']): string {
         <style>${styles}</style>
       </head>
       <body>
-        <header>Timio<nav><a href="#el">Ελληνικά</a> · <a href="#en" lang="en">English</a></nav></header>
+        <header>
+          <div>
+            ${logo} Timio
+            <nav><a href="#el" aria-label="Ελληνικά">ΕΛ</a><a href="#en" lang="en" aria-label="English">EN</a></nav>
+          </div>
+        </header>
         <main>${columns.join('')}</main>
         <footer>${escapeHtml(operator.name)}</footer>
       </body>
