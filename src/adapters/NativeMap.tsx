@@ -1,10 +1,21 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import MapView, { Circle, Marker, PROVIDER_GOOGLE } from 'react-native-maps';
+import MapView, { Circle, Marker, PROVIDER_DEFAULT, PROVIDER_GOOGLE } from 'react-native-maps';
 
 import { MapPinLabel } from '../components/MapPinLabel';
 import { useColorSchemeName, useThemeColors } from '../theme/useTheme';
-import { KM_PER_DEGREE, RADII_IN_VIEW, type MapPin, type MapProps } from './map';
+import {
+  getKmPerLongitudeDegree,
+  KM_PER_DEGREE,
+  RADII_IN_VIEW,
+  type MapPin,
+  type MapProps,
+} from './map';
+
+interface NativeMapProps extends MapProps {
+  /** 'platform' is Apple Maps on iOS and Google Maps on Android. */
+  provider?: 'google' | 'platform';
+}
 
 const markerRenderTimeMs = 500;
 const circleFillAlpha = '1a';
@@ -32,22 +43,28 @@ function PinMarker({ pin, onPress }: { pin: MapPin; onPress: () => void }): Reac
   );
 }
 
-export function NativeMap(props: MapProps): ReactElement {
-  const { accessibilityLabel, center, radiusKm, pins, bottomInset, onSelectPin, onScaleChange } =
-    props;
+function RadiusMap({
+  provider = 'google',
+  accessibilityLabel,
+  center,
+  radiusKm,
+  pins,
+  bottomInset,
+  onSelectPin,
+  onScaleChange,
+}: NativeMapProps): ReactElement {
   const colors = useThemeColors();
   const schemeName = useColorSchemeName();
   const { width } = useWindowDimensions();
+  const [isReady, setIsReady] = useState(false);
   const coordinate = { latitude: center.lat, longitude: center.lng };
+  const kmPerLongitudeDegree = getKmPerLongitudeDegree(center.lat);
   const latitudeDelta = (radiusKm * RADII_IN_VIEW) / KM_PER_DEGREE;
-  const kmPerLongitudeDegree = KM_PER_DEGREE * Math.cos((center.lat * Math.PI) / 180);
   const longitudeDelta = (radiusKm * RADII_IN_VIEW) / kmPerLongitudeDegree;
 
   return (
     <MapView
-      // The map reads its colour scheme only when it is created.
-      key={schemeName}
-      provider={PROVIDER_GOOGLE}
+      provider={provider === 'google' ? PROVIDER_GOOGLE : PROVIDER_DEFAULT}
       style={StyleSheet.absoluteFill}
       accessibilityLabel={accessibilityLabel}
       userInterfaceStyle={schemeName}
@@ -55,7 +72,10 @@ export function NativeMap(props: MapProps): ReactElement {
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}
-      mapPadding={{ top: 0, right: 0, bottom: bottomInset, left: 0 }}
+      poiClickEnabled={false}
+      // Android applies the padding to its GoogleMap, which is null until the map is ready.
+      mapPadding={isReady ? { top: 0, right: 0, bottom: bottomInset, left: 0 } : undefined}
+      onMapReady={() => setIsReady(true)}
       onPress={({ nativeEvent }) => {
         if (nativeEvent.action !== 'marker-press') onSelectPin(null);
       }}
@@ -80,4 +100,9 @@ export function NativeMap(props: MapProps): ReactElement {
       ))}
     </MapView>
   );
+}
+
+export function NativeMap(props: NativeMapProps): ReactElement {
+  // Android reads the colour scheme only when it creates the map.
+  return <RadiusMap key={useColorSchemeName()} {...props} />;
 }

@@ -30,10 +30,14 @@ export const KM_PER_DEGREE = 111.195;
 /** The width of the opening view, as a multiple of the radius. */
 export const RADII_IN_VIEW = 2.2;
 
+export function getKmPerLongitudeDegree(lat: number): number {
+  return KM_PER_DEGREE * Math.cos((lat * Math.PI) / 180);
+}
+
 /** The distance east and north from `origin` to `point`, on a flat projection. */
 export function getOffsetKm(origin: MapPoint, point: MapPoint): { east: number; north: number } {
   return {
-    east: (point.lng - origin.lng) * KM_PER_DEGREE * Math.cos((origin.lat * Math.PI) / 180),
+    east: (point.lng - origin.lng) * getKmPerLongitudeDegree(origin.lat),
     north: (point.lat - origin.lat) * KM_PER_DEGREE,
   };
 }
