@@ -11,6 +11,7 @@ export const provider: typeof english = {
     showList: 'Εμφάνιση λίστας',
     budget: 'όριο',
     timeLeft: '{{duration}} ακόμα',
+    deadlinePassed: 'Η προθεσμία έληξε',
     emptyTitle: 'Κανένα ανοιχτό αίτημα για την ώρα',
     emptyMessage:
       'Τα νέα αιτήματα της περιοχής σου εμφανίζονται εδώ. Με μεγαλύτερη ακτίνα ή κι άλλες κατηγορίες θα δεις περισσότερα.',
@@ -134,6 +135,7 @@ export const provider: typeof english = {
     emptyAction: 'Βρες δουλειά',
   },
   detail: {
+    budget: 'Όριο πελάτη',
     agreedPrice: 'Συμφωνημένη τιμή',
     quote: 'Δώσε προσφορά',
     quoteAgain: 'Δώσε νέα προσφορά',
@@ -149,15 +151,18 @@ export const provider: typeof english = {
     receipt: 'Δες την απόδειξη',
     ownReview: 'Η αξιολόγησή σου',
     receivedReview: 'Η αξιολόγηση του πελάτη',
+    browse: 'Βρες άλλη δουλειά',
+    outcome: {
+      cancelled: 'Το αίτημα ακυρώθηκε',
+      expired: 'Η προθεσμία έληξε χωρίς ανάθεση',
+      awardedToOther: 'Ο πελάτης διάλεξε άλλον επαγγελματία',
+    },
     status: {
       awarded: 'Πήρες τη δουλειά. Κλείσε ραντεβού με τον πελάτη και δήλωσε όταν τελειώσεις.',
       done_by_provider:
         'Μένει να επιβεβαιώσει ο πελάτης. Αλλιώς ολοκληρώνεται αυτόματα στις {{date}}.',
       completed: 'Η δουλειά επιβεβαιώθηκε. Μένει να πληρώσει ο πελάτης {{amount}}.',
       paid: 'Ο πελάτης πλήρωσε {{amount}}. Όλο το ποσό είναι δικό σου.',
-      cancelled: 'Το αίτημα ακυρώθηκε.',
-      expired: 'Η προθεσμία πέρασε χωρίς ανάθεση.',
-      awardedToOther: 'Ο πελάτης διάλεξε άλλον επαγγελματία.',
     },
   },
   ownQuote: {
@@ -195,7 +200,8 @@ export const provider: typeof english = {
     bio: 'Λίγα λόγια για σένα',
     bioHint: 'Προαιρετικό. Φαίνεται στο προφίλ σου.',
     bioPlaceholder: 'Η εμπειρία, οι άδειες και οι ειδικότητές σου',
-    incomplete: 'Συμπλήρωσε τις κατηγορίες και την έδρα σου.',
+    missingCategories: 'Λείπουν οι κατηγορίες σου.',
+    invalidBase: 'Έλεγξε την έδρα σου.',
     saved: 'Το προφίλ αποθηκεύτηκε',
   },
 };

@@ -9,6 +9,7 @@ export const provider = {
     showList: 'Show list',
     budget: 'budget',
     timeLeft: '{{duration}} left',
+    deadlinePassed: 'Deadline passed',
     emptyTitle: 'No open jobs here right now',
     emptyMessage: 'New jobs in your area appear here. A wider radius or more categories show more.',
     noMatchesTitle: 'No matching jobs',
@@ -127,6 +128,7 @@ export const provider = {
     emptyAction: 'Browse jobs',
   },
   detail: {
+    budget: 'Client’s budget',
     agreedPrice: 'Agreed price',
     quote: 'Make a quote',
     quoteAgain: 'Quote again',
@@ -142,14 +144,17 @@ export const provider = {
     receipt: 'See receipt',
     ownReview: 'Your review',
     receivedReview: 'The client’s review',
+    browse: 'Find more jobs',
+    outcome: {
+      cancelled: 'The request was cancelled',
+      expired: 'The deadline passed with no quote accepted',
+      awardedToOther: 'The client chose another professional',
+    },
     status: {
       awarded: 'You won this job. Arrange the visit with the client, then mark it done.',
       done_by_provider: 'Waiting for the client to confirm. It completes by itself on {{date}}.',
       completed: 'The work is confirmed. Waiting for the client to pay {{amount}}.',
       paid: 'The client paid {{amount}}. All of it is yours.',
-      cancelled: 'This job was cancelled.',
-      expired: 'The deadline passed without an accepted quote.',
-      awardedToOther: 'The client chose another professional.',
     },
   },
   ownQuote: {
@@ -187,7 +192,8 @@ export const provider = {
     bio: 'About you',
     bioHint: 'Optional. Shown on your profile.',
     bioPlaceholder: 'Your experience, licences and specialities',
-    incomplete: 'Choose your categories and your base.',
+    missingCategories: 'Your categories are missing.',
+    invalidBase: 'Check your base.',
     saved: 'Profile saved',
   },
 };

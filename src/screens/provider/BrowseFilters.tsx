@@ -4,9 +4,10 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet } from '../../components/ActionSheet';
+import { BottomSheet } from '../../components/BottomSheet';
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
+import { RadioGroup } from '../../components/RadioGroup';
 import { SearchField } from '../../components/SearchField';
 import type { BrowseFilter } from '../../hooks/useBrowse';
 import type { Category } from '../../theme/categories';
@@ -25,6 +26,12 @@ const sortOptions = [
 export function BrowseFilters({ filter, categories, onChange }: BrowseFiltersProps): ReactElement {
   const { t } = useTranslation(['provider', 'common']);
   const [isSortSheetVisible, setIsSortSheetVisible] = useState(false);
+
+  function selectSort(sort: BrowseFilter['sort']): void {
+    setIsSortSheetVisible(false);
+    onChange({ sort });
+  }
+
   return (
     <>
       <SearchField
@@ -48,16 +55,22 @@ export function BrowseFilters({ filter, categories, onChange }: BrowseFiltersPro
           />
         ))}
       </ChipRow>
-      <ActionSheet
+      <BottomSheet
         isVisible={isSortSheetVisible}
         onClose={() => setIsSortSheetVisible(false)}
         title={t('browse.sortTitle')}
-        actions={sortOptions.map(({ sort, icon }) => ({
-          icon,
-          label: t(`browse.sort.${sort}`),
-          onPress: () => onChange({ sort }),
-        }))}
-      />
+      >
+        <RadioGroup
+          label={t('browse.sortTitle')}
+          options={sortOptions.map(({ sort, icon }) => ({
+            value: sort,
+            icon,
+            label: t(`browse.sort.${sort}`),
+          }))}
+          value={filter.sort}
+          onChange={selectSort}
+        />
+      </BottomSheet>
     </>
   );
 }

@@ -9,6 +9,7 @@ import { useAdapters } from '../../contexts/AdaptersContext';
 import type { BrowseArea, BrowseNeed, BrowseQuery } from '../../hooks/useBrowse';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getPageItems } from '../../hooks/usePagedQuery';
+import { useWatchedNeeds } from '../../hooks/useWatchedNeeds';
 import { groupByPin, type PinGroup } from './groupByPin';
 import { PinCard } from './PinCard';
 
@@ -48,10 +49,14 @@ export function BrowseMap({ query, area }: BrowseMapProps): ReactElement {
   const [selectedNeedId, setSelectedNeedId] = useState<string | null>(null);
 
   // Highest budget first, so that a shared pin shows the best of its needs.
-  const needs = getPageItems(query.data).sort((a, b) => b.budgetCents - a.budgetCents);
+  const needs = getPageItems(query.data).sort(
+    (first, second) => second.budgetCents - first.budgetCents,
+  );
   const groups = groupByPin(needs, kmPerPoint);
   const selectedNeed = needs.find((need) => need.id === selectedNeedId);
   const selectedGroup = selectedNeed && groups.find((group) => group.includes(selectedNeed));
+  // Pins show only budgets. The card shows the quotes, which change more often.
+  useWatchedNeeds(selectedGroup?.map((need) => need.id) ?? []);
 
   function createPin(group: PinGroup<BrowseNeed>): MapPin {
     const [{ id, lat, lng, title, budgetCents }] = group;

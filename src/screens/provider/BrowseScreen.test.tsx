@@ -1,7 +1,9 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { setOnline } from '../../../test/connectivity';
 import { createUser } from '../../../test/factories';
 import { createFakeApi, type FakeApi } from '../../../test/fakeApi';
+import { pressButton } from '../../../test/pressButton';
 import {
   createBrowseNeed,
   createBrowsePage,
@@ -9,6 +11,7 @@ import {
   secondOfThree,
 } from '../../../test/providerFactories';
 import { renderScreen, type RenderOptions, type RenderResult } from '../../../test/renderScreen';
+import * as textModule from '../../components/Text';
 import { BrowseScreen } from './BrowseScreen';
 
 let api: FakeApi;
@@ -20,12 +23,10 @@ beforeEach(() => {
   api.on('get', '/me/notifications', { items: [], nextCursor: null, unreadCount: 0 });
 });
 
+afterEach(() => jest.restoreAllMocks());
+
 function renderBrowse(options: RenderOptions = {}): Promise<RenderResult> {
   return renderScreen(BrowseScreen, { api, user: createUser({ isProvider: true }), ...options });
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 function waitForQuery(expectedQuery: object): Promise<void> {
@@ -65,7 +66,7 @@ test('sorts by nearest', async () => {
   await renderBrowse();
 
   await pressButton('Newest');
-  await pressButton('Nearest');
+  await userEvent.press(screen.getByRole('radio', { name: 'Nearest' }));
 
   await waitForQuery({ sort: 'nearest' });
 });
@@ -138,4 +139,61 @@ test('steps through the needs that share a map pin', async () => {
   await pressButton('Next job');
 
   expect(screen.getByRole('button', { name: /Fix a tap/ })).toBeOnTheScreen();
+});
+
+test('keeps the last results when the position changes while offline', async () => {
+  await renderBrowse();
+  await screen.findByText('Replace a water heater');
+  setOnline(false);
+
+  await pressButton('Use my location');
+
+  await waitFor(() => expect(screen.queryByText('Use my location')).toBeNull());
+  expect(screen.getByText('Replace a water heater')).toBeOnTheScreen();
+});
+
+test("does not show another filter's results while offline", async () => {
+  await renderBrowse();
+  await screen.findByText('Replace a water heater');
+  setOnline(false);
+
+  await userEvent.press(screen.getByRole('radio', { name: 'Home' }));
+
+  expect(screen.queryByText('Replace a water heater')).toBeNull();
+});
+
+test('does not claim that there are no matches while a filter loads', async () => {
+  api.on('get', '/needs', createBrowsePage([]));
+  await renderBrowse();
+  await screen.findByText('No open jobs here right now');
+  api.on('get', '/needs', () => new Promise<never>(() => undefined));
+
+  await userEvent.press(screen.getByRole('radio', { name: 'Home' }));
+
+  expect(screen.queryByText('No matching jobs')).toBeNull();
+});
+
+test('mounts only the first of 1,000 needs', async () => {
+  const needs = Array.from({ length: 1000 }, (_, index) =>
+    createBrowseNeed({ id: `need-${index}`, title: `Need ${index}` }),
+  );
+  api.on('get', '/needs', createBrowsePage(needs));
+
+  await renderBrowse();
+
+  await screen.findByText('Need 0');
+  expect(screen.getAllByText(/^Need \d+$/).length).toBeLessThan(30);
+});
+
+test('renders no card again for a keystroke in the search field', async () => {
+  const renderText = jest.spyOn(textModule, 'Text');
+  await renderBrowse();
+  await screen.findByText('Replace a water heater');
+  renderText.mockClear();
+
+  fireEvent.changeText(screen.getByLabelText('Search jobs'), 'h');
+
+  const renderedTexts = renderText.mock.calls.map(([{ children }]) => children);
+  expect(renderedTexts).toContain('Jobs near you');
+  expect(renderedTexts).not.toContain('Replace a water heater');
 });

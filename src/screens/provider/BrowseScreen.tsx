@@ -4,7 +4,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/IconButton';
-import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
 import { useBrowse, type BrowseFilter } from '../../hooks/useBrowse';
@@ -12,19 +11,17 @@ import { useBrowseLocation, type BrowseLocation } from '../../hooks/useBrowseLoc
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { getPageItems } from '../../hooks/usePagedQuery';
 import { useOwnProviderProfile, type OwnProviderProfile } from '../../hooks/useProviderProfile';
-import { useWatchedNeeds } from '../../hooks/useWatchedNeeds';
 import { limits } from '../../services/generated/limits';
 import { NotificationBell } from '../notifications/NotificationBell';
 import { AreaPicker } from './AreaPicker';
-import { BrowseCard } from './BrowseCard';
 import { BrowseEmptyState } from './BrowseEmptyState';
 import { BrowseFilters } from './BrowseFilters';
+import { BrowseList } from './BrowseList';
 import { BrowseMap } from './BrowseMap';
 import { LocationPrompt } from './LocationPrompt';
 import { VerificationNotice } from './VerificationNotice';
 
 const searchDelayMs = 300;
-const watchedNeedCount = 50;
 
 /** One notice at a time, so that the first needs stay in view. */
 function getNotice(
@@ -54,9 +51,7 @@ export function BrowseScreen(): ReactElement {
   const search = useDebouncedValue(normalizeSearch(filter.search), searchDelayMs);
   const query = useBrowse({ sort: filter.sort, category, search }, location.point);
   const area = query.data?.pages[0]?.area;
-  const needs = getPageItems(query.data);
-  // The server limits how many needs are watched. The latest pages are those on screen.
-  useWatchedNeeds(needs.slice(-watchedNeedCount).map((need) => need.id));
+  const hasNeeds = getPageItems(query.data).length > 0;
 
   return (
     <Screen
@@ -83,7 +78,7 @@ export function BrowseScreen(): ReactElement {
         </TabHeader>
       }
     >
-      {isMapVisible && area && needs.length > 0 ? (
+      {isMapVisible && area && hasNeeds ? (
         <BrowseMap
           // A new area opens a new map, framed on its radius.
           key={[area.lat, area.lng, area.radiusKm].join()}
@@ -91,11 +86,11 @@ export function BrowseScreen(): ReactElement {
           area={area}
         />
       ) : (
-        <PagedList
+        <BrowseList
+          // A new filter opens a new list, scrolled to its top.
+          key={[filter.sort, category, search].join()}
           query={query}
-          renderItem={({ item }) => <BrowseCard need={item} />}
-          keyExtractor={(need) => need.id}
-          header={query.data && getNotice(profile, location)}
+          notice={getNotice(profile, location)}
           empty={
             <BrowseEmptyState
               isFiltered={category !== undefined || search !== undefined}

@@ -56,3 +56,11 @@ test('leads to Browse when there are no quotes', async () => {
 
   expect(getCurrentRoute()).toMatchObject({ params: { screen: 'Browse' } });
 });
+
+test('mounts only the first of 1,000 quotes', async () => {
+  await renderQuotes(
+    Array.from({ length: 1000 }, (_, index) => createOwnQuote({ id: `quote-${index}` })),
+  );
+
+  expect((await screen.findAllByText('Replace a water heater')).length).toBeLessThan(30);
+});

@@ -10,9 +10,8 @@ import { Text } from '../../components/Text';
 import type { OwnQuote } from '../../hooks/useQuotes';
 import { needStatusTones, quoteStatusTones } from '../../theme/statusTones';
 import type { Tone } from '../../theme/tones';
-import { NeedCardHeading } from './NeedCardHeading';
-import { StandingRow } from './StandingRow';
-import { useStandingText } from './useStandingText';
+import { NeedSummary } from './NeedSummary';
+import { useLossText } from './useLossText';
 
 function getTone({ status, group, need }: OwnQuote): Tone {
   if (status === 'active' && group === 'action_required') return 'warning';
@@ -22,18 +21,14 @@ function getTone({ status, group, need }: OwnQuote): Tone {
 
 function QuoteProgress({ quote }: { quote: OwnQuote }): ReactElement {
   const { t } = useTranslation('provider');
-  const { describeLoss } = useStandingText();
   const { status, group, standing, need } = quote;
+  const lossText = useLossText(status === 'lost' ? standing : null);
   const needStatus = need.status;
 
-  if (status === 'active' && standing) {
-    return <StandingRow standing={standing} deadline={need.deadline} />;
-  }
   const isClosedWithoutWork = needStatus === 'cancelled' || needStatus === 'expired';
   if (group !== 'closed' && needStatus !== 'open' && !isClosedWithoutWork) {
     return <Band tone={getTone(quote)} text={t(`myQuotes.next.${needStatus}`)} />;
   }
-  const lossText = status === 'lost' && standing && describeLoss(standing);
   return (
     <View className="gap-2">
       {status === 'accepted' || (status === 'lost' && isClosedWithoutWork) ? (
@@ -58,17 +53,19 @@ export const OwnQuoteListCard = memo(function OwnQuoteListCard({
   const { t } = useTranslation('provider');
   const navigation = useNavigation();
   const { need } = quote;
+  const isActive = quote.status === 'active';
   return (
     <Card
       stripTone={getTone(quote)}
       onPress={() => navigation.navigate('NeedDetail', { needId: need.id })}
     >
-      <NeedCardHeading
+      <NeedSummary
         need={need}
         amountCents={quote.amountCents}
         amountLabel={t('myQuotes.yourPrice')}
+        standing={isActive ? quote.standing : null}
       />
-      <QuoteProgress quote={quote} />
+      {!isActive && <QuoteProgress quote={quote} />}
     </Card>
   );
 });

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import type { BrowseNeed } from '../../hooks/useBrowse';
 import { cardShadow } from '../../theme/shadows';
 import { BrowseCard } from './BrowseCard';
@@ -19,6 +20,7 @@ interface PinCardProps {
 /** The selected need's card, with buttons that step through the other needs of its pin. */
 export function PinCard({ needs, selectedNeed, onSelectNeed }: PinCardProps): ReactElement {
   const { t } = useTranslation('provider');
+  useAnnouncement(selectedNeed.title);
   const index = needs.indexOf(selectedNeed);
   const selectByOffset = (offset: number): void =>
     onSelectNeed(needs.at((index + offset) % needs.length)?.id ?? null);
@@ -36,7 +38,7 @@ export function PinCard({ needs, selectedNeed, onSelectNeed }: PinCardProps): Re
             label={t('map.previous')}
             onPress={() => selectByOffset(-1)}
           />
-          <Text aria-live="polite" variant="caption" weight="semibold">
+          <Text variant="caption" weight="semibold">
             {t('map.position', { number: index + 1, total: needs.length })}
           </Text>
           <IconButton

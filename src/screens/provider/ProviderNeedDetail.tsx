@@ -11,13 +11,15 @@ import { NeedTimeline } from '../need/NeedTimeline';
 import { DisputeCard } from '../trust/DisputeCard';
 import { VisitCard } from '../trust/VisitCard';
 import { ClientRecordCard } from './ClientRecordCard';
-import { ClosedNeedCard, OpenNeedCard, WonNeedCard } from './NeedStatusCards';
+import { ClosedNeedCard } from './ClosedNeedCard';
+import { OpenNeedCard } from './OpenNeedCard';
 import { OwnQuoteCard } from './OwnQuoteCard';
 import { PaidNeedSections } from './PaidNeedSections';
 import { ProviderNeedMenu } from './ProviderNeedMenu';
 import { StandingCard } from './StandingCard';
 import { useProviderNeedFooter } from './useProviderNeedFooter';
 import { VerificationNotice } from './VerificationNotice';
+import { WonNeedCard } from './WonNeedCard';
 
 interface ProviderNeedDetailProps {
   need: NeedDetail;

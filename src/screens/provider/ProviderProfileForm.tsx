@@ -63,19 +63,29 @@ export function ProviderProfileForm({
     },
     { outside_greece: 'base' },
   );
-  // The field at fault can be scrolled out of view, and a grid or a picker cannot take the focus.
-  const hasHiddenError = Boolean(formState.errors.categories ?? formState.errors.base);
+
+  // A grid or a picker cannot take the focus, so its error can be scrolled out of view.
+  function getFooterError(): string | null {
+    if (formState.errors.categories) return t('profileForm.missingCategories');
+    if (formState.errors.base || picker.queryError) return t('profileForm.invalidBase');
+    return errorMessage;
+  }
+
+  function submitOrResolveBase(): void {
+    if (!base.value && picker.query.trim() !== '') picker.resolveQuery();
+    else submit();
+  }
 
   return (
     <Screen
       header={header}
       footer={
         <>
-          <FormError message={hasHiddenError ? t('profileForm.incomplete') : errorMessage} />
+          <FormError message={getFooterError()} />
           <Button
             label={t(profile ? 'common:action.save' : 'common:action.continue')}
-            isLoading={isSubmitting}
-            onPress={submit}
+            isLoading={isSubmitting || picker.isResolving}
+            onPress={submitOrResolveBase}
           />
         </>
       }

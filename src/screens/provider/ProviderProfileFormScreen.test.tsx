@@ -66,3 +66,21 @@ test('saves changed categories and radius with the existing base', async () => {
     baseLng: 25.1442,
   });
 });
+
+test('looks up a typed address on Continue', async () => {
+  await renderForm(false);
+  await userEvent.paste(screen.getByLabelText('Address or town'), 'Patra');
+
+  await pressControl('button', 'Continue');
+
+  expect(await screen.findByText('Patras, Achaea')).toBeOnTheScreen();
+});
+
+test('names the base above the button when only the base is missing', async () => {
+  await renderForm(false);
+  await pressControl('checkbox', 'Technical');
+
+  await pressControl('button', 'Continue');
+
+  expect(await screen.findByText('Check your base.')).toBeOnTheScreen();
+});

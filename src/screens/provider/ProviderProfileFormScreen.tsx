@@ -40,8 +40,9 @@ export function ProviderProfileFormScreen({
       <ProviderProfileForm header={header} profile={undefined} onSaved={continueToVerification} />
     );
   }
-  if (query.data)
+  if (query.data) {
     return <ProviderProfileForm header={header} profile={query.data} onSaved={closeForm} />;
+  }
   return (
     <Screen header={header}>
       <ScrollBody>

@@ -3,6 +3,7 @@ import History from 'lucide-react-native/icons/history';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AmountField } from '../../components/AmountField';
 import { Band } from '../../components/Band';
@@ -27,7 +28,7 @@ import { parseAmountCents } from '../../utils/amount';
 import { RecentMessagePicker } from './RecentMessagePicker';
 import { StandingCard } from './StandingCard';
 import { StartDateField } from './StartDateField';
-import { useQuoteForm } from './useQuoteForm';
+import { clampToToday, useQuoteForm } from './useQuoteForm';
 import { WithdrawQuoteButton } from './WithdrawQuoteButton';
 
 interface QuoteFormProps {
@@ -59,6 +60,8 @@ export function QuoteForm({
   const { t } = useTranslation('provider');
   const { formatMoney } = useFormatters();
   const showToast = useToast();
+  // On a small phone a second footer button would leave no room for the focused field.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const activeQuote = need.ownQuote?.status === 'active' ? need.ownQuote : undefined;
   const saveQuote = useSaveQuote(need.id, activeQuote?.id);
 
@@ -103,7 +106,7 @@ export function QuoteForm({
             isLoading={isSubmitting}
             onPress={submit}
           />
-          {activeQuote && (
+          {activeQuote && !isKeyboardVisible && (
             <WithdrawQuoteButton
               quote={activeQuote}
               onWithdrawn={() => finish(t('withdraw.done'))}
@@ -124,12 +127,19 @@ export function QuoteForm({
           />
         )}
         <Card>
-          <AmountField label={t('quoteForm.amount')} {...amount} />
+          <AmountField
+            label={t('quoteForm.amount')}
+            placeholder="0"
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => form.setFocus('message')}
+            {...amount}
+          />
           {!amount.error && <Band tone="success" icon={HandCoins} text={commissionText} />}
         </Card>
         <Card>
           <StartDateField
-            value={startDate.field.value}
+            value={clampToToday(startDate.field.value)}
             onChange={startDate.field.onChange}
             error={startDate.fieldState.error?.message}
           />

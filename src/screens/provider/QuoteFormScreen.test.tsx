@@ -1,7 +1,11 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { setOnline } from '../../../test/connectivity';
+import { createUser } from '../../../test/factories';
 import { createFakeApi, type FakeApi } from '../../../test/fakeApi';
+import { pressButton } from '../../../test/pressButton';
 import {
   createProviderNeed,
   createQuote,
@@ -9,6 +13,8 @@ import {
 } from '../../../test/providerFactories';
 import { renderScreen, type RenderResult } from '../../../test/renderScreen';
 import type { NeedDetail } from '../../hooks/useNeeds';
+import { getAccountStorageKey } from '../../services/accountStorage';
+import { writeJson } from '../../services/jsonStorage';
 import { getAthensToday } from '../../utils/calendarDate';
 import { QuoteFormScreen } from './QuoteFormScreen';
 
@@ -29,10 +35,6 @@ function renderForm(need: NeedDetail = createProviderNeed()): Promise<RenderResu
 
 async function enterAmount(text: string): Promise<void> {
   await userEvent.paste(await screen.findByLabelText(amountLabel), text);
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('sends the amount in cents and returns to the need', async () => {
@@ -150,4 +152,50 @@ test('says so when the need closes before the quote arrives', async () => {
   await pressButton('Send quote');
 
   expect(await screen.findByText('Quotes are closed')).toBeOnTheScreen();
+});
+
+test("moves a draft's start date that has passed to today", async () => {
+  const draft = { amountCents: '180', message: '', startDate: '2020-01-01' };
+  await writeJson(getAccountStorageKey(createUser().id, 'draft.quote.need-1'), draft);
+  await renderForm();
+  await screen.findByDisplayValue('180');
+
+  await pressButton('Send quote');
+
+  await screen.findByText('Quote sent');
+  expect(api.getRequests('post', '/needs/{id}/quotes')[0]?.body.startDate).toBe(getAthensToday());
+});
+
+test("focuses the message on the amount's Next key", async () => {
+  await renderForm();
+
+  fireEvent(await screen.findByLabelText(amountLabel), 'submitEditing');
+
+  const { mock } = jest.mocked(TextInput.prototype.focus);
+  await waitFor(() =>
+    expect(mock.contexts).toMatchObject([{ props: { 'aria-label': 'Message to the client' } }]),
+  );
+});
+
+test('asks before the back gesture leaves an unsent quote', async () => {
+  const { goBack, getCurrentRoute } = await renderForm();
+  await enterAmount('200');
+
+  goBack();
+
+  expect(getCurrentRoute()?.name).toBe('QuoteForm');
+});
+
+describe('with the keyboard open', () => {
+  const mockKeyboardState = jest.mocked(useKeyboardState);
+  const defaultImplementation = mockKeyboardState.getMockImplementation();
+  beforeEach(() => mockKeyboardState.mockReturnValue(true));
+  afterEach(() => mockKeyboardState.mockImplementation(defaultImplementation));
+
+  test('keeps only the primary action in the footer', async () => {
+    await renderForm(createQuotedProviderNeed());
+
+    await screen.findByRole('button', { name: 'Update quote' });
+    expect(screen.queryByRole('button', { name: 'Withdraw quote' })).toBeNull();
+  });
 });

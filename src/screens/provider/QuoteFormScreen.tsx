@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { StackHeader } from '../../components/StackHeader';
+import { useNeedTitle } from '../../hooks/useNeedTitle';
 import { useRecentQuoteMessages } from '../../hooks/useQuotes';
 import { useWatchedNeeds } from '../../hooks/useWatchedNeeds';
 import type { ScreenProps } from '../../navigation/types';
@@ -14,6 +15,7 @@ import { QuoteUnavailable } from './QuoteUnavailable';
 export function QuoteFormScreen({ route, navigation }: ScreenProps<'QuoteForm'>): ReactElement {
   const { needId } = route.params;
   const { t } = useTranslation('provider');
+  const getNeedTitle = useNeedTitle();
   const recentMessages = useRecentQuoteMessages().data?.messages ?? [];
   useWatchedNeeds([needId]);
 
@@ -22,7 +24,7 @@ export function QuoteFormScreen({ route, navigation }: ScreenProps<'QuoteForm'>)
       {(need, refetch) => {
         const isEditing = need.allowedActions.includes('edit_quote');
         const title = t(isEditing ? 'quoteForm.editTitle' : 'quoteForm.title');
-        const header = <StackHeader title={title} subtitle={need.title} />;
+        const header = <StackHeader title={title} subtitle={getNeedTitle(need)} />;
         return isEditing || need.allowedActions.includes('quote') ? (
           <QuoteForm
             header={header}

@@ -1,7 +1,7 @@
 import History from 'lucide-react-native/icons/history';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
+import { Keyboard, Pressable } from 'react-native';
 
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
@@ -19,6 +19,11 @@ export function RecentMessagePicker({
   const { t } = useTranslation('provider');
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
+  function openSheet(): void {
+    Keyboard.dismiss();
+    setIsSheetVisible(true);
+  }
+
   function selectMessage(message: string): void {
     setIsSheetVisible(false);
     onSelect(message);
@@ -31,7 +36,7 @@ export function RecentMessagePicker({
         size="small"
         icon={History}
         label={t('quoteForm.reuse')}
-        onPress={() => setIsSheetVisible(true)}
+        onPress={openSheet}
       />
       <BottomSheet
         isVisible={isSheetVisible}

@@ -23,7 +23,7 @@ interface StartDateFieldProps {
 
 export function StartDateField({ value, onChange, error }: StartDateFieldProps): ReactElement {
   const { t } = useTranslation('provider');
-  const { formatLongDate } = useFormatters();
+  const { formatDay } = useFormatters();
   const { DateTimePicker } = useAdapters();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const today = parseCalendarDate(getAthensToday());
@@ -45,7 +45,7 @@ export function StartDateField({ value, onChange, error }: StartDateFieldProps):
           <Text variant="caption" color="secondary">
             {t('quoteForm.startDate')}
           </Text>
-          <Text>{formatLongDate(value)}</Text>
+          <Text>{formatDay(value)}</Text>
         </View>
         <Icon icon={ChevronRight} size={18} color="secondary" />
       </Pressable>

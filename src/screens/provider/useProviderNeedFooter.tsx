@@ -4,21 +4,24 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import type { NeedDetail } from '../../hooks/useNeeds';
+import { useSwitchRole } from '../../hooks/useSwitchRole';
 import { MarkDoneButton } from './MarkDoneButton';
 
 /** The provider's one primary action on `need`, or null when they can only wait. */
 export function useProviderNeedFooter(need: NeedDetail): ReactElement | null {
   const { t } = useTranslation('provider');
   const navigation = useNavigation();
+  const switchRole = useSwitchRole();
   const { id: needId, allowedActions } = need;
+  // A notification can open this screen in the client role, whose tabs have no Browse.
+  const openBrowse = (): void => switchRole('provider');
   const openQuoteForm = (): void => navigation.navigate('QuoteForm', { needId });
-  // The Quote Form explains the verification to a provider who still needs it.
-  const awaitsVerification = need.status === 'open' && need.viewerVerification !== 'verified';
 
   if (allowedActions.includes('edit_quote')) {
     return <Button label={t('detail.editQuote')} onPress={openQuoteForm} />;
   }
-  if (allowedActions.includes('quote') || awaitsVerification) {
+  // To a provider who may not quote, the Quote Form explains why.
+  if (need.status === 'open') {
     return (
       <Button
         label={t(need.ownQuote ? 'detail.quoteAgain' : 'detail.quote')}
@@ -34,6 +37,9 @@ export function useProviderNeedFooter(need: NeedDetail): ReactElement | null {
         onPress={() => navigation.navigate('Review', { needId })}
       />
     );
+  }
+  if (!need.awardedProvider) {
+    return <Button variant="secondary" label={t('detail.browse')} onPress={openBrowse} />;
   }
   return null;
 }

@@ -10,6 +10,12 @@ import { getAthensToday } from '../../utils/calendarDate';
 
 type QuoteFields<Amount> = { amountCents: Amount; message: string; startDate: string };
 
+/** An earlier quote or a stored draft can hold a start date that has passed. */
+export function clampToToday(calendarDate: string): string {
+  const today = getAthensToday();
+  return calendarDate > today ? calendarDate : today;
+}
+
 /** A form prefilled from `previousQuote`, which is the active quote or a withdrawn one. */
 export function useQuoteForm(
   budgetCents: number,
@@ -18,7 +24,6 @@ export function useQuoteForm(
   const { t } = useTranslation('provider');
   const { formatMoney, formatAmountInput } = useFormatters();
   const rules = useFieldRules();
-  const today = getAthensToday();
 
   return useZodForm(
     z.object({
@@ -28,12 +33,12 @@ export function useQuoteForm(
         maxMessage: t('quoteForm.aboveBudget', { amount: formatMoney(budgetCents) }),
       }),
       message: rules.text(limits.quoteMessageLength),
-      startDate: z.string(),
+      startDate: z.string().transform(clampToToday),
     }),
     {
       amountCents: previousQuote ? formatAmountInput(previousQuote.amountCents) : '',
       message: previousQuote?.message ?? '',
-      startDate: previousQuote && previousQuote.startDate > today ? previousQuote.startDate : today,
+      startDate: previousQuote?.startDate ?? getAthensToday(),
     },
   );
 }
