@@ -19,7 +19,7 @@ import { useThreadLabels } from './useThreadLabels';
 export function ChatHeader({ thread }: { thread: Thread }): ReactElement {
   const { t } = useTranslation(['chat', 'common', 'trust']);
   const navigation = useNavigation();
-  const { name, needTitle } = useThreadLabels(thread);
+  const { title, subtitle } = useThreadLabels(thread);
   const block = useBlockUser();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const { needId, providerId, viewerRole, otherParty } = thread;
@@ -57,8 +57,8 @@ export function ChatHeader({ thread }: { thread: Thread }): ReactElement {
   return (
     <>
       <StackHeader
-        title={name}
-        subtitle={needTitle}
+        title={title}
+        subtitle={subtitle}
         leading={<ThreadAvatar thread={thread} />}
         actions={
           <IconButton
@@ -71,7 +71,7 @@ export function ChatHeader({ thread }: { thread: Thread }): ReactElement {
       <ActionSheet
         isVisible={isMenuVisible}
         onClose={() => setIsMenuVisible(false)}
-        title={name}
+        title={title}
         actions={otherParty.isDeleted ? [openNeed] : [openNeed, ...partyActions]}
       />
       <BlockUserSheet block={block} />

@@ -12,6 +12,7 @@ import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { ColorToken } from '../../theme/colors';
+import { DaySeparator } from './DaySeparator';
 import type { MessageRow, MessageStatus } from './messageRows';
 
 interface BubbleStyle {
@@ -55,7 +56,7 @@ export const MessageBubble = memo(function MessageBubble({
   ...row
 }: MessageBubbleProps): ReactElement {
   const { t } = useTranslation('chat');
-  const { formatDay, formatTime } = useFormatters();
+  const { formatTime } = useFormatters();
   const { body, isHidden, status, isFirstOfDay } = row;
   const { className, bodyColor, markColor, icon } = bubbleStyles[status];
   const isReceived = status === 'received';
@@ -67,11 +68,7 @@ export const MessageBubble = memo(function MessageBubble({
 
   return (
     <View className="pt-2">
-      {isFirstOfDay && (
-        <Text role="heading" variant="caption" color="secondary" className="pb-3 pt-2 text-center">
-          {formatDay(row.time)}
-        </Text>
-      )}
+      {isFirstOfDay && <DaySeparator time={row.time} />}
       <Pressable
         role={hasActions ? 'button' : undefined}
         aria-label={t(`messageLabel.${status}`, { text, time })}

@@ -3,8 +3,8 @@ import Flag from 'lucide-react-native/icons/flag';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { ActionSheet } from '../../components/ActionSheet';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
@@ -66,15 +66,31 @@ export function ReceivedMessageSheet({
 }: MessageSheetProps & { senderId: string }): ReactElement {
   const { t } = useTranslation('chat');
   const navigation = useNavigation();
-  const reportMessage = (): void =>
+
+  function reportMessage(): void {
+    onClose();
     navigation.navigate('Report', { targetType: 'message', targetId: row.id, userId: senderId });
+  }
 
   return (
-    <ActionSheet
+    <BottomSheet
       isVisible
       onClose={onClose}
       title={t('message.title')}
-      actions={[{ label: t('message.report'), icon: Flag, onPress: reportMessage }]}
-    />
+      footer={
+        <Button
+          variant="dangerGhost"
+          size="small"
+          icon={Flag}
+          label={t('message.report')}
+          onPress={reportMessage}
+        />
+      }
+    >
+      {/* Selectable, so that an address or a phone number can be copied. */}
+      <View className="rounded-control bg-background p-3">
+        <Text selectable>{row.body}</Text>
+      </View>
+    </BottomSheet>
   );
 }

@@ -33,7 +33,10 @@ it.each<[Partial<ThreadSummary>, RegExp]>([
   [{ lastMessage, unreadCount: 2 }, /2 unread messages\. At ten\?/],
   [{ lastMessage: { ...lastMessage, senderId: createUser().id } }, /You: At ten\?/],
   [{ otherParty: { id: 'id', displayName: null, isDeleted: true } }, /^Deleted user/],
-  [{ otherParty: { id: 'id', displayName: null, isDeleted: false } }, /^Client/],
+  [
+    { otherParty: { id: 'id', displayName: null, isDeleted: false } },
+    /^Replace water heater\. Client/,
+  ],
 ])('describes a thread with %j as %s', async (fields, name) => {
   await renderMessages([createThread(fields)]);
 

@@ -36,7 +36,7 @@ export function ThreadContextCard({ thread }: { thread: Thread }): ReactElement 
   return (
     <Card
       isPadded={false}
-      className="mx-4 mb-2 mt-3 gap-2 px-4 py-3"
+      className="z-10 mx-4 mt-3 gap-2 px-4 py-3"
       onPress={() => navigation.navigate('NeedDetail', { needId }, { pop: true })}
     >
       <View className="flex-row items-center gap-2">

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { isToday } from 'date-fns/isToday';
+import { isSameDay } from 'date-fns/isSameDay';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,6 +9,7 @@ import { CountBadge } from '../../components/CountBadge';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useQueuedMessages } from '../../hooks/useMessages';
+import { useNow } from '../../hooks/useNow';
 import type { ThreadSummary } from '../../hooks/useThreads';
 import { ThreadAvatar } from './ThreadAvatar';
 import { useThreadLabels } from './useThreadLabels';
@@ -40,15 +41,16 @@ export const ThreadRow = memo(function ThreadRow({
   const { t } = useTranslation('chat');
   const navigation = useNavigation();
   const { formatTime, formatDate } = useFormatters();
-  const { name, needTitle } = useThreadLabels(thread);
+  const { title, subtitle } = useThreadLabels(thread);
   const preview = usePreview(thread);
   const { needId, providerId, lastActivityAt, unreadCount } = thread;
   const isUnread = unreadCount > 0;
-  const time = isToday(lastActivityAt) ? formatTime(lastActivityAt) : formatDate(lastActivityAt);
+  const isToday = isSameDay(lastActivityAt, useNow());
+  const time = isToday ? formatTime(lastActivityAt) : formatDate(lastActivityAt);
   const previewColor = isUnread ? 'text' : 'secondary';
   const label = [
-    name,
-    needTitle,
+    title,
+    subtitle,
     isUnread && t('unread', { count: unreadCount }),
     preview.text,
     time,
@@ -64,14 +66,14 @@ export const ThreadRow = memo(function ThreadRow({
         <View className="flex-1">
           <View className="flex-row items-center gap-2">
             <Text variant="subheading" numberOfLines={1} className="flex-1">
-              {name}
+              {title}
             </Text>
             <Text variant="micro" color={isUnread ? 'accent' : 'secondary'}>
               {time}
             </Text>
           </View>
           <Text variant="caption" weight="medium" color="accent" numberOfLines={1}>
-            {needTitle}
+            {subtitle}
           </Text>
           <View className="flex-row items-center gap-2 pt-1">
             <Text

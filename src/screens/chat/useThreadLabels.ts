@@ -4,20 +4,16 @@ import { useNeedTitle } from '../../hooks/useNeedTitle';
 import type { ThreadSummary } from '../../hooks/useThreads';
 
 interface ThreadLabels {
-  name: string;
-  needTitle: string;
+  title: string;
+  subtitle: string;
 }
 
-/** Fills in for a name or title that was erased, or that this user may not see. */
-export function useThreadLabels({
-  otherParty,
-  needTitle,
-  needCategory,
-}: ThreadSummary): ThreadLabels {
+export function useThreadLabels(thread: ThreadSummary): ThreadLabels {
   const { t } = useTranslation(['chat', 'common']);
   const getNeedTitle = useNeedTitle();
-  return {
-    name: otherParty.displayName ?? t(otherParty.isDeleted ? 'common:deletedUser' : 'client'),
-    needTitle: getNeedTitle({ title: needTitle, category: needCategory }),
-  };
+  const { displayName, isDeleted } = thread.otherParty;
+  const needTitle = getNeedTitle({ title: thread.needTitle, category: thread.needCategory });
+  // Clients are anonymous until the award, so only the need tells their threads apart.
+  if (displayName === null && !isDeleted) return { title: needTitle, subtitle: t('client') };
+  return { title: displayName ?? t('common:deletedUser'), subtitle: needTitle };
 }

@@ -9,6 +9,7 @@ import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useNeedTitle } from '../../hooks/useNeedTitle';
 import type { Notification } from '../../hooks/useNotifications';
+import { useNow } from '../../hooks/useNow';
 import { notificationKinds } from './notificationKinds';
 
 interface NotificationRowProps {
@@ -23,6 +24,8 @@ export const NotificationRow = memo(function NotificationRow({
   const { t } = useTranslation('notifications');
   const getNeedTitle = useNeedTitle();
   const { formatRelativeTime } = useFormatters();
+  // Keeps the relative time current.
+  useNow();
   const { kind, needTitle, needCategory, note, read, createdAt } = notification;
   const { icon, tone } = notificationKinds[kind];
   const subject = needCategory && getNeedTitle({ title: needTitle ?? '', category: needCategory });
@@ -43,12 +46,12 @@ export const NotificationRow = memo(function NotificationRow({
               {subject}
             </Text>
           ) : null}
-          <Text variant="micro" color={read ? 'secondary' : 'accent'} className="pt-0.5">
-            {time}
-          </Text>
-        </View>
-        <View className="w-2.5 pt-1.5">
-          {!read && <View className="h-2.5 w-2.5 rounded-full bg-accent" />}
+          <View className="flex-row items-center gap-1.5 pt-0.5">
+            {!read && <View className="h-2 w-2 rounded-full bg-accent" />}
+            <Text variant="micro" color={read ? 'secondary' : 'accent'}>
+              {time}
+            </Text>
+          </View>
         </View>
       </View>
       {note ? <Band tone="neutral" text={t('supportNote', { note })} /> : null}

@@ -51,8 +51,7 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
       {canAskForPush && <PushPermissionCard />}
       {unreadCount > 0 && (
         <SectionHeader
-          title={t('unreadHeading')}
-          count={unreadCount}
+          title={t('unreadCount', { count: unreadCount })}
           action={{ label: t('readAll'), onPress: () => readAll.mutate({}) }}
         />
       )}

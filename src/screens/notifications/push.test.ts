@@ -1,6 +1,7 @@
 import { act, waitFor } from '@testing-library/react-native';
 
 import { createThread, threadKey } from '../../../test/chatFactories';
+import { setOnline } from '../../../test/connectivity';
 import { createFakeAdapters } from '../../../test/fakeAdapters';
 import { createFakeApi } from '../../../test/fakeApi';
 import { renderHookWithProviders } from '../../../test/renderScreen';
@@ -51,4 +52,17 @@ it.each([
   act(() => reportTap?.(data));
 
   await waitFor(() => expect(getCurrentRoute()).toMatchObject(expectedRoute));
+});
+
+it('opens a tapped message push from the cached threads while offline', async () => {
+  const api = createFakeApi();
+  api.on('get', '/me/threads', { items: [createThread()], nextCursor: null, unreadCount: 1 });
+  const { adapters, getCurrentRoute } = await renderHookWithProviders(usePushTaps, { api });
+  await waitFor(() => expect(api.getRequests('get', '/me/threads')).toHaveLength(1));
+  const reportTap = jest.mocked(adapters.push.subscribeToTaps).mock.lastCall?.[0];
+  setOnline(false);
+
+  act(() => reportTap?.({ kind: 'message', needId }));
+
+  await waitFor(() => expect(getCurrentRoute()).toMatchObject({ name: 'Chat', params: threadKey }));
 });

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { useAdapters } from '../../contexts/AdaptersContext';
-import { useThreads } from '../../hooks/useThreads';
+import { useFindLatestThread } from '../../hooks/useThreads';
 import { isNotificationKind } from './notificationKinds';
 import { useOpenNotification } from './useOpenNotification';
 
@@ -11,16 +11,17 @@ export function usePushTaps(): void {
   const { push } = useAdapters();
   const navigation = useNavigation();
   const openNotification = useOpenNotification();
-  const { refetch: refetchThreads } = useThreads();
+  const findLatestThread = useFindLatestThread();
 
   useEffect(() => {
     // A client has one thread for each provider of a need. The latest is the one that was pushed.
     async function openChat(needId: string | null): Promise<void> {
-      const { data } = await refetchThreads();
-      const thread = data?.pages[0]?.items.find((item) => item.needId === needId);
-      if (thread)
+      const thread = await findLatestThread(needId);
+      if (thread) {
         navigation.navigate('Chat', { needId: thread.needId, providerId: thread.providerId });
-      else navigation.navigate('Home', { screen: 'Messages' }, { pop: true });
+      } else {
+        navigation.navigate('Home', { screen: 'Messages' }, { pop: true });
+      }
     }
 
     return push.subscribeToTaps(({ kind, needId }) => {
@@ -29,5 +30,5 @@ export function usePushTaps(): void {
       else if (isNotificationKind(kind)) openNotification(kind, validNeedId);
       else navigation.navigate('Notifications');
     });
-  }, [push, navigation, openNotification, refetchThreads]);
+  }, [push, navigation, openNotification, findLatestThread]);
 }
