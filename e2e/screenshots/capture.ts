@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 
-import { test, type Page } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 
 const screenshotDirectory =
   process.env.SCREENSHOT_DIRECTORY ?? join(__dirname, '../../screenshots');
@@ -13,6 +13,11 @@ export async function captureScreenshot(page: Page, name: string): Promise<void>
   await page.waitForTimeout(animationDurationMs);
   const path = join(screenshotDirectory, test.info().project.name, `${name}.png`);
   await page.screenshot({ path, animations: 'disabled' });
+}
+
+export async function captureAfterText(page: Page, text: string, name: string): Promise<void> {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  await captureScreenshot(page, name);
 }
 
 /** Scrolls whatever is under the middle of the screen to its end. */

@@ -11,9 +11,12 @@ import {
 } from '../support/needs';
 import { uploadPhoto } from '../support/photos';
 import type { Account, TestServer } from '../support/server';
-import { captureScreenshot, scrollToEnd } from './capture';
+import { createAgentApi } from '../support/trust';
+import { captureAfterText, captureScreenshot, scrollToEnd } from './capture';
 
 const filled = { tag: '@filled' };
+const longestTitle =
+  'Αντικατάσταση ηλεκτρικού θερμοσίφωνα και σωληνώσεων σε διαμέρισμα πέμπτου ορόφου';
 
 async function boostQuote(provider: Account, quoteId: string): Promise<void> {
   const path = { id: quoteId };
@@ -45,7 +48,7 @@ test('my needs', filled, async ({ server, openApp }) => {
     client,
     need: { title: 'Γενικός καθαρισμός', category: 'home' },
   });
-  await createPaidNeed(server, { client, need: { title: 'Συντήρηση κλιματιστικού' } });
+  await createPaidNeed(server, { client, need: { title: longestTitle } });
   const { page, network } = await openApp(client, '/my-needs');
 
   await expect(page.getByText('Βάψιμο σαλονιού')).toBeVisible();
@@ -118,12 +121,13 @@ test('open need with quotes', filled, async ({ server, openApp, t }) => {
 
 test('open need without quotes', async ({ server, openApp, t }) => {
   const client = await server.createAccount();
-  const title = 'Αντικατάσταση ηλεκτρικού θερμοσίφωνα και σωληνώσεων σε διαμέρισμα τρίτου ορόφου';
-  const needId = await postNeed(client, { title });
+  const needId = await postNeed(client, { title: longestTitle });
   const { page } = await openApp(client, `/needs/${needId}`);
 
   await expect(page.getByText(t('needs:detail.waiting.title'))).toBeVisible();
   await captureScreenshot(page, 'need-client-waiting');
+  await scrollToEnd(page);
+  await captureScreenshot(page, 'need-client-waiting-end');
   await server.advanceClock(25);
   await server.runDueJobs();
   await page.getByRole('button', { name: t('needs:action.raiseBudget') }).scrollIntoViewIfNeeded();
@@ -178,6 +182,8 @@ test('disputed need', async ({ server, openApp, t }) => {
 
   await expect(page.getByText(t('needs:timeline.title'), { exact: true })).toBeVisible();
   await captureScreenshot(page, 'need-client-disputed');
+  await scrollToEnd(page);
+  await captureScreenshot(page, 'need-client-disputed-end');
 });
 
 test('cancelled need', async ({ server, openApp, t }) => {
@@ -187,4 +193,31 @@ test('cancelled need', async ({ server, openApp, t }) => {
 
   await expect(page.getByText(t('needs:detail.closed.cancelled.title'))).toBeVisible();
   await captureScreenshot(page, 'need-client-cancelled');
+});
+
+test('hidden need', async ({ server, openApp, request, t }) => {
+  const { client, provider, needId } = await createQuotedNeed(server);
+  const { id: reportId } = await provider.api.post('/reports', {
+    body: { targetType: 'need', targetId: needId, reason: 'spam' },
+  });
+  const agentApi = await createAgentApi(server, request);
+  await agentApi.decideCase('reports', reportId, 'hide_content', 'Διαφημίζει άλλη υπηρεσία.');
+  const { page } = await openApp(client, `/needs/${needId}`);
+
+  await captureAfterText(page, t('needs:detail.hidden.title'), 'need-client-hidden');
+});
+
+test('need that does not load', async ({ server, openApp, t }) => {
+  const client = await server.createAccount();
+  await postNeed(client, { title: 'Βάψιμο σαλονιού' });
+  const { page, network } = await openApp(client, '/my-needs');
+
+  await network.failRequests(/^\/needs\//);
+  await page.getByText('Βάψιμο σαλονιού').click();
+  await captureAfterText(page, t('common:loadError.title'), 'need-error');
+  await network.stallRequests(/^\/needs\//);
+  await page.getByRole('button', { name: t('common:action.retry') }).click();
+  await captureScreenshot(page, 'need-loading');
+  await network.goOffline();
+  await captureAfterText(page, t('common:offline.message'), 'need-offline');
 });

@@ -1,9 +1,26 @@
-import type { Locator } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
+import { pressButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
 import { createPaidNeed, createQuotedNeed, postNeed } from '../support/needs';
 import { pickPhoto } from '../support/photos';
-import { captureScreenshot, scrollToEnd } from './capture';
+import { captureAfterText, captureScreenshot, scrollToEnd } from './capture';
+
+type GeolocationState = 'disabled' | 'unresponsive' | { latitude: number; longitude: number };
+
+/** Replaces the browser's geolocation, which Playwright can neither remove nor stall. */
+async function setGeolocation(page: Page, geolocationState: GeolocationState): Promise<void> {
+  await page.evaluate((state) => {
+    Reflect.deleteProperty(Navigator.prototype, 'geolocation');
+    Reflect.deleteProperty(navigator, 'geolocation');
+    if (state === 'disabled') return;
+    Reflect.set(navigator, 'geolocation', {
+      getCurrentPosition(onPosition: (position: object) => void) {
+        if (state !== 'unresponsive') onPosition({ coords: state, timestamp: Date.now() });
+      },
+    });
+  }, geolocationState);
+}
 
 test('post need', { tag: '@filled' }, async ({ server, openApp, t }) => {
   const [client, provider] = [await server.createAccount(), await server.createProvider()];
@@ -12,7 +29,7 @@ test('post need', { tag: '@filled' }, async ({ server, openApp, t }) => {
       createPaidNeed(server, { client, provider, amountCents: 12_000 + index * 2000 }),
     ),
   );
-  const { page } = await openApp(client, '/post');
+  const { page, network } = await openApp(client, '/post');
   const getButton = (name: string): Locator => page.getByRole('button', { name }).last();
   const continueButton = getButton(t('common:action.continue'));
   const findAddress = async (address: string): Promise<void> => {
@@ -28,8 +45,9 @@ test('post need', { tag: '@filled' }, async ({ server, openApp, t }) => {
   await page.getByLabel(t('needs:form.title')).fill('Αλλαγή θερμοσίφωνα');
   await page.getByLabel(t('needs:form.description')).fill('Ο θερμοσίφωνας 80 λίτρων στάζει.');
   await getButton(t('photos:addTo', { label: t('needs:form.photos') })).click();
+  const thumbnailResponse = page.waitForResponse(/size=thumbnail/);
   await pickPhoto(page, getButton(t('photos:gallery')));
-  await expect(page.locator('img').last()).toBeVisible();
+  await thumbnailResponse;
   await scrollToEnd(page);
   await captureScreenshot(page, 'post-need-what-filled');
 
@@ -51,10 +69,47 @@ test('post need', { tag: '@filled' }, async ({ server, openApp, t }) => {
   await page.getByLabel(t('needs:form.budget')).fill('300');
   await expect(page.getByText(t('needs:priceGuide.basis', { count: 10 }))).toBeVisible();
   await captureScreenshot(page, 'post-need-budget');
+  await network.goOffline();
+  await expect(page.getByText(t('common:offline.banner')).last()).toBeVisible();
+  await getButton(t('needs:form.publish')).click();
+  await captureAfterText(page, t('errors:offline'), 'post-need-offline');
+  await network.goOnline();
 
   await page.reload();
   await expect(page.getByText(t('needs:form.draftRestored'))).toBeVisible();
   await captureScreenshot(page, 'post-need-draft');
+  await getButton(t('common:action.back')).click();
+  await captureScreenshot(page, 'post-need-discard');
+});
+
+test('post need, failed photo and device position', async ({ server, openApp, t }) => {
+  const { page, network } = await openApp(await server.createAccount(), '/post?category=technical');
+  const captureLocation = async (expectedText: string, name: string): Promise<void> => {
+    await pressButton(page, t('location:useDevice'));
+    await expect(page.getByText(expectedText)).toBeVisible({ timeout: 30_000 });
+    await captureScreenshot(page, `post-need-location-${name}`);
+  };
+
+  await page.getByLabel(t('needs:form.title')).fill('Αλλαγή θερμοσίφωνα');
+  await page.getByLabel(t('needs:form.description')).fill('Ο θερμοσίφωνας 80 λίτρων στάζει.');
+  await network.failRequests(/^\/photos$/);
+  await pressButton(page, t('photos:addTo', { label: t('needs:form.photos') }));
+  await pickPhoto(page, page.getByRole('button', { name: t('photos:gallery') }));
+  await expect(page.getByText(t('needs:form.photosFailed'))).toBeVisible();
+  await scrollToEnd(page);
+  await captureScreenshot(page, 'post-need-photo-failed');
+  await pressButton(page, t('photos:remove', { number: 1 }));
+  await pressButton(page, t('common:action.continue'));
+
+  await page.context().grantPermissions(['geolocation']);
+  await setGeolocation(page, 'unresponsive');
+  await captureLocation(t('location:failure.timeout'), 'timeout');
+  await setGeolocation(page, 'disabled');
+  await captureLocation(t('location:failure.disabled'), 'disabled');
+  await setGeolocation(page, { latitude: 51.5, longitude: -0.12 });
+  await captureLocation(t('errors:outside_greece'), 'outside-greece');
+  await setGeolocation(page, { latitude: 35.3387, longitude: 25.1442 });
+  await captureLocation(t('needs:form.street'), 'device');
 });
 
 test('edit need', { tag: '@filled' }, async ({ server, openApp, t }) => {

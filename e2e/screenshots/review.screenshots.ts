@@ -1,7 +1,7 @@
 import { expect, test } from '../support/fixtures';
-import { createPaidNeed, createQuotedNeed } from '../support/needs';
+import { createCompletedNeed, createPaidNeed, createQuotedNeed } from '../support/needs';
 import type { Account, TestServer } from '../support/server';
-import { captureScreenshot, scrollToEnd } from './capture';
+import { captureAfterText, captureScreenshot, scrollToEnd } from './capture';
 
 const reviews = [
   { displayName: 'Κατερίνα Λαμπράκη', stars: 3, text: '' },
@@ -54,6 +54,20 @@ test('provider profile, new and then deleted', async ({ server, openApp, t }) =>
   const laterApp = await openApp(client, `/providers/${provider.id}`);
   await expect(laterApp.page.getByText(t('common:notFound.title'))).toBeVisible();
   await captureScreenshot(laterApp.page, 'provider-profile-deleted');
+});
+
+test('provider profile, error', async ({ server, openApp, t }) => {
+  const { client, provider } = await createQuotedNeed(server);
+  const { page } = await openApp(client, `/providers/${provider.id}`, {
+    beforeLoad: (app) => app.network.failRequests(/^\/providers\//),
+  });
+  await captureAfterText(page, t('common:loadError.title'), 'provider-profile-error');
+});
+
+test('review, before the payment', async ({ server, openApp, t }) => {
+  const { client, needId } = await createCompletedNeed(server);
+  const { page } = await openApp(client, `/needs/${needId}/review`);
+  await captureAfterText(page, t('review:notAllowed.title'), 'review-not-allowed');
 });
 
 test('review', { tag: '@filled' }, async ({ server, openApp, t }) => {

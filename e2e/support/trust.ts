@@ -22,7 +22,7 @@ export async function submitDocuments(provider: Account): Promise<void> {
   await provider.api.post('/me/verification', { body: { idPhoto, certificatePhotos } });
 }
 
-type Queue = 'disputes' | 'verifications';
+type Queue = 'disputes' | 'reports' | 'verifications';
 
 export interface AgentApi {
   getOldestCaseId(queue: Queue): Promise<string>;

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PositionResult } from '../adapters/location';
@@ -63,6 +63,8 @@ export function useLocationPicker({ value, onChange }: LocationPickerOptions): L
   const [isExplaining, setIsExplaining] = useState(false);
   const [isReadingPosition, setIsReadingPosition] = useState(false);
   const [positionFailure, setPositionFailure] = useState<PositionFailure | null>(null);
+  // A position can take many seconds, and must not replace an address that was found meanwhile.
+  const isPositionSuperseded = useRef(false);
 
   const resolveAddress = useWriteMutation({
     mutationFn: (text: string) => api.post('/geo/resolve', { body: { query: text } }),
@@ -72,13 +74,16 @@ export function useLocationPicker({ value, onChange }: LocationPickerOptions): L
         ...match,
         addressText: `${addressText}, ${match.areaName}`,
       }));
+      isPositionSuperseded.current = true;
       setMatches([{ ...bestMatch, addressText }, ...otherMatches]);
       onChange({ ...bestMatch, addressText });
     },
   });
   const resolvePosition = useWriteMutation({
     mutationFn: (body: { lat: number; lng: number }) => api.post('/geo/reverse', { body }),
-    onSuccess: (position) => onChange(position),
+    onSuccess: (position) => {
+      if (!isPositionSuperseded.current) onChange(position);
+    },
   });
 
   function resolveQuery(): void {
@@ -95,6 +100,7 @@ export function useLocationPicker({ value, onChange }: LocationPickerOptions): L
   }
 
   async function readPosition(): Promise<void> {
+    isPositionSuperseded.current = false;
     setIsExplaining(false);
     setPositionFailure(null);
     resolvePosition.reset();

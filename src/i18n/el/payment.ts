@@ -13,7 +13,6 @@ export const payment: typeof english = {
   pay: 'Πλήρωσε {{amount}}',
   leaveReview: 'Γράψε αξιολόγηση',
   viewReceipt: 'Δες την απόδειξη',
-  viewNeed: 'Πίσω στο αίτημα',
   confirm: {
     title: 'Πληρωμή {{amount}};',
     message:
@@ -73,7 +72,7 @@ export const payment: typeof english = {
   earnings: {
     title: 'Έσοδα',
     paidThisMonth: 'Έσοδα αυτού του μήνα',
-    awaitingPayment: 'προς πληρωμή',
+    awaitingPayment: 'προς είσπραξη',
     winRate: 'ποσοστό αναθέσεων',
     percent: '{{percent}}%',
     summaryLabel: 'Έσοδα: {{amount}} αυτόν τον μήνα',
@@ -92,7 +91,6 @@ export const payment: typeof english = {
     title: 'Προβολή προσφοράς',
     headline: 'Η προσφορά σου, πρώτη',
     preview: 'Έτσι τη βλέπει ο πελάτης',
-    label: 'Πληρωμένη προβολή',
     benefits: {
       pinned: {
         title: 'Στην κορυφή της λίστας',

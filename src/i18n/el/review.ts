@@ -47,7 +47,7 @@ export const review: typeof english = {
     histogramRow: '{{stars}}: {{reviews}}',
     paidNeed: 'Πληρωμένη δουλειά · {{category}}',
     quote: 'Προσφορά',
-    accept: 'Αποδοχή προσφοράς',
+    accept: 'Αποδοχή',
     noReviews: {
       title: 'Καμία αξιολόγηση ακόμα',
       message: 'Αξιολογούν μόνο πελάτες που έχουν πληρώσει μια δουλειά.',

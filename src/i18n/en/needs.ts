@@ -25,7 +25,7 @@ export const needs = {
     step: { what: 'The job', where: 'Location', budget: 'Budget and deadline' },
     category: 'Category',
     categoryRequired: 'Choose a category.',
-    categoryMissing: 'The category is missing, at the top of the page.',
+    categoryMissing: 'Scroll up and choose a category.',
     title: 'Title',
     titlePlaceholder: {
       property_renovation: 'e.g. Paint the living room',
@@ -60,8 +60,7 @@ export const needs = {
     locked: {
       title: 'This request can no longer be edited',
       message:
-        'Its details are fixed from the first quote, so that every price covers the same work.',
-      action: 'Back to the request',
+        'A request can change only while it is open and has no quote, so that every price covers the same work.',
     },
   },
   priceGuide: {
@@ -83,7 +82,11 @@ export const needs = {
     hiddenPhotos_one: '{{count}} photo, shown to verified professionals while the job is open',
     hiddenPhotos_other: '{{count}} photos, shown to verified professionals while the job is open',
     removed: 'The description is no longer available.',
-    hidden: 'Support hid this request from professionals.',
+    hidden: {
+      title: 'Support hid this request',
+      message: 'Professionals no longer see it. Reason: {{reason}}',
+    },
+    acceptedQuote: 'The quote you accepted',
     saved: 'You saved',
     agreedPrice: 'Agreed price',
     ofBudget: 'budget {{amount}}',
@@ -108,7 +111,10 @@ export const needs = {
         message: 'It takes no more quotes, and you were not charged.',
       },
     },
-    refunded: 'Your payment of {{amount}} was refunded.',
+    refunded: {
+      title: '{{amount}} refunded',
+      message: 'The job was cancelled, and the full amount went back to your card.',
+    },
   },
   action: {
     edit: 'Edit request',
@@ -122,6 +128,7 @@ export const needs = {
     receipt: 'View receipt',
     dispute: 'Report a problem',
     help: 'Help',
+    viewNeed: 'Back to the request',
   },
   quote: {
     boosted: 'Paid placement',
@@ -148,8 +155,9 @@ export const needs = {
   },
   accept: {
     title: 'Accept this quote?',
-    message:
-      'The other quotes close and you can no longer cancel. The professional sees your address and phone. You pay after the work is done.',
+    message: 'You pay after the work is done.',
+    closesAuction: 'The other quotes close, and you can no longer cancel.',
+    sharesContact: 'The professional sees your address and phone.',
     price: 'Price, VAT included',
     start: 'Earliest start',
     savings: 'You save',

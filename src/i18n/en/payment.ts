@@ -11,7 +11,6 @@ export const payment = {
   pay: 'Pay {{amount}}',
   leaveReview: 'Leave a review',
   viewReceipt: 'View receipt',
-  viewNeed: 'Back to the request',
   confirm: {
     title: 'Pay {{amount}}?',
     message:
@@ -87,7 +86,6 @@ export const payment = {
     title: 'Boost your quote',
     headline: 'Get seen first',
     preview: 'How the client sees it',
-    label: 'Paid placement',
     benefits: {
       pinned: {
         title: 'Pinned at the top',

@@ -1,24 +1,24 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import Gavel from 'lucide-react-native/icons/gavel';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { BottomSheet } from '../../components/BottomSheet';
-import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { DetailRow } from '../../components/DetailRow';
-import { Text } from '../../components/Text';
+import { IconText } from '../../components/IconText';
 import { useAdapters } from '../../contexts/AdaptersContext';
 import { useToast } from '../../contexts/ToastContext';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useAcceptQuote, useCachedNeed, type ReceivedQuote } from '../../hooks/useNeeds';
 import { hasErrorCode } from '../../services/apiError';
 import { PersonSummary } from '../need/PersonSummary';
+import { QuoteTerms } from './QuoteTerms';
 
 interface AcceptQuoteSheetProps {
   needId: string;
   quote: ReceivedQuote;
   onClose: () => void;
-  onAccepted?: () => void;
 }
 
 /**
@@ -29,10 +29,10 @@ export function AcceptQuoteSheet({
   needId,
   quote: initialQuote,
   onClose,
-  onAccepted,
 }: AcceptQuoteSheetProps): ReactElement {
-  const { t } = useTranslation(['needs', 'common']);
-  const { formatMoney, formatDate } = useFormatters();
+  const { t } = useTranslation('needs');
+  const navigation = useNavigation();
+  const { formatMoney } = useFormatters();
   const { haptics } = useAdapters();
   const showToast = useToast();
   const getCachedNeed = useCachedNeed(needId);
@@ -40,24 +40,30 @@ export function AcceptQuoteSheet({
   const [quote, setQuote] = useState<ReceivedQuote | null>(initialQuote);
   const [previousAmountCents, setPreviousAmountCents] = useState<number | null>(null);
 
+  // The sheet also opens from the provider's profile.
+  const returnToNeed = (): void => {
+    onClose();
+    navigation.dispatch(StackActions.popTo('NeedDetail', { needId }));
+  };
+
+  // The same component type as below, because iOS cannot replace one modal with another at once.
   if (!quote) {
     return (
-      <BottomSheet
+      <ConfirmSheet
         isVisible
         title={t('accept.unavailableTitle')}
+        message={t('accept.unavailableMessage')}
+        confirmLabel={t('action.viewNeed')}
         onClose={onClose}
-        footer={<Button label={t('common:action.done')} onPress={onClose} />}
-      >
-        <Text color="secondary">{t('accept.unavailableMessage')}</Text>
-      </BottomSheet>
+        onConfirm={returnToNeed}
+      />
     );
   }
 
   const finishAcceptance = (): void => {
     haptics.notifySuccess();
     showToast(t('accept.success'));
-    onClose();
-    onAccepted?.();
+    returnToNeed();
   };
 
   const showCurrentQuote = (error: Error): void => {
@@ -75,6 +81,10 @@ export function AcceptQuoteSheet({
   };
 
   const amount = formatMoney(quote.amountCents);
+  const priceChangeMessage =
+    previousAmountCents === null
+      ? null
+      : t('accept.priceChanged', { previous: formatMoney(previousAmountCents), current: amount });
   return (
     <ConfirmSheet
       isVisible
@@ -82,15 +92,7 @@ export function AcceptQuoteSheet({
       message={t('accept.message')}
       confirmLabel={t('accept.confirm', { amount })}
       isLoading={acceptQuote.isPending}
-      error={
-        acceptQuote.errorMessage ??
-        (previousAmountCents === null
-          ? null
-          : t('accept.priceChanged', {
-              previous: formatMoney(previousAmountCents),
-              current: amount,
-            }))
-      }
+      error={acceptQuote.errorMessage ?? priceChangeMessage}
       onClose={onClose}
       onConfirm={() =>
         acceptQuote.mutate(
@@ -99,18 +101,12 @@ export function AcceptQuoteSheet({
         )
       }
     >
-      <View className="flex-row">
+      <View className="gap-2 rounded-card border border-border p-3">
         <PersonSummary person={quote.provider} />
+        <QuoteTerms quote={quote} />
       </View>
-      <DetailRow label={t('accept.start')} value={formatDate(quote.startDate)} />
-      {quote.savingsPercent > 0 && (
-        <DetailRow
-          label={t('accept.savings')}
-          value={`${quote.savingsPercent}%`}
-          valueColor="success"
-        />
-      )}
-      <DetailRow isTotal label={t('accept.price')} value={amount} />
+      <IconText icon={Gavel} text={t('accept.closesAuction')} />
+      <IconText icon={MapPin} text={t('accept.sharesContact')} />
     </ConfirmSheet>
   );
 }

@@ -8,6 +8,8 @@ import {
   createNeedDetail,
   createReceivedQuote,
 } from '../../../test/needFactories';
+import { createPayment } from '../../../test/paymentFactories';
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen, type RenderResult } from '../../../test/renderScreen';
 import type { NeedDetail } from '../../hooks/useNeeds';
 import { NeedDetailScreen } from '../need/NeedDetailScreen';
@@ -28,10 +30,6 @@ async function renderNeed(need: NeedDetail): Promise<RenderResult & { api: FakeA
   });
   await screen.findByRole('heading', { name: need.title });
   return { ...result, api };
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function openAcceptSheet(): Promise<{ api: FakeApi }> {
@@ -71,6 +69,14 @@ describe('an open need', () => {
     await pressButton('Description');
 
     expect(screen.getByText(/80 litre water heater/)).toBeOnTheScreen();
+  });
+
+  it('offers Edit beside the description until the first quote', async () => {
+    const { getCurrentRoute } = await renderNeed(createNeedDetail());
+
+    await pressButton('Edit request');
+
+    expect(getCurrentRoute()).toMatchObject({ name: 'EditNeed', params: { needId } });
   });
 
   it('offers no Accept when the server does not allow it', async () => {
@@ -180,6 +186,25 @@ describe('a need that is no longer open', () => {
     await renderNeed(createAwardedNeedDetail());
 
     expect(screen.getByText('30%')).toBeOnTheScreen();
+  });
+
+  it('shows what the accepted quote covers', async () => {
+    await renderNeed(createAwardedNeedDetail());
+
+    expect(screen.getByText('Fitting and removal of the old one included.')).toBeOnTheScreen();
+  });
+
+  it('gives the reason why support hid the need', async () => {
+    await renderNeed(createNeedDetail({ status: 'cancelled', hiddenReason: 'An advert.' }));
+
+    expect(screen.getByText(/Reason: An advert/)).toBeOnTheScreen();
+  });
+
+  it('shows the refunded amount', async () => {
+    const payment = createPayment({ status: 'refunded' });
+    await renderNeed(createAwardedNeedDetail({ status: 'cancelled', payment }));
+
+    expect(screen.getByText('€210 refunded')).toBeOnTheScreen();
   });
 
   it("calls the provider with the phone's dialler", async () => {

@@ -26,17 +26,19 @@ export function ClientNeedDetail({ need, onRefresh }: ClientNeedDetailProps): Re
   const { primaryAction, secondaryAction, menuActions } = useClientActions(need, setSheet);
   const closeSheet = (): void => setSheet(null);
 
-  const footer = (primaryAction ?? secondaryAction) && (
+  const secondaryButton = secondaryAction && (
+    <Button
+      variant="ghost"
+      size="small"
+      label={secondaryAction.label}
+      onPress={secondaryAction.onPress}
+    />
+  );
+  // Alone in a fixed footer, "Report a problem" would read as the screen's main action.
+  const footer = primaryAction && (
     <>
-      {primaryAction && <Button {...primaryAction} />}
-      {secondaryAction && (
-        <Button
-          variant="ghost"
-          size="small"
-          label={secondaryAction.label}
-          onPress={secondaryAction.onPress}
-        />
-      )}
+      <Button {...primaryAction} />
+      {secondaryButton}
     </>
   );
 
@@ -50,7 +52,7 @@ export function ClientNeedDetail({ need, onRefresh }: ClientNeedDetailProps): Re
           onRaiseBudget={() => setSheet('raise_budget')}
         />
       ) : (
-        <ClosedNeedBody need={need} onRefresh={onRefresh} />
+        <ClosedNeedBody need={need} onRefresh={onRefresh} action={!footer && secondaryButton} />
       )}
       <ActionSheet
         isVisible={sheet === 'menu'}

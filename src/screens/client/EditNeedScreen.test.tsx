@@ -46,6 +46,15 @@ describe('EditNeedScreen', () => {
     expect(screen.getByDisplayValue('Repair a water heater')).toBeOnTheScreen();
   });
 
+  it('repeats a missing location above Save, where it is in view', async () => {
+    await renderEditNeed();
+    await userEvent.press(await screen.findByRole('button', { name: 'Change location' }));
+
+    await saveTitle('Repair a water heater');
+
+    expect(await screen.findAllByText('Use your location or find an address.')).toHaveLength(2);
+  });
+
   it('explains why a need with a quote cannot be edited', async () => {
     await renderEditNeed(createNeedDetail({ allowedActions: ['accept'] }));
 

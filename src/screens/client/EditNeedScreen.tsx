@@ -19,6 +19,7 @@ import { useEditNeed, type NeedDetail } from '../../hooks/useNeeds';
 import type { ScreenProps } from '../../navigation/types';
 import { limits } from '../../services/generated/limits';
 import { NeedLoader } from '../need/NeedLoader';
+import { ViewNeedButton } from '../need/ViewNeedButton';
 import { NeedBudgetFields } from './NeedBudgetFields';
 import { NeedLocationFields } from './NeedLocationFields';
 import { NeedWorkFields } from './NeedWorkFields';
@@ -26,14 +27,14 @@ import { createValuesFromNeed, needFieldNames, useNeedForm } from './useNeedForm
 
 interface EditNeedFormProps {
   need: NeedDetail;
-  onClose: () => void;
+  onSaved: () => void;
 }
 
 function getRemainingDays(need: NeedDetail): number {
   return Math.max(limits.deadlineDays.min, differenceInCalendarDays(need.deadline, new Date()));
 }
 
-function EditNeedForm({ need, onClose }: EditNeedFormProps): ReactElement {
+function EditNeedForm({ need, onSaved }: EditNeedFormProps): ReactElement {
   const { t } = useTranslation(['needs', 'common']);
   const { formatAmountInput } = useFormatters();
   const showToast = useToast();
@@ -43,7 +44,7 @@ function EditNeedForm({ need, onClose }: EditNeedFormProps): ReactElement {
     deadlineDays: getRemainingDays(need),
   });
   const { form, uploadMessage } = needForm;
-  const { isDirty, submitCount } = form.formState;
+  const { errors, isDirty, submitCount } = form.formState;
   const guard = useDiscardGuard(isDirty);
 
   const { submit, isSubmitting, errorMessage } = useFormSubmit(
@@ -53,17 +54,20 @@ function EditNeedForm({ need, onClose }: EditNeedFormProps): ReactElement {
       await editNeed.mutateAsync(input);
       guard.allowLeave();
       showToast(t('form.saved'));
-      onClose();
+      onSaved();
     },
     needFieldNames,
   );
+
+  // Neither the location nor the photos take focus, so their own errors may be out of view.
+  const offscreenError = submitCount > 0 ? (errors.location?.message ?? uploadMessage) : null;
 
   return (
     <Screen
       header={<StackHeader title={t('form.editTitle')} />}
       footer={
         <>
-          <FormError message={errorMessage ?? (submitCount > 0 ? uploadMessage : null)} />
+          <FormError message={errorMessage ?? offscreenError} />
           <Button label={t('common:action.save')} isLoading={isSubmitting} onPress={submit} />
         </>
       }
@@ -78,20 +82,18 @@ function EditNeedForm({ need, onClose }: EditNeedFormProps): ReactElement {
   );
 }
 
-function EditNeedContent({ need, onClose }: EditNeedFormProps): ReactElement {
+function EditNeedContent({ need, onSaved }: EditNeedFormProps): ReactElement {
   const { t } = useTranslation('needs');
   // Decided once, so that a quote that arrives meanwhile does not remove what the user is typing.
   const [wasEditable] = useState(need.allowedActions.includes('edit'));
-  if (wasEditable) return <EditNeedForm need={need} onClose={onClose} />;
+  if (wasEditable) return <EditNeedForm need={need} onSaved={onSaved} />;
   return (
-    <Screen header={<StackHeader title={t('form.editTitle')} />}>
+    <Screen
+      header={<StackHeader title={t('form.editTitle')} />}
+      footer={<ViewNeedButton needId={need.id} />}
+    >
       <ScrollBody>
-        <EmptyState
-          icon={Lock}
-          title={t('form.locked.title')}
-          message={t('form.locked.message')}
-          action={{ label: t('form.locked.action'), onPress: onClose }}
-        />
+        <EmptyState icon={Lock} title={t('form.locked.title')} message={t('form.locked.message')} />
       </ScrollBody>
     </Screen>
   );
@@ -103,7 +105,7 @@ export function EditNeedScreen({ route, navigation }: ScreenProps<'EditNeed'>): 
   return (
     <NeedLoader needId={needId} title={t('form.editTitle')}>
       {(need) => (
-        <EditNeedContent need={need} onClose={() => navigation.popTo('NeedDetail', { needId })} />
+        <EditNeedContent need={need} onSaved={() => navigation.popTo('NeedDetail', { needId })} />
       )}
     </NeedLoader>
   );

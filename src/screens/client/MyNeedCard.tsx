@@ -17,6 +17,7 @@ import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { MyNeed } from '../../hooks/useNeeds';
 import { useNeedTitle } from '../../hooks/useNeedTitle';
+import { useNow } from '../../hooks/useNow';
 import { needStatusTones } from '../../theme/statusTones';
 
 function NeedCaption({ need }: { need: MyNeed }): ReactElement {
@@ -81,6 +82,8 @@ function NeedProgress({ need }: { need: MyNeed }): ReactElement {
 export const MyNeedCard = memo(function MyNeedCard({ need }: { need: MyNeed }): ReactElement {
   const navigation = useNavigation();
   const getNeedTitle = useNeedTitle();
+  // Keeps the time left current.
+  useNow();
   return (
     <Card
       stripTone={needStatusTones[need.status]}

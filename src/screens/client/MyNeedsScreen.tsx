@@ -12,6 +12,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { TabHeader } from '../../components/TabHeader';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useMyNeeds, type MyNeed } from '../../hooks/useNeeds';
+import { useNow } from '../../hooks/useNow';
 import { getPageItems } from '../../hooks/usePagedQuery';
 import type { Tone } from '../../theme/tones';
 import { getGreetingName } from '../../utils/greetingName';
@@ -41,13 +42,24 @@ function createRows(needs: MyNeed[]): NeedListRow[] {
   });
 }
 
+function GroupHeader({ need: { group, groupSize } }: { need: MyNeed }): ReactElement {
+  const { t } = useTranslation('needs');
+  return (
+    <SectionHeader title={t(`list.group.${group}`)} count={groupSize} tone={groupTones[group]} />
+  );
+}
+
+function renderRow({ item: { type, need } }: { item: NeedListRow }): ReactElement {
+  return type === 'header' ? <GroupHeader need={need} /> : <MyNeedCard need={need} />;
+}
+
 export function MyNeedsScreen(): ReactElement {
   const { t, i18n } = useTranslation('needs');
   const navigation = useNavigation();
   const user = useCurrentUser();
   const query = useMyNeeds();
   const rows = useMemo(() => createRows(getPageItems(query.data)), [query.data]);
-  const hour = new Date().getHours();
+  const hour = useNow().getHours();
   const dayPart = hour >= MORNING_START_HOUR && hour < AFTERNOON_START_HOUR ? 'morning' : 'evening';
   const name = getGreetingName(user.displayName ?? '', i18n.language);
 
@@ -66,17 +78,7 @@ export function MyNeedsScreen(): ReactElement {
         items={rows}
         keyExtractor={({ type, need }) => `${type}-${need.id}`}
         getItemType={({ type }) => type}
-        renderItem={({ item: { type, need } }) =>
-          type === 'header' ? (
-            <SectionHeader
-              title={t(`list.group.${need.group}`)}
-              count={need.groupSize}
-              tone={groupTones[need.group]}
-            />
-          ) : (
-            <MyNeedCard need={need} />
-          )
-        }
+        renderItem={renderRow}
         header={
           <Card>
             <CategoryGrid onSelect={(category) => navigation.navigate('PostNeed', { category })} />

@@ -1,16 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
-import Hourglass from 'lucide-react-native/icons/hourglass';
-import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { EmptyState } from '../../components/EmptyState';
 import { useBodyStyle } from '../../components/screenLayout';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useRefreshControl } from '../../components/useRefreshControl';
 import type { NeedDetail, ReceivedQuote } from '../../hooks/useNeeds';
-import { HiddenNeedNotice } from './HiddenNeedNotice';
+import { NoQuotesSection } from './NoQuotesSection';
 import { OpenNeedSummary } from './OpenNeedSummary';
 import { QuoteCard } from './QuoteCard';
 import { QuoteOrderSheet } from './QuoteOrderSheet';
@@ -36,7 +33,6 @@ export function OpenNeedBody({
 
   const header = (
     <View className="gap-3">
-      <HiddenNeedNotice need={need} />
       <OpenNeedSummary need={need} />
       {need.quotes.length > 0 && (
         <SectionHeader
@@ -46,21 +42,6 @@ export function OpenNeedBody({
       )}
     </View>
   );
-  const emptyState =
-    need.suggestsHigherBudget && need.allowedActions.includes('raise_budget') ? (
-      <EmptyState
-        icon={TrendingUp}
-        title={t('detail.suggestion.title')}
-        message={t('detail.suggestion.message')}
-        action={{ label: t('action.raiseBudget'), onPress: onRaiseBudget }}
-      />
-    ) : (
-      <EmptyState
-        icon={Hourglass}
-        title={t('detail.waiting.title')}
-        message={t('detail.waiting.message')}
-      />
-    );
 
   return (
     <>
@@ -73,7 +54,7 @@ export function OpenNeedBody({
           </View>
         )}
         ListHeaderComponent={header}
-        ListEmptyComponent={<View className="pt-3">{emptyState}</View>}
+        ListEmptyComponent={<NoQuotesSection need={need} onRaiseBudget={onRaiseBudget} />}
         contentContainerStyle={{ padding, paddingBottom }}
         // A cheaper quote arrives at the top, and must not be scrolled out of view.
         maintainVisibleContentPosition={{ disabled: true }}

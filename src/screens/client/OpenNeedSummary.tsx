@@ -14,27 +14,14 @@ import { StatusPill } from '../../components/StatusPill';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { NeedDetail } from '../../hooks/useNeeds';
+import { useNow } from '../../hooks/useNow';
 import { NeedContent } from '../need/NeedContent';
 
-/** The price bar, with the description collapsed so that the quotes come first. */
-export function OpenNeedSummary({ need }: { need: NeedDetail }): ReactElement {
+function CollapsibleDescription({ need }: { need: NeedDetail }): ReactElement {
   const { t } = useTranslation('needs');
-  const { formatTimeUntil } = useFormatters();
   const [isExpanded, setIsExpanded] = useState(false);
-
   return (
-    <Card>
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <StatusPill kind="need" status={need.status} />
-        <IconText
-          icon={Clock}
-          text={t('detail.endsIn', { duration: formatTimeUntil(need.deadline) })}
-        />
-      </View>
-      <PriceBar
-        budgetCents={need.budgetCents}
-        amountsCents={need.quotes.map((quote) => quote.amountCents)}
-      />
+    <>
       <Divider />
       <Pressable
         role="button"
@@ -50,6 +37,30 @@ export function OpenNeedSummary({ need }: { need: NeedDetail }): ReactElement {
         <Icon icon={isExpanded ? ChevronUp : ChevronDown} size={18} color="accent" />
       </Pressable>
       {isExpanded && <NeedContent need={need} />}
+    </>
+  );
+}
+
+/** The price bar. Once there are quotes, it also holds the description, so that they come first. */
+export function OpenNeedSummary({ need }: { need: NeedDetail }): ReactElement {
+  const { t } = useTranslation('needs');
+  const { formatTimeUntil } = useFormatters();
+  // Keeps the time left current.
+  useNow();
+  return (
+    <Card>
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <StatusPill kind="need" status={need.status} />
+        <IconText
+          icon={Clock}
+          text={t('detail.endsIn', { duration: formatTimeUntil(need.deadline) })}
+        />
+      </View>
+      <PriceBar
+        budgetCents={need.budgetCents}
+        amountsCents={need.quotes.map((quote) => quote.amountCents)}
+      />
+      {need.quotes.length > 0 && <CollapsibleDescription need={need} />}
     </Card>
   );
 }

@@ -10,6 +10,7 @@ import { IconText } from '../../components/IconText';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { StepProgress } from '../../components/StepProgress';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useToast } from '../../contexts/ToastContext';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormDraft } from '../../hooks/useFormDraft';
@@ -40,12 +41,15 @@ export function PostNeedForm({
   const showToast = useToast();
   const postNeed = usePostNeed();
   const needForm = useNeedForm(initialValues);
-  const { form, locationPicker, uploadMessage } = needForm;
+  const { form, uploads, locationPicker, uploadMessage } = needForm;
   const { step, stepNumber, stepCount, showStep, showNextStep } = useFormSteps(form);
   const draft = useFormDraft(form, draftName);
   const { errors, isDirty, submitCount } = form.formState;
   const guard = useDiscardGuard(isDirty && step === 'what', draft.clear);
   const [isDraftDismissed, setIsDraftDismissed] = useState(false);
+  const stepTitle = `${t('common:step', { step: stepNumber, stepCount })} · ${t(`form.step.${step}`)}`;
+  // The Continue button keeps the screen reader's focus while the step changes above it.
+  useAnnouncement(stepTitle);
 
   function showRefusedStep(error: Error): void {
     if (hasErrorCode(error, 'photo_not_found')) showStep('what');
@@ -55,6 +59,7 @@ export function PostNeedForm({
   const { submit, isSubmitting, errorMessage } = useFormSubmit(
     form,
     async (input) => {
+      if (uploads.hasFailed) showStep('what');
       if (uploadMessage !== null) return;
       const need = await postNeed.mutateAsync(input, { onError: showRefusedStep });
       draft.clear();
@@ -68,7 +73,15 @@ export function PostNeedForm({
   function continueForm(): void {
     const hasUnresolvedAddress = !locationPicker.value && locationPicker.query.trim() !== '';
     if (step === 'where' && hasUnresolvedAddress) locationPicker.resolveQuery();
-    else void showNextStep();
+    else if (step !== 'what' || !uploads.hasFailed) void showNextStep();
+  }
+
+  /** An error in a part of the first step that takes no focus, and so may be scrolled out of view. */
+  function getStepError(): string | null {
+    if (step !== 'what') return null;
+    if (uploads.hasFailed) return t('form.photosFailed');
+    const isOnlyCategoryInvalid = errors.category && !errors.title && !errors.description;
+    return isOnlyCategoryInvalid ? t('form.categoryMissing') : null;
   }
 
   function discardDraft(): void {
@@ -78,15 +91,10 @@ export function PostNeedForm({
   }
 
   const header = (
-    <StackHeader
-      title={t('form.newTitle')}
-      subtitle={`${t('common:step', { step: stepNumber, stepCount })} · ${t(`form.step.${step}`)}`}
-    >
+    <StackHeader title={t('form.newTitle')} subtitle={stepTitle}>
       <StepProgress step={stepNumber} stepCount={stepCount} />
     </StackHeader>
   );
-  // The grid takes no focus, so nothing scrolls its own error into view.
-  const isOnlyCategoryInvalid = Boolean(errors.category) && !errors.title && !errors.description;
   const footer =
     step === 'budget' ? (
       <>
@@ -95,8 +103,12 @@ export function PostNeedForm({
       </>
     ) : (
       <>
-        <FormError message={isOnlyCategoryInvalid ? t('form.categoryMissing') : null} />
-        <Button label={t('common:action.continue')} onPress={continueForm} />
+        <FormError message={getStepError()} />
+        <Button
+          label={t('common:action.continue')}
+          isLoading={locationPicker.isResolving}
+          onPress={continueForm}
+        />
       </>
     );
 

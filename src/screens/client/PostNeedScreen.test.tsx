@@ -1,7 +1,10 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
+import { addGalleryPhoto } from '../../../test/addGalleryPhoto';
 import { createFakeApi, type FakeApi } from '../../../test/fakeApi';
 import { createNeedDetail } from '../../../test/needFactories';
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen, type RenderResult } from '../../../test/renderScreen';
 import type { RootStackParamList } from '../../navigation/types';
 import type { Schemas } from '../../services/apiTypes';
@@ -26,10 +29,6 @@ async function renderPostNeed(
   api.on('get', '/needs/{id}', createNeedDetail({ status: 'expired' }));
   api.on('post', '/needs', createNeedDetail({ id: 'need-2' }));
   return { ...(await renderScreen(PostNeedScreen, { name: 'PostNeed', params, api })), api };
-}
-
-async function pressButton(name: string): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function fillField(label: string, text: string): Promise<void> {
@@ -138,6 +137,59 @@ describe('PostNeedScreen', () => {
     await pressButton('Back');
 
     expect(await screen.findByDisplayValue(description)).toBeOnTheScreen();
+  });
+
+  it("returns to the previous step on the system's back action", async () => {
+    const { goBack } = await renderPostNeed();
+    await reachBudgetStep();
+    await screen.findByLabelText(budgetLabel);
+
+    goBack();
+
+    expect(await screen.findByText('Where is the job?')).toBeOnTheScreen();
+  });
+
+  it('stays open when the user goes back from a filled first step', async () => {
+    const { goBack, getCurrentRoute } = await renderPostNeed();
+    await fillField('Title', 'Replace a water heater');
+
+    goBack();
+
+    expect(getCurrentRoute()?.name).toBe('PostNeed');
+  });
+
+  it('announces the next step to a screen reader', async () => {
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+    await renderPostNeed();
+
+    await completeFirstStep();
+
+    await waitFor(() => expect(announce).toHaveBeenCalledWith('Step 2 of 3 · Location'));
+  });
+
+  it('stays on the first step while a photo has failed', async () => {
+    const { api } = await renderPostNeed();
+    api.fail('post', '/photos', { status: 500, code: 'internal_error' });
+    await addGalleryPhoto('Photos');
+    await screen.findByText('Retry or remove the photo that failed.');
+
+    await completeFirstStep();
+
+    expect(screen.getByText(/Step 1 of 3/)).toBeOnTheScreen();
+  });
+
+  it('returns to the photos when an upload failed during a later step', async () => {
+    const { api } = await renderPostNeed();
+    let rejectUpload: (error: Error) => void;
+    api.on('post', '/photos', () => new Promise((_resolve, reject) => (rejectUpload = reject)));
+    await addGalleryPhoto('Photos');
+    await reachBudgetStep();
+    await fillField(budgetLabel, '300');
+    await act(async () => rejectUpload(new Error('upload failed')));
+
+    await pressButton('Post request');
+
+    expect(await screen.findByRole('button', { name: 'Upload photo 1 again' })).toBeOnTheScreen();
   });
 
   it('shows the typical price nearby', async () => {

@@ -1,20 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import Calendar from 'lucide-react-native/icons/calendar';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
-import Zap from 'lucide-react-native/icons/zap';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Pill } from '../../components/Pill';
+import { NARROW_WINDOW_WIDTH } from '../../components/screenLayout';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { ReceivedQuote } from '../../hooks/useNeeds';
 import { getAthensToday, parseCalendarDate } from '../../utils/calendarDate';
+import { MessageButton } from '../need/MessageButton';
 import { PersonSummary } from '../need/PersonSummary';
+import { BoostedPill } from './BoostedPill';
 
 interface QuoteCardProps {
   needId: string;
@@ -43,6 +44,9 @@ export const QuoteCard = memo(function QuoteCard({
   const { t } = useTranslation(['needs', 'common']);
   const { formatMoney } = useFormatters();
   const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  // Beside the price, a narrow window or large text would leave too little room for the name.
+  const isPriceBelowName = width / fontScale < NARROW_WINDOW_WIDTH;
   const { provider } = quote;
   const threadParams = { needId, providerId: provider.id };
   const name = provider.displayName ?? t('common:deletedUser');
@@ -50,8 +54,9 @@ export const QuoteCard = memo(function QuoteCard({
 
   return (
     <Card isHighlighted={quote.isCheapest}>
-      <View className="flex-row items-start gap-2">
+      <View className={isPriceBelowName ? 'gap-2' : 'flex-row items-start gap-2'}>
         <PersonSummary
+          className={isPriceBelowName ? undefined : 'flex-1'}
           person={provider}
           ratingSuffix={
             provider.completedCount > 0
@@ -60,7 +65,7 @@ export const QuoteCard = memo(function QuoteCard({
           }
           onPress={() => navigation.navigate('ProviderProfile', threadParams)}
         />
-        <View className="items-end">
+        <View className={isPriceBelowName ? 'flex-row items-baseline gap-2' : 'items-end'}>
           <Text variant="heading">{amount}</Text>
           {quote.savingsPercent > 0 && (
             <Text
@@ -75,21 +80,13 @@ export const QuoteCard = memo(function QuoteCard({
         </View>
       </View>
       <View className="flex-row flex-wrap gap-2">
-        {quote.boosted && <Pill tone="warning" icon={Zap} label={t('quote.boosted')} />}
+        {quote.boosted && <BoostedPill />}
         {quote.isCheapest && <Pill tone="success" label={t('quote.cheapest')} />}
         <StartDatePill startDate={quote.startDate} />
       </View>
       {quote.message !== '' && <Text color="secondary">{quote.message}</Text>}
       <View className="flex-row gap-2">
-        <Button
-          variant="secondary"
-          size="small"
-          className="flex-1"
-          icon={MessageCircle}
-          label={t('common:action.message')}
-          accessibilityLabel={t('contact.message', { name })}
-          onPress={() => navigation.navigate('Chat', threadParams)}
-        />
+        <MessageButton thread={threadParams} recipientName={name} />
         {onAccept && (
           <Button
             size="small"

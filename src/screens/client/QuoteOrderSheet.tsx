@@ -1,4 +1,3 @@
-import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,6 +5,7 @@ import { View } from 'react-native';
 import { BottomSheet, type SheetProps } from '../../components/BottomSheet';
 import { Pill } from '../../components/Pill';
 import { Text } from '../../components/Text';
+import { BoostedPill } from './BoostedPill';
 
 export function QuoteOrderSheet(sheetProps: Omit<SheetProps, 'title'>): ReactElement {
   const { t } = useTranslation('needs');
@@ -13,7 +13,7 @@ export function QuoteOrderSheet(sheetProps: Omit<SheetProps, 'title'>): ReactEle
     <BottomSheet {...sheetProps} title={t('quote.orderTitle')}>
       <Text>{t('quote.orderByPrice')}</Text>
       <View className="items-start gap-1.5">
-        <Pill tone="warning" icon={Zap} label={t('quote.boosted')} />
+        <BoostedPill />
         <Text color="secondary">{t('quote.orderBoosted')}</Text>
       </View>
       <View className="items-start gap-1.5">

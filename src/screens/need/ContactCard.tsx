@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
@@ -14,6 +13,7 @@ import { IconText } from '../../components/IconText';
 import { useToast } from '../../contexts/ToastContext';
 import type { NeedDetail } from '../../hooks/useNeeds';
 import { getDirectionsUrl } from '../../utils/directions';
+import { MessageButton } from './MessageButton';
 import { PersonSummary } from './PersonSummary';
 
 /** The other party of an awarded need. Draws nothing before the award. */
@@ -34,14 +34,10 @@ export function ContactCard({ need }: { need: NeedDetail }): ReactElement | null
 
   return (
     <Card>
-      <View className="flex-row">
-        <PersonSummary
-          person={person}
-          onPress={
-            isClient ? () => navigation.navigate('ProviderProfile', threadParams) : undefined
-          }
-        />
-      </View>
+      <PersonSummary
+        person={person}
+        onPress={isClient ? () => navigation.navigate('ProviderProfile', threadParams) : undefined}
+      />
       <View className="flex-row gap-2">
         {person.phone !== null && (
           <Button
@@ -54,15 +50,7 @@ export function ContactCard({ need }: { need: NeedDetail }): ReactElement | null
             onPress={() => openUrl(`tel:${person.phone}`)}
           />
         )}
-        <Button
-          variant="secondary"
-          size="small"
-          className="flex-1"
-          icon={MessageCircle}
-          label={t('common:action.message')}
-          accessibilityLabel={t('contact.message', { name })}
-          onPress={() => navigation.navigate('Chat', threadParams)}
-        />
+        <MessageButton thread={threadParams} recipientName={name} />
       </View>
       {!isClient && addressText !== null && (
         <>

@@ -1,7 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { useState, type ReactElement } from 'react';
 
 import { createFakeApi, type FakeApi } from '../../../test/fakeApi';
+import { pressButton } from '../../../test/pressButton';
 import { renderWithProviders } from '../../../test/renderScreen';
 import type { DeviceLocation, LocationPermission, PositionResult } from '../../adapters/location';
 import { useLocationPicker, type PickedLocation } from '../../hooks/useLocationPicker';
@@ -30,10 +31,6 @@ async function renderField(
   };
   await renderWithProviders(<LocationForm />, { api, adapters: { location } });
   return { api, location };
-}
-
-async function pressButton(name: string): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function findAddress(text: string): Promise<void> {
@@ -79,6 +76,22 @@ describe("LocationField with the device's position", () => {
     await pressButton('Use my location');
 
     expect(await screen.findByRole('button', { name: /settings/i })).toBeOnTheScreen();
+  });
+
+  it('keeps an address that was found while the position was pending', async () => {
+    const { api, location } = await renderField();
+    api.on('post', '/geo/resolve', { ...attica, alternatives: [] });
+    let resolvePosition: (position: PositionResult) => void;
+    jest
+      .mocked(location.getPosition)
+      .mockReturnValue(new Promise((resolve) => (resolvePosition = resolve)));
+    await pressButton('Use my location');
+    await findAddress('Ηράκλειο Αττικής');
+    await screen.findByText('Irakleio, Attica');
+
+    await act(async () => resolvePosition({ status: 'located', ...crete }));
+
+    await expect(screen.findByText('Heraklion, Crete')).rejects.toThrow();
   });
 
   it('refuses a position outside Greece', async () => {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card';
@@ -6,7 +6,12 @@ import { Text } from '../../components/Text';
 import type { NeedDetail } from '../../hooks/useNeeds';
 import { NeedContent } from './NeedContent';
 
-export function NeedDescription({ need }: { need: NeedDetail }): ReactElement {
+interface NeedDescriptionProps {
+  need: NeedDetail;
+  action?: ReactNode;
+}
+
+export function NeedDescription({ need, action }: NeedDescriptionProps): ReactElement {
   const { t } = useTranslation('needs');
   return (
     <Card>
@@ -14,6 +19,7 @@ export function NeedDescription({ need }: { need: NeedDetail }): ReactElement {
         {t('detail.description')}
       </Text>
       <NeedContent need={need} />
+      {action}
     </Card>
   );
 }

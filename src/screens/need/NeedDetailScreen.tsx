@@ -8,8 +8,10 @@ import { NeedLoader } from './NeedLoader';
 
 export function NeedDetailScreen({ route }: ScreenProps<'NeedDetail'>): ReactElement {
   const { t } = useTranslation('needs');
+  const { needId } = route.params;
   return (
-    <NeedLoader needId={route.params.needId} title={t('detail.title')}>
+    // A link to another need reuses this screen, and the key closes the previous need's sheets.
+    <NeedLoader key={needId} needId={needId} title={t('detail.title')}>
       {(need, refetch) =>
         need.viewerRole === 'client' ? (
           <ClientNeedDetail need={need} onRefresh={refetch} />

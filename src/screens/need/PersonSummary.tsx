@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -17,16 +18,23 @@ interface PersonSummaryProps {
   ratingSuffix?: string;
   /** Opens the person's profile. */
   onPress?: () => void;
+  className?: string;
 }
 
-export function PersonSummary({ person, ratingSuffix, onPress }: PersonSummaryProps): ReactElement {
+export function PersonSummary({
+  person,
+  ratingSuffix,
+  onPress,
+  className,
+}: PersonSummaryProps): ReactElement {
   const { t } = useTranslation(['needs', 'common']);
+  const rowClassName = clsx('flex-row items-center gap-3', className);
   const content = (
     <>
       <Avatar name={person.displayName} />
       <View className="flex-1">
         <View className="flex-row items-center gap-1">
-          <Text variant="subheading" numberOfLines={1} className="shrink">
+          <Text variant="subheading" numberOfLines={2} className="shrink">
             {person.displayName ?? t('common:deletedUser')}
           </Text>
           {person.isVerified && <VerifiedBadge />}
@@ -39,14 +47,14 @@ export function PersonSummary({ person, ratingSuffix, onPress }: PersonSummaryPr
   );
 
   if (!onPress || person.displayName === null) {
-    return <View className="flex-1 flex-row items-center gap-3">{content}</View>;
+    return <View className={rowClassName}>{content}</View>;
   }
   return (
     <Pressable
       role="button"
       accessibilityHint={t('quote.profileHint')}
       onPress={() => onPress()}
-      className="flex-1 flex-row items-center gap-3 active:opacity-70"
+      className={clsx(rowClassName, 'active:opacity-70')}
     >
       {content}
     </Pressable>

@@ -1,4 +1,3 @@
-import { StatusBar } from 'expo-status-bar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
@@ -8,7 +7,9 @@ import { FlatList, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../../components/IconButton';
+import { ScreenStatusBar } from '../../components/ScreenStatusBar';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import type { ScreenProps } from '../../navigation/types';
 import { themeColors } from '../../theme/colors';
 import { ZoomablePhoto } from './ZoomablePhoto';
@@ -22,6 +23,8 @@ export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewe
   const [index, setIndex] = useState(initialIndex);
   const [pageHeight, setPageHeight] = useState(width);
   const [isZoomed, setIsZoomed] = useState(false);
+  const position = t('position', { number: index + 1, total: photoIds.length });
+  useAnnouncement(position);
 
   return (
     <View
@@ -32,17 +35,11 @@ export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewe
         paddingBottom: insets.bottom,
       }}
     >
-      <StatusBar style="light" />
+      <ScreenStatusBar style="light" />
       <View className="flex-row items-center gap-3 px-4 py-2">
         <IconButton icon={X} label={t('common:action.close')} onPress={navigation.goBack} />
-        <Text
-          role="heading"
-          aria-live="polite"
-          variant="subheading"
-          color="white"
-          className="flex-1"
-        >
-          {t('position', { number: index + 1, total: photoIds.length })}
+        <Text role="heading" variant="subheading" color="white" className="flex-1">
+          {position}
         </Text>
       </View>
       <FlatList

@@ -18,8 +18,8 @@ interface ZoomablePhotoProps {
   onZoomChange: (isZoomed: boolean) => void;
 }
 
-const maxScale = 4;
-const doubleTapScale = 2.5;
+const MAX_SCALE = 4;
+const DOUBLE_TAP_SCALE = 2.5;
 
 /** A full-size photo that zooms on a pinch or a double tap, and pans while zoomed. */
 export function ZoomablePhoto({
@@ -38,13 +38,13 @@ export function ZoomablePhoto({
   }
 
   const pinch = Gesture.Pinch()
-    .onChange(({ scaleChange }) => scale.set(clamp(scale.get() * scaleChange, 1, maxScale)))
+    .onChange(({ scaleChange }) => scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE)))
     .onEnd(() => scheduleOnRN(reportZoom, scale.get() > 1));
 
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
     .onEnd(() => {
-      scale.set(withTiming(isZoomed ? 1 : doubleTapScale));
+      scale.set(withTiming(isZoomed ? 1 : DOUBLE_TAP_SCALE));
       scheduleOnRN(reportZoom, !isZoomed);
     });
 

@@ -32,12 +32,15 @@ export function BoostActions({
 
   if (state === 'failed' || state === 'unconfirmed') {
     return (
-      <Button
-        icon={RotateCw}
-        label={t('common:action.retry')}
-        isLoading={isBuying}
-        onPress={onBuy}
-      />
+      <>
+        <FormError message={errorMessage} />
+        <Button
+          icon={RotateCw}
+          label={t('common:action.retry')}
+          isLoading={isBuying}
+          onPress={onBuy}
+        />
+      </>
     );
   }
   if (state !== 'ready') {

@@ -1,7 +1,6 @@
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import Clock from 'lucide-react-native/icons/clock';
 import Tag from 'lucide-react-native/icons/tag';
-import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,11 +8,11 @@ import { View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
-import { Pill } from '../../components/Pill';
 import { RowGroup } from '../../components/RowGroup';
 import { Text } from '../../components/Text';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useFormatters } from '../../hooks/useFormatters';
+import { BoostedPill } from '../client/BoostedPill';
 
 const benefits = [
   { name: 'pinned', icon: ArrowUpToLine },
@@ -39,7 +38,7 @@ export function BoostPitch({ amountCents }: { amountCents: number }): ReactEleme
           </Text>
         </View>
         <Card>
-          <Pill tone="warning" icon={Zap} label={t('boost.label')} />
+          <BoostedPill />
           <View className="flex-row items-center gap-3">
             <Avatar name={displayName} size="small" />
             <Text weight="semibold" numberOfLines={1} className="flex-1">

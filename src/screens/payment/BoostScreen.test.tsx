@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { setOnline } from '../../../test/connectivity';
 import { createFakeApi, type FakeApi } from '../../../test/fakeApi';
 import { createFakeBilling, testProof } from '../../../test/fakeBilling';
 import { createNeedDetail } from '../../../test/needFactories';
@@ -89,6 +90,19 @@ describe('BoostScreen', () => {
 
     expect(await screen.findByText('Purchase not confirmed yet')).toBeOnTheScreen();
     expect(billing.finishTransaction).not.toHaveBeenCalled();
+  });
+
+  it('does not offer an unconfirmed boost for sale again when Retry is blocked', async () => {
+    const api = createApi();
+    api.fail('post', '/quotes/{id}/boost/confirm', { status: 500, code: 'internal_error' });
+    await renderAndBuy(api);
+    const retryButton = await screen.findByRole('button', { name: 'Retry' });
+    setOnline(false);
+
+    await userEvent.press(retryButton);
+
+    await screen.findByText(/Nothing was sent/);
+    expect(screen.getByText('Purchase not confirmed yet')).toBeOnTheScreen();
   });
 
   it('confirms an unfinished transaction without a second purchase', async () => {

@@ -4,14 +4,19 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Ticket from 'lucide-react-native/icons/ticket';
 import Zap from 'lucide-react-native/icons/zap';
 import ZapOff from 'lucide-react-native/icons/zap-off';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { StackHeader } from '../../components/StackHeader';
-import { useBoostOffer, useBuyBoost, useIsBoostAvailable } from '../../hooks/useBoost';
+import {
+  useBoostOffer,
+  useBuyBoost,
+  useIsBoostAvailable,
+  type BoostOutcome,
+} from '../../hooks/useBoost';
 import { useNeed } from '../../hooks/useNeeds';
 import type { ScreenProps } from '../../navigation/types';
 import { BoostActions } from './BoostActions';
@@ -28,7 +33,7 @@ const resultStyles: Record<Exclude<BoostState, 'ready'>, ResultStyle> = {
   inactive: { icon: Ban, tone: 'neutral' },
 };
 
-const statesWithPitch: BoostState[] = ['ready', 'boosted'];
+const statesWithPitch: BoostState[] = ['ready', 'boosted', 'failed'];
 
 export function BoostScreen({ route }: ScreenProps<'Boost'>): ReactElement {
   const { needId, quoteId } = route.params;
@@ -37,6 +42,8 @@ export function BoostScreen({ route }: ScreenProps<'Boost'>): ReactElement {
   const offerQuery = useBoostOffer();
   const isAvailable = useIsBoostAvailable();
   const buyBoost = useBuyBoost(quoteId);
+  // The mutation drops its data at each retry, which would offer a paid boost for sale again.
+  const [outcome, setOutcome] = useState<BoostOutcome>();
 
   const need = needQuery.data;
   const offer = offerQuery.data;
@@ -51,7 +58,7 @@ export function BoostScreen({ route }: ScreenProps<'Boost'>): ReactElement {
     );
   }
 
-  const state = getBoostState(need, { quoteId, isAvailable, outcome: buyBoost.data });
+  const state = getBoostState(need, { quoteId, isAvailable, outcome });
   return (
     <Screen
       header={header}
@@ -61,7 +68,7 @@ export function BoostScreen({ route }: ScreenProps<'Boost'>): ReactElement {
           offer={offer}
           isBuying={buyBoost.isPending}
           errorMessage={buyBoost.errorMessage}
-          onBuy={() => buyBoost.mutate()}
+          onBuy={() => buyBoost.mutate(undefined, { onSuccess: setOutcome })}
         />
       }
     >

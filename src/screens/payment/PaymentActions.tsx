@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import type { NeedDetail } from '../../hooks/useNeeds';
+import { ViewNeedButton } from '../need/ViewNeedButton';
 import type { PaymentState } from './paymentState';
 
 interface PaymentActionsProps {
@@ -32,15 +33,7 @@ export function PaymentActions({
   if (state === 'declined' || state === 'unconfirmed') {
     return <Button icon={RotateCw} label={t('common:action.retry')} onPress={onPay} />;
   }
-  if (state !== 'paid') {
-    return (
-      <Button
-        variant="secondary"
-        label={t('viewNeed')}
-        onPress={() => navigation.dispatch(StackActions.popTo('NeedDetail', params))}
-      />
-    );
-  }
+  if (state !== 'paid') return <ViewNeedButton needId={need.id} />;
 
   const canReview = need.allowedActions.includes('review');
   return (

@@ -1,10 +1,11 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { setOnline } from '../../../test/connectivity';
 import { createConfig } from '../../../test/factories';
 import { createFakeApi, type FakeApi } from '../../../test/fakeApi';
 import { createAwardedNeedDetail } from '../../../test/needFactories';
 import { createPayment } from '../../../test/paymentFactories';
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen, type RenderResult } from '../../../test/renderScreen';
 import type { NeedDetail } from '../../hooks/useNeeds';
 import type { Payment } from '../../hooks/usePayments';
@@ -36,10 +37,6 @@ function answerPayment(api: FakeApi, status: Payment['status']): FakeApi {
 
 function renderPayment(api: FakeApi): Promise<RenderResult> {
   return renderScreen(PaymentScreen, { name: 'Payment', params: { needId: 'need-1' }, api });
-}
-
-async function pressButton(name: string): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function renderAndPay(api: FakeApi): Promise<RenderResult> {
@@ -126,6 +123,15 @@ describe('PaymentScreen', () => {
 
     expect(await screen.findByText(/Nothing was sent/)).toBeOnTheScreen();
     expect(api.getRequests('post', '/needs/{id}/payments')).toEqual([]);
+  });
+
+  it("shows the server's refusal in the confirmation sheet", async () => {
+    const api = createApi();
+    api.fail('post', '/needs/{id}/payments', { status: 403, code: 'forbidden' });
+
+    await renderAndPay(api);
+
+    expect(await screen.findByRole('alert')).toBeOnTheScreen();
   });
 
   it('offers no Pay when the server has no gateway', async () => {

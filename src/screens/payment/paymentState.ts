@@ -20,6 +20,11 @@ function isOutcomeUnknown(error: unknown): boolean {
   );
 }
 
+/** True if no charge was attempted and the need's state does not explain why, as it does for a 409. */
+export function isAttemptBlocked(error: unknown): boolean {
+  return hasErrorCode(error, 'offline') || (isRefusal(error) && error.status !== 409);
+}
+
 export function getPaymentState(
   need: NeedDetail,
   hasGateway: boolean,

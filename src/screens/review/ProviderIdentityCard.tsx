@@ -1,11 +1,12 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { Pill } from '../../components/Pill';
+import { NARROW_WINDOW_WIDTH } from '../../components/screenLayout';
 import { StatusPill } from '../../components/StatusPill';
 import { Text } from '../../components/Text';
 import { VerifiedBadge } from '../../components/VerifiedBadge';
@@ -16,13 +17,14 @@ import { categoryIcons } from '../../theme/categories';
 export function ProviderIdentityCard({ provider }: { provider: PublicProvider }): ReactElement {
   const { t } = useTranslation(['review', 'common']);
   const { formatDistance } = useFormatters();
+  const { width } = useWindowDimensions();
   const { displayName, regionName } = provider;
   return (
     <Card>
       <View className="flex-row items-center gap-4">
         <Avatar name={displayName} size="large" />
         <View className="flex-1 gap-1">
-          <Text role="heading" variant="title">
+          <Text role="heading" variant={width >= NARROW_WINDOW_WIDTH ? 'title' : 'heading'}>
             {displayName}
           </Text>
           {provider.verification === 'verified' ? (

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createUser } from '../../../test/factories';
 import { createFakeApi, type FakeApi } from '../../../test/fakeApi';
@@ -7,6 +7,7 @@ import {
   createNeedDetail,
   createReceivedQuote,
 } from '../../../test/needFactories';
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen, type RenderResult } from '../../../test/renderScreen';
 import type { ProviderReview, PublicProvider } from '../../hooks/useReviews';
 import { ProviderProfileScreen } from './ProviderProfileScreen';
@@ -48,10 +49,6 @@ function createApi(reviews = [review]): FakeApi {
 function renderProfile(api = createApi(), needId?: string): Promise<RenderResult> {
   const params = { providerId: provider.id, needId };
   return renderScreen(ProviderProfileScreen, { name: 'ProviderProfile', params, api });
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('ProviderProfileScreen', () => {
@@ -103,7 +100,7 @@ describe('ProviderProfileScreen', () => {
     await pressButton('Accept quote');
     await pressButton(/€210/);
 
-    await waitFor(() => expect(getCurrentRoute()?.name).toBe('Home'));
+    await waitFor(() => expect(getCurrentRoute()?.name).toBe('NeedDetail'));
     expect(api.getRequests('post', '/needs/{id}/accept')).toHaveLength(1);
   });
 

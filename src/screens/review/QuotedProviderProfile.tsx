@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -21,7 +20,6 @@ export function QuotedProviderProfile({
   needId,
 }: QuotedProviderProfileProps): ReactElement {
   const { t } = useTranslation('review');
-  const navigation = useNavigation();
   const { formatMoney } = useFormatters();
   const need = useNeed(needId).data;
   const [quoteToAccept, setQuoteToAccept] = useState<ReceivedQuote | null>(null);
@@ -53,7 +51,6 @@ export function QuotedProviderProfile({
           needId={needId}
           quote={quoteToAccept}
           onClose={() => setQuoteToAccept(null)}
-          onAccepted={() => navigation.goBack()}
         />
       )}
     </>

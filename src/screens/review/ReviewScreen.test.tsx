@@ -2,6 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createFakeApi, type FakeApi } from '../../../test/fakeApi';
 import { createAwardedNeedDetail } from '../../../test/needFactories';
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen, type RenderResult } from '../../../test/renderScreen';
 import type { NeedDetail } from '../../hooks/useNeeds';
 import { ReviewScreen } from './ReviewScreen';
@@ -26,10 +27,6 @@ function renderReview(api = createApi()): Promise<RenderResult> {
 
 async function selectStars(name: string): Promise<void> {
   await userEvent.press(await screen.findByRole('radio', { name }));
-}
-
-async function pressButton(name: string): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('ReviewScreen', () => {
@@ -106,6 +103,14 @@ describe('ReviewScreen', () => {
     await renderReview(createApi({ ownReview, allowedActions: [] }));
 
     expect(await screen.findByText('This review is final')).toBeOnTheScreen();
+  });
+
+  it('leads back to the need when no review is possible', async () => {
+    const { getCurrentRoute } = await renderReview(createApi({ allowedActions: [] }));
+
+    await pressButton('Back to the request');
+
+    expect(getCurrentRoute()).toMatchObject({ name: 'NeedDetail', params: { needId: 'need-1' } });
   });
 
   it('offers no form before the need is paid', async () => {
