@@ -16,7 +16,7 @@ test("acceptance check 8: a review updates the provider's rating", async ({ serv
   await page.getByRole('radio', { name: '4 stars' }).click();
   await pressButton(page, 'Publish review');
 
-  await expect(page.getByText('Your review is published.')).toBeVisible();
+  await expect(page.getByText('Your review is published')).toBeVisible();
   expect(await client.api.get('/providers/{id}', { path: { id: provider.id } })).toMatchObject({
     ratingCount: 2,
     ratingAvg: 4.5,

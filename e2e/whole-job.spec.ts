@@ -32,7 +32,7 @@ async function publishReview(page: Page, stars: string, text: string): Promise<v
   await page.getByRole('radio', { name: stars }).click();
   await page.getByLabel('Your comment (optional)').fill(text);
   await pressButton(page, 'Publish review');
-  await expect(page.getByText('Your review is published.')).toBeVisible();
+  await expect(page.getByText('Your review is published')).toBeVisible();
 }
 
 test('a client and three providers complete a job through the screens', async ({

@@ -170,7 +170,7 @@ test('awarded need, through to the review', filled, async ({ server, openApp, t 
   });
   await provider.api.post(reviewPath, { path, body: { stars: 5, text: 'Άψογη συνεννόηση.' } });
   await expect(page.getByText('Άψογη συνεννόηση.')).toBeVisible();
-  await scrollToEnd(page);
+  await page.getByText('Άψογη συνεννόηση.').scrollIntoViewIfNeeded();
   await captureScreenshot(page, 'need-client-reviewed');
 });
 

@@ -19,6 +19,17 @@ export const auth = {
     title: 'Welcome to Timio',
     subtitle: 'Two details and you’re in.',
     submit: 'Get started',
+    next: {
+      title: 'What comes next',
+      client: {
+        title: 'Need a job done?',
+        description: 'Post a request for free and compare the quotes.',
+      },
+      provider: {
+        title: 'Are you a professional?',
+        description: 'Start from the Profile tab. You pay no commission.',
+      },
+    },
     signOut: 'Use another account',
   },
   contact: {

@@ -28,8 +28,8 @@ export const review = {
   editNote: 'You can edit your review for 14 days after you first published it.',
   publish: 'Publish review',
   update: 'Save changes',
-  published: 'Your review is published.',
-  updated: 'Your review is updated.',
+  published: 'Your review is published',
+  updated: 'Your review is updated',
   notAllowed: {
     title: 'You can’t review this job now',
     message: 'Reviews open once a job is paid, for accounts in good standing.',

@@ -39,17 +39,17 @@ async function openAcceptSheet(): Promise<{ api: FakeApi }> {
 }
 
 describe('an open need', () => {
-  it('labels a boosted quote as paid placement and keeps the label of the cheapest', async () => {
-    const boostedQuote = createReceivedQuote({
-      id: 'quote-2',
-      amountCents: 24_500,
-      boosted: true,
-      isCheapest: false,
-    });
-    await renderNeed(createQuotedNeed([boostedQuote, createReceivedQuote()]));
+  it('labels a boosted quote as paid placement', async () => {
+    await renderNeed(createQuotedNeed([createReceivedQuote({ boosted: true })]));
 
     expect(await screen.findByText('Paid placement')).toBeOnTheScreen();
-    expect(screen.getByText('Lowest price')).toBeOnTheScreen();
+  });
+
+  it('keeps the label of the cheapest quote below a boosted one', async () => {
+    const boostedQuote = createReceivedQuote({ id: 'quote-2', boosted: true, isCheapest: false });
+    await renderNeed(createQuotedNeed([boostedQuote, createReceivedQuote()]));
+
+    expect(await screen.findByText('Lowest price')).toBeOnTheScreen();
   });
 
   it("opens the provider's profile from a quote", async () => {

@@ -32,13 +32,13 @@ export function ClosedNeedBody({ need, onRefresh, action }: ClosedNeedBodyProps)
       <DisputeCard need={need} />
       <ContactCard need={need} />
       <VisitCard need={need} />
+      <NeedReviews need={need} />
       <NeedTimeline need={need} />
       {unpaidStatuses.includes(need.status) && (
         <IconText icon={ShieldCheck} text={t('detail.exactPrice')} className="px-1" />
       )}
       <AcceptedQuoteCard need={need} />
       <NeedDescription need={need} />
-      <NeedReviews need={need} />
       {action}
     </ScrollBody>
   );

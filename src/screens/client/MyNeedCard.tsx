@@ -66,7 +66,8 @@ function NeedProgress({ need }: { need: MyNeed }): ReactElement {
     const amount = formatMoney(need.awardedAmountCents);
     return <Band tone="warning" icon={CreditCard} text={t('list.payNow', { amount })} />;
   }
-  const hasSavings = need.status !== 'cancelled' && Boolean(need.savingsPercent);
+  const hasSavings =
+    need.status !== 'cancelled' && need.status !== 'disputed' && Boolean(need.savingsPercent);
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-2">
       <StatusPill kind="need" status={need.status} />

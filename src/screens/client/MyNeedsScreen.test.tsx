@@ -3,6 +3,7 @@ import { addHours } from 'date-fns/addHours';
 
 import { createFakeApi, type FakeApi } from '../../../test/fakeApi';
 import { createMyNeed } from '../../../test/needFactories';
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
 import type { MyNeed } from '../../hooks/useNeeds';
 import { MyNeedsScreen } from './MyNeedsScreen';
@@ -23,7 +24,7 @@ describe('MyNeedsScreen', () => {
   it('offers to post when there are no needs', async () => {
     const { getCurrentRoute } = await renderMyNeeds([]);
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Post a request' }));
+    await pressButton('Post a request');
 
     expect(getCurrentRoute()).toMatchObject({ name: 'PostNeed' });
   });
@@ -31,7 +32,7 @@ describe('MyNeedsScreen', () => {
   it('prefills the form with the pressed category', async () => {
     const { getCurrentRoute } = await renderMyNeeds([]);
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Technical' }));
+    await pressButton('Technical');
 
     expect(getCurrentRoute()).toMatchObject({
       name: 'PostNeed',
@@ -65,10 +66,17 @@ describe('MyNeedsScreen', () => {
     expect(await screen.findByText(/Confirm within 6 days/)).toBeOnTheScreen();
   });
 
+  it('claims no saving for a disputed need', async () => {
+    await renderMyNeeds([createMyNeed({ status: 'disputed', savingsPercent: 30 })]);
+    await screen.findByText('Replace a water heater');
+
+    expect(screen.queryByText('30% saved')).toBeNull();
+  });
+
   it('opens the pressed need', async () => {
     const { getCurrentRoute } = await renderMyNeeds([createMyNeed()]);
 
-    await userEvent.press(await screen.findByRole('button', { name: /Replace a water heater/ }));
+    await pressButton(/Replace a water heater/);
 
     expect(getCurrentRoute()).toMatchObject({ name: 'NeedDetail', params: { needId: 'need-1' } });
   });

@@ -30,18 +30,27 @@ async function selectStars(name: string): Promise<void> {
 }
 
 describe('ReviewScreen', () => {
-  it('publishes the stars and the text, and leaves', async () => {
-    const { api, getCurrentRoute } = await renderReview();
+  it('publishes the stars and the text', async () => {
+    const { api } = await renderReview();
 
     await selectStars('4 stars');
     await userEvent.paste(screen.getByLabelText('Your comment (optional)'), 'On time.');
     await pressButton('Publish review');
 
-    await waitFor(() => expect(getCurrentRoute()?.name).toBe('Home'));
+    await screen.findByText('Your review is published');
     expect(api.getRequests('post', '/needs/{id}/reviews')[0]?.body).toEqual({
       stars: 4,
       text: 'On time.',
     });
+  });
+
+  it('leaves after publishing', async () => {
+    const { getCurrentRoute } = await renderReview();
+
+    await selectStars('4 stars');
+    await pressButton('Publish review');
+
+    await waitFor(() => expect(getCurrentRoute()?.name).toBe('Home'));
   });
 
   it('gives haptic feedback for a star', async () => {
@@ -93,7 +102,7 @@ describe('ReviewScreen', () => {
     await selectStars('5 stars');
     await pressButton('Save changes');
 
-    await screen.findByText('Your review is updated.');
+    await screen.findByText('Your review is updated');
     expect(api.getRequests('put', '/reviews/{id}')).toMatchObject([
       { path: { id: 'review-1' }, body: { stars: 5, text: 'On time.' } },
     ]);
