@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '../components/BottomSheet';
-import { Button } from '../components/Button';
+import { SheetCloseButton } from '../components/SheetCloseButton';
 import type { DateTimePickerProps } from './dateTimePicker';
 
 interface DateTimeSheetProps extends DateTimePickerProps {
@@ -20,17 +20,14 @@ export function DateTimeSheet(props: DateTimeSheetProps): ReactElement {
     onClose();
   }
 
-  function confirmSelection(): void {
-    onConfirm(selection ?? value);
-    closeSheet();
-  }
-
   return (
     <BottomSheet
       isVisible={isVisible}
       title={title}
       onClose={closeSheet}
-      footer={<Button label={t('action.done')} onPress={confirmSelection} />}
+      footer={
+        <SheetCloseButton label={t('action.done')} onPress={() => onConfirm(selection ?? value)} />
+      }
     >
       {renderInput(selection ?? value, setSelection)}
     </BottomSheet>

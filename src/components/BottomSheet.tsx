@@ -1,18 +1,18 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Modal, ScrollView, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ThemeScope } from '../theme/ThemeScope';
 import { IconButton } from './IconButton';
-import { GUTTER } from './screenLayout';
-import { SlideIn } from './SlideIn';
+import { SheetPanel } from './SheetPanel';
 import { Text } from './Text';
+import { CloseSheetContext, useSheetMotion } from './useSheetMotion';
 
 export interface SheetProps {
   isVisible: boolean;
+  /** Called after the user has dismissed the sheet and it has slid out. */
   onClose: () => void;
   title: string;
 }
@@ -20,46 +20,55 @@ export interface SheetProps {
 interface BottomSheetProps extends SheetProps {
   children: ReactNode;
   footer?: ReactNode;
+  isDismissible?: boolean;
 }
 
+/**
+ * iOS presents one Modal at a time. A sheet above another must be its child, and a sheet must not
+ * open in the render that closes another.
+ */
 export function BottomSheet({
   isVisible,
   onClose,
   title,
   children,
   footer,
+  isDismissible = true,
 }: BottomSheetProps): ReactElement {
   const { t } = useTranslation('common');
-  const insets = useSafeAreaInsets();
+  const motion = useSheetMotion(isVisible, onClose);
+
+  function closeSheet(): void {
+    if (isDismissible) motion.slideOut();
+  }
+
+  const header = (
+    <View className="flex-row items-center gap-3 pb-2 pl-5 pr-4 pt-1">
+      <Text role="heading" variant="heading" className="flex-1">
+        {title}
+      </Text>
+      <IconButton icon={X} label={t('action.close')} onPress={closeSheet} />
+    </View>
+  );
+
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       visible={isVisible}
-      onRequestClose={onClose}
+      onRequestClose={closeSheet}
     >
-      <ThemeScope>
-        <SlideIn offsetY={0} style={StyleSheet.absoluteFill}>
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="flex-1 bg-scrim" />
-        </SlideIn>
-        <KeyboardAvoidingView
-          behavior="padding"
-          keyboardVerticalOffset={-insets.bottom}
-          style={[styles.container, { paddingTop: insets.top + GUTTER }]}
-        >
-          <SlideIn offsetY={96} style={styles.panel}>
-            <View
-              onAccessibilityEscape={onClose}
-              className="shrink rounded-t-sheet bg-surface"
-              style={{ paddingBottom: insets.bottom }}
+      {/* On Android a Modal is a window of its own, outside the app's gesture root. */}
+      <GestureHandlerRootView>
+        <ThemeScope>
+          <CloseSheetContext value={closeSheet}>
+            <SheetPanel
+              motion={motion}
+              header={header}
+              isDraggable={isDismissible}
+              onRequestClose={closeSheet}
             >
-              <View className="flex-row items-center gap-3 pb-2 pl-5 pr-4 pt-4">
-                <Text role="heading" variant="heading" className="flex-1">
-                  {title}
-                </Text>
-                <IconButton icon={X} label={t('action.close')} onPress={onClose} />
-              </View>
               <ScrollView
                 alwaysBounceVertical={false}
                 keyboardShouldPersistTaps="handled"
@@ -69,16 +78,10 @@ export function BottomSheet({
                 {children}
               </ScrollView>
               {footer ? <View className="gap-1 px-5 pb-3 pt-1">{footer}</View> : null}
-            </View>
-          </SlideIn>
-        </KeyboardAvoidingView>
-      </ThemeScope>
+            </SheetPanel>
+          </CloseSheetContext>
+        </ThemeScope>
+      </GestureHandlerRootView>
     </Modal>
   );
 }
-
-// Class names do not reach Reanimated's views.
-const styles = StyleSheet.create({
-  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
-  panel: { flexShrink: 1 },
-});

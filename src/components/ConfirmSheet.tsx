@@ -2,8 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet, type SheetProps } from './BottomSheet';
-import { Button } from './Button';
+import { Button, type ButtonProps } from './Button';
 import { FormError } from './FormError';
+import { SheetCloseButton } from './SheetCloseButton';
 import { Text } from './Text';
 
 interface ConfirmSheetProps extends SheetProps {
@@ -11,6 +12,8 @@ interface ConfirmSheetProps extends SheetProps {
   message: string;
   confirmLabel: string;
   onConfirm: () => void;
+  /** A second way to proceed, between confirming and cancelling. */
+  alternative?: Pick<ButtonProps, 'label' | 'onPress'>;
   cancelLabel?: string;
   isDestructive?: boolean;
   isLoading?: boolean;
@@ -25,6 +28,7 @@ export function ConfirmSheet({
   message,
   confirmLabel,
   onConfirm,
+  alternative,
   cancelLabel,
   isDestructive = false,
   isLoading = false,
@@ -32,14 +36,13 @@ export function ConfirmSheet({
   children,
 }: ConfirmSheetProps): ReactElement {
   const { t } = useTranslation('common');
-  // The sheet stays open while the request runs, so that its error has somewhere to show.
-  const closeWhenIdle = (): void => {
-    if (!isLoading) onClose();
-  };
+
   return (
     <BottomSheet
       isVisible={isVisible}
-      onClose={closeWhenIdle}
+      onClose={onClose}
+      // The sheet stays open while the request runs, so that its error has somewhere to show.
+      isDismissible={!isLoading}
       title={title}
       footer={
         <>
@@ -50,12 +53,12 @@ export function ConfirmSheet({
             isLoading={isLoading}
             onPress={onConfirm}
           />
-          <Button
+          {alternative && <Button variant="secondary" {...alternative} />}
+          <SheetCloseButton
             variant="ghost"
             size="small"
             label={cancelLabel ?? t('action.cancel')}
             isDisabled={isLoading}
-            onPress={onClose}
           />
         </>
       }

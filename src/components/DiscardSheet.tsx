@@ -11,8 +11,9 @@ export function DiscardSheet({ guard }: { guard: DiscardGuard }): ReactElement {
     <ConfirmSheet
       isVisible={guard.isConfirming}
       title={t('discard.title')}
-      message={t('discard.message')}
+      message={t(guard.keepDraft ? 'discard.draftMessage' : 'discard.message')}
       confirmLabel={t('discard.confirm')}
+      alternative={guard.keepDraft && { label: t('discard.keepDraft'), onPress: guard.keepDraft }}
       cancelLabel={t('discard.cancel')}
       isDestructive
       onConfirm={guard.confirmDiscard}

@@ -10,7 +10,7 @@ import Animated, {
 const DURATION_MS = 220;
 
 interface SlideInProps {
-  /** Where the content starts, relative to its final position. Zero only fades it in. */
+  /** Where the content starts, relative to its final position. */
   offsetY: number;
   style?: ViewStyle;
   children: ReactNode;

@@ -1,8 +1,9 @@
-import { fireEventAsync, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 
 import { createUser } from '../../test/factories';
+import { pressButton } from '../../test/pressButton';
 import { renderScreen } from '../../test/renderScreen';
 import { Button } from '../components/Button';
 import { DiscardSheet } from '../components/DiscardSheet';
@@ -51,10 +52,6 @@ function PriceForm({ navigation }: ScreenProps<'QuoteForm'>): ReactElement {
 
 async function typePrice(text = '12,5'): Promise<void> {
   await userEvent.paste(await screen.findByLabelText('Price'), text);
-}
-
-async function pressButton(name: string): Promise<void> {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
 describe('submitting', () => {
@@ -117,6 +114,18 @@ describe('drafts', () => {
   it('restores typed text after a restart', async () => {
     const { unmount } = await renderScreen(PriceForm);
     await typePrice('245');
+    unmount();
+
+    await renderScreen(PriceForm);
+
+    expect(await screen.findByLabelText('Price')).toHaveDisplayValue('245');
+  });
+
+  it('restores text that was kept as a draft on leaving', async () => {
+    const { goBack, unmount } = await renderScreen(PriceForm);
+    await typePrice('245');
+    goBack();
+    await pressButton('Keep as draft');
     unmount();
 
     await renderScreen(PriceForm);

@@ -5,12 +5,17 @@ export interface DiscardGuard {
   isConfirming: boolean;
   confirmDiscard: () => void;
   keepEditing: () => void;
+  /** Leaves without discarding. Only a form with a stored draft has it. */
+  keepDraft?: () => void;
   /** Lets the next navigation pass without a question. Call it after a successful save. */
   allowLeave: () => void;
 }
 
-/** Holds back the back button, swipe-back and Android's back while there are unsaved changes. */
-export function useDiscardGuard(hasChanges: boolean, onDiscard?: () => void): DiscardGuard {
+/**
+ * Intercepts the back button, swipe-back and Android's back while there are unsaved changes.
+ * A form that stores a draft passes clearDraft.
+ */
+export function useDiscardGuard(hasChanges: boolean, clearDraft?: () => void): DiscardGuard {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const isLeaveAllowed = useRef(false);
@@ -24,15 +29,20 @@ export function useDiscardGuard(hasChanges: boolean, onDiscard?: () => void): Di
     }
   });
 
+  function leaveScreen(): void {
+    setBlockedAction(null);
+    if (blockedAction) {
+      navigation.dispatch(blockedAction);
+    }
+  }
+
   return {
     isConfirming: blockedAction !== null,
     confirmDiscard: () => {
-      setBlockedAction(null);
-      onDiscard?.();
-      if (blockedAction) {
-        navigation.dispatch(blockedAction);
-      }
+      clearDraft?.();
+      leaveScreen();
     },
+    keepDraft: clearDraft && leaveScreen,
     keepEditing: () => setBlockedAction(null),
     allowLeave: () => {
       isLeaveAllowed.current = true;

@@ -15,7 +15,9 @@ export const validation: typeof english = {
   discard: {
     title: 'Να απορριφθούν οι αλλαγές;',
     message: 'Ό,τι συμπλήρωσες εδώ θα χαθεί.',
+    draftMessage: 'Μπορείς να τις κρατήσεις ως πρόχειρο και να συνεχίσεις αργότερα.',
     confirm: 'Απόρριψη',
+    keepDraft: 'Αποθήκευση ως πρόχειρο',
     cancel: 'Συνέχεια επεξεργασίας',
   },
 };

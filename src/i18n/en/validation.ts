@@ -13,7 +13,9 @@ export const validation = {
   discard: {
     title: 'Discard your changes?',
     message: 'What you entered here will be lost.',
+    draftMessage: 'You can keep them as a draft and continue later.',
     confirm: 'Discard',
+    keepDraft: 'Keep as draft',
     cancel: 'Keep editing',
   },
 };
