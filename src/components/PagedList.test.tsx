@@ -1,5 +1,6 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { screen, userEvent } from '@testing-library/react-native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { renderWithProviders } from '../../test/renderScreen';
 import { usePagedQuery } from '../hooks/usePagedQuery';
@@ -24,6 +25,16 @@ function NameList({ fetchPage }: { fetchPage: FetchPage }): ReactElement {
   );
 }
 
+/** Opens with an outdated first page in the cache, as after a restart. */
+function CachedNameList({ fetchPage }: { fetchPage: FetchPage }): ReactElement {
+  const queryClient = useQueryClient();
+  const pages = [{ ...firstPage, items: ['Outdated'] }];
+  useState(() =>
+    queryClient.setQueryData(['names'], { pages, pageParams: [null] }, { updatedAt: 1 }),
+  );
+  return <NameList fetchPage={fetchPage} />;
+}
+
 describe('PagedList', () => {
   it('shows the empty state for an empty first page', async () => {
     await renderWithProviders(
@@ -37,6 +48,16 @@ describe('PagedList', () => {
       <NameList fetchPage={async (cursor) => (cursor ? lastPage : firstPage)} />,
     );
     expect(await screen.findByText('Second')).toBeOnTheScreen();
+  });
+
+  it('finishes a refetch before it loads the next page', async () => {
+    const fetchPage: FetchPage = (cursor) =>
+      new Promise((resolve) => setTimeout(() => resolve(cursor ? lastPage : firstPage)));
+
+    await renderWithProviders(<CachedNameList fetchPage={fetchPage} />);
+
+    await screen.findByText('Second');
+    expect(screen.getByText('First')).toBeOnTheScreen();
   });
 
   it('loads a failed next page on Retry', async () => {

@@ -1,8 +1,10 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { loadNextPage } from '../hooks/usePagedQuery';
 import { ErrorState } from './ErrorState';
 import { QueryFallback } from './QueryFallback';
 import { useBodyStyle } from './screenLayout';
@@ -17,7 +19,10 @@ type RowSource<Row> =
   | { query: PagedQuery<unknown>; items: readonly Row[] };
 
 type PagedListProps<Row> = RowSource<Row> &
-  Pick<FlashListProps<Row>, 'renderItem' | 'keyExtractor' | 'getItemType' | 'extraData'> & {
+  Pick<
+    FlashListProps<Row>,
+    'renderItem' | 'keyExtractor' | 'getItemType' | 'extraData' | 'onViewableItemsChanged'
+  > & {
     empty: ReactElement;
     header?: ReactElement | null;
     footer?: ReactElement | null;
@@ -32,7 +37,7 @@ function RowSeparator(): ReactElement {
 
 function NextPageStatus({ query }: { query: PagedQuery<unknown> }): ReactElement | null {
   if (query.isFetchingNextPage) return <SkeletonCards count={1} />;
-  if (query.isFetchNextPageError) return <ErrorState onRetry={() => void query.fetchNextPage()} />;
+  if (query.isFetchNextPageError) return <ErrorState onRetry={() => void loadNextPage(query)} />;
   return null;
 }
 
@@ -53,15 +58,18 @@ export function PagedList<Row>({
     [items, query.data],
   );
 
-  const loadNextPage = (): void => {
-    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
-      void query.fetchNextPage();
-    }
-  };
+  // A tap on the current tab scrolls its list to the top.
+  const listRef = useRef<FlashListRef<Row>>(null);
+  useScrollToTop(listRef);
+
+  function handleEndReached(): void {
+    if (query.hasNextPage && !query.isFetchNextPageError) void loadNextPage(query);
+  }
 
   return (
     <FlashList
       {...listProps}
+      ref={listRef}
       data={rows}
       contentContainerStyle={{ padding, paddingBottom }}
       ItemSeparatorComponent={RowSeparator}
@@ -73,7 +81,7 @@ export function PagedList<Row>({
           {footer}
         </View>
       }
-      onEndReached={loadNextPage}
+      onEndReached={handleEndReached}
       onEndReachedThreshold={1}
       refreshControl={refreshControl}
       // New rows arrive at the top, where anchoring the scroll position would hide them.

@@ -38,6 +38,12 @@ export function usePagedQuery<PageType extends Page<unknown>>({
   });
 }
 
+/** fetchNextPage alone would cancel a refetch in flight, and leave the loaded pages outdated. */
+export async function loadNextPage(query: UseInfiniteQueryResult<unknown, unknown>): Promise<void> {
+  if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+  await query.fetchNextPage({ cancelRefetch: false });
+}
+
 export function getPageItems<Item>(data: InfiniteData<Page<Item>> | undefined): Item[] {
   return data?.pages.flatMap((page) => page.items) ?? [];
 }
