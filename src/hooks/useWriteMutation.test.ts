@@ -61,12 +61,37 @@ it('repeats the idempotency key after a lost response', async () => {
   expect(countIdempotencyKeys()).toBe(1);
 });
 
-it('uses a new idempotency key when the values change', async () => {
+it('repeats the idempotency key when the form is edited after a lost response', async () => {
   send.mockRejectedValueOnce(new ApiError({ code: 'network' }));
   const { result } = await renderHookWithProviders(useTestMutation);
   await submit(result, 'Boiler');
   await submit(result, 'Roof');
+  expect(countIdempotencyKeys()).toBe(1);
+});
+
+it('repeats the idempotency key after a refusal that follows a lost response', async () => {
+  send.mockRejectedValueOnce(new ApiError({ code: 'network' }));
+  send.mockRejectedValueOnce(new ApiError({ code: 'rate_limited', status: 429 }));
+  const { result } = await renderHookWithProviders(useTestMutation);
+  await submit(result);
+  await submit(result);
+  await submit(result);
+  expect(countIdempotencyKeys()).toBe(1);
+});
+
+it('uses a new idempotency key once the server reports the key as used', async () => {
+  send.mockRejectedValueOnce(new ApiError({ code: 'idempotency_key_reused', status: 409 }));
+  const { result } = await renderHookWithProviders(useTestMutation);
+  await submit(result);
+  await submit(result);
   expect(countIdempotencyKeys()).toBe(2);
+});
+
+it('succeeds when the refetch after the write gets no response', async () => {
+  const { result, api } = await renderHookWithProviders(useTestMutation);
+  api.on('get', '/me', () => new Promise(() => undefined));
+  act(() => result.current.mutate('Boiler'));
+  await waitFor(() => expect(result.current.isSuccess).toBe(true));
 });
 
 it('uses a new idempotency key after a success', async () => {

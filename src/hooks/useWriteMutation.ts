@@ -9,7 +9,7 @@ import { randomUUID } from 'expo-crypto';
 import { useRef } from 'react';
 
 import { useToast } from '../contexts/ToastContext';
-import { ApiError, isRefusal } from '../services/apiError';
+import { ApiError, hasErrorCode } from '../services/apiError';
 import { useErrorMessage } from './useErrorMessage';
 
 interface WriteMutationOptions<Data, Variables> {
@@ -25,9 +25,17 @@ export type WriteMutation<Data, Variables = void> = UseMutationResult<Data, Erro
   errorMessage: string | null;
 };
 
-interface Submission {
-  serializedVariables: string;
-  idempotencyKey: string;
+// A refetch can pause or stall on a weak signal, and the write has already succeeded.
+const refetchTimeoutMs = 2_000;
+
+function waitWithTimeout(promise: Promise<unknown>, timeoutMs: number): Promise<void> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(resolve, timeoutMs);
+    void promise.finally(() => {
+      clearTimeout(timer);
+      resolve();
+    });
+  });
 }
 
 /** A mutation that fails at once while offline, and is never sent later by itself. */
@@ -38,41 +46,37 @@ export function useWriteMutation<Data, Variables = void>(
   const queryClient = useQueryClient();
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
-  // Kept until the server gives a verdict, so a double tap or a retry after a lost response
-  // repeats the key and creates nothing twice.
-  const unsettledSubmission = useRef<Submission | null>(null);
+  // One key serves every attempt until one is known to have succeeded, so a double tap or a retry
+  // after a lost response creates nothing twice, even if the form was edited in between.
+  const idempotencyKey = useRef<string | null>(null);
 
-  function getIdempotencyKey(variables: Variables): string {
-    const serializedVariables = JSON.stringify([variables]);
-    if (unsettledSubmission.current?.serializedVariables !== serializedVariables) {
-      unsettledSubmission.current = { serializedVariables, idempotencyKey: randomUUID() };
-    }
-    return unsettledSubmission.current.idempotencyKey;
-  }
-
-  async function invalidateQueries(): Promise<void> {
-    await Promise.all(invalidates.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+  function refetchAffectedQueries(): Promise<void> {
+    const refetches = invalidates.map((queryKey) => queryClient.invalidateQueries({ queryKey }));
+    return waitWithTimeout(Promise.all(refetches), refetchTimeoutMs);
   }
 
   const mutation = useMutation({
-    mutationFn: (variables: Variables) =>
-      onlineManager.isOnline()
-        ? mutationFn(variables, getIdempotencyKey(variables))
-        : Promise.reject(new ApiError({ code: 'offline' })),
+    mutationFn: (variables: Variables) => {
+      if (!onlineManager.isOnline()) {
+        return Promise.reject(new ApiError({ code: 'offline' }));
+      }
+      idempotencyKey.current ??= randomUUID();
+      return mutationFn(variables, idempotencyKey.current);
+    },
     onSuccess: async (data, variables) => {
       await onSuccess?.(data, variables);
-      await invalidateQueries();
-      unsettledSubmission.current = null;
+      await refetchAffectedQueries();
+      idempotencyKey.current = null;
     },
     onError: async (error) => {
       if (showsErrorToast) {
         showToast(getErrorMessage(error), 'error');
       }
-      if (isRefusal(error)) {
-        unsettledSubmission.current = null;
-        if (error.status === 409) {
-          await invalidateQueries();
-        }
+      if (hasErrorCode(error, 'idempotency_key_reused')) {
+        idempotencyKey.current = null;
+      }
+      if (error instanceof ApiError && error.status === 409) {
+        await refetchAffectedQueries();
       }
     },
   });

@@ -19,8 +19,12 @@ export function createQueryClient(): QueryClient {
         // By the time of the retry an unreachable server counts as offline, so the query pauses.
         retry: (failureCount, error) => failureCount < 1 && hasErrorCode(error, 'network'),
       },
-      // The default mode would pause an offline write and send it later without the user.
-      mutations: { networkMode: 'always', gcTime: 0 },
+      mutations: {
+        // The default mode would pause an offline write and send it later without the user.
+        networkMode: 'always',
+        // A short time would poll for as long as a write outlives its screen.
+        gcTime: Infinity,
+      },
     },
   });
 }
