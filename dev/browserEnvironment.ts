@@ -1,6 +1,6 @@
 import './browser.css';
 
-import { nativeConnectivity } from '../src/adapters/connectivity';
+import { createNativeConnectivity } from '../src/adapters/connectivity';
 import { nativeLocation } from '../src/adapters/location';
 import { nativePhotoSource } from '../src/adapters/photos';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
@@ -40,7 +40,7 @@ export const environment: DevEnvironment = {
   apiUrl: `http://${location.hostname}:${getApiPort()}`,
   adapters: {
     // These libraries have browser implementations of their own.
-    connectivity: nativeConnectivity,
+    connectivity: createNativeConnectivity(),
     location: nativeLocation,
     photoSource: nativePhotoSource,
 

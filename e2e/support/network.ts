@@ -49,7 +49,7 @@ export class Network {
     );
   }
 
-  // NetInfo listens for this event in Chromium, and then probes the server again.
+  // NetInfo listens for this event in Chromium, and the app then probes the server again.
   private async announceConnectionChange(): Promise<void> {
     await this.page.evaluate("navigator.connection.dispatchEvent(new Event('change'))");
   }

@@ -1,6 +1,6 @@
 import type { Adapters } from './adapters';
 import { unavailableBillingGateway } from './billing';
-import { nativeConnectivity } from './connectivity';
+import { createNativeConnectivity } from './connectivity';
 import { nativeHaptics } from './haptics';
 import { nativeLocation } from './location';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
@@ -14,7 +14,7 @@ import { secureTokenStorage } from './tokenStorage';
 /** The adapters that need no configuration. Sign-in needs Google's client ids. */
 export const nativeAdapters: Omit<Adapters, 'googleSignIn'> = {
   billing: unavailableBillingGateway,
-  connectivity: nativeConnectivity,
+  connectivity: createNativeConnectivity(),
   createPhotoForm: createNativePhotoForm,
   createSocket: createNativeSocket,
   DateTimePicker: NativeDateTimePicker,
