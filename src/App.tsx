@@ -1,6 +1,7 @@
 import '../global.css';
 
 import { useFonts } from 'expo-font';
+import { getLinkingURL } from 'expo-linking';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -26,6 +27,7 @@ void SplashScreen.preventAutoHideAsync();
 export function App({ apiUrl, adapters, children }: AppProps): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const [storedSession, setStoredSession] = useState<Session | null | 'loading'>('loading');
+  const [pendingLink] = useState(() => ({ url: getLinkingURL() }));
   useDeviceState(apiUrl, adapters.connectivity);
 
   useEffect(() => {
@@ -42,7 +44,7 @@ export function App({ apiUrl, adapters, children }: AppProps): ReactElement | nu
   return (
     <GestureHandlerRootView>
       <AppProviders apiUrl={apiUrl} adapters={adapters} initialSession={storedSession}>
-        <AppNavigation />
+        <AppNavigation pendingLink={pendingLink} />
         {children}
       </AppProviders>
     </GestureHandlerRootView>

@@ -27,13 +27,11 @@ function FakeDateTimePicker({
 /** A socket that never finishes connecting. */
 function createIdleSocket(): Socket {
   return {
-    readyState: 0,
     send: jest.fn(),
     close: jest.fn(),
     onopen: null,
     onmessage: null,
     onclose: null,
-    onerror: null,
   };
 }
 

@@ -29,11 +29,9 @@ export class FakeChatServer {
   createSocket = (): Socket => {
     this.connectionAttemptCount += 1;
     const socket: Socket = {
-      readyState: 0,
       onopen: null,
       onmessage: null,
       onclose: null,
-      onerror: null,
       send: (data) => this.schedule(() => this.handleFrame(JSON.parse(String(data)))),
       close: () => this.sockets.delete(socket),
     };

@@ -1,8 +1,5 @@
 /** The part of WebSocket that the app uses. */
-export type Socket = Pick<
-  WebSocket,
-  'send' | 'close' | 'readyState' | 'onopen' | 'onmessage' | 'onclose' | 'onerror'
->;
+export type Socket = Pick<WebSocket, 'send' | 'close' | 'onopen' | 'onmessage' | 'onclose'>;
 
 export type CreateSocket = (url: string, token: string) => Socket;
 

@@ -1,12 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useQuery } from '@tanstack/react-query';
-import { fireEventAsync, renderAsync, screen, waitFor } from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { Text } from 'react-native';
 
 import { createUser } from '../../test/factories';
 import { createFakeApi } from '../../test/fakeApi';
 import { setOnline } from '../../test/connectivity';
+import { pressButton } from '../../test/pressButton';
 import { prepareDevice, testApiUrl, type RenderOptions } from '../../test/renderScreen';
 import type { Adapters } from '../adapters/adapters';
 import { Button } from '../components/Button';
@@ -44,21 +45,18 @@ function SessionView(): ReactElement {
 /** Starts from whatever the device has stored, as App does. */
 async function launchApp(adapters: Adapters): Promise<void> {
   const session = await loadSession(adapters.tokenStorage);
-  await renderAsync(
+  render(
     <AppProviders apiUrl={testApiUrl} adapters={adapters} initialSession={session}>
       <SessionView />
     </AppProviders>,
   );
+  await screen.findByRole('button');
 }
 
 async function launchNewDevice(options: RenderOptions = {}): ReturnType<typeof prepareDevice> {
   const device = await prepareDevice(options);
   await launchApp(device.adapters);
   return device;
-}
-
-async function pressButton(name: string): Promise<void> {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
 async function waitUntilListIsStored(): Promise<void> {
@@ -73,7 +71,7 @@ beforeEach(() => fetchList.mockResolvedValue('List of Eleni'));
 it('stays signed in and shows cached lists when launched offline', async () => {
   const { adapters } = await launchNewDevice();
   await waitUntilListIsStored();
-  await screen.unmountAsync();
+  screen.unmount();
 
   setOnline(false);
   await launchApp(adapters);
@@ -117,6 +115,21 @@ it('signs out after a 401', async () => {
   api.fail('get', '/me', { status: 401, code: 'unauthenticated' });
   await launchNewDevice({ api });
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
+it('says why a 401 ended the session', async () => {
+  const api = createFakeApi();
+  api.fail('get', '/me', { status: 401, code: 'unauthenticated' });
+  await launchNewDevice({ api });
+  expect(await screen.findByRole('alert')).toHaveTextContent(/sign in again/i);
+});
+
+it('shows no message for a 401 during a sign-out', async () => {
+  const { api } = await launchNewDevice();
+  api.fail('post', '/auth/sign-out', { status: 401, code: 'unauthenticated' });
+  await pressButton('Sign out');
+  await screen.findByRole('button', { name: 'Sign in' });
+  expect(screen.queryByRole('alert')).toBeNull();
 });
 
 it('ignores a token that outlived a reinstall', async () => {

@@ -5,16 +5,19 @@ import {
   useCallback,
   useEffect,
   useMemo,
+  useRef,
   useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
 
+import { i18n } from '../i18n/i18n';
 import { removeSignedOutAccounts } from '../services/accountStorage';
 import { createApiClient } from '../services/apiClient';
 import { removeSession, saveSession, type Session } from '../services/sessionStorage';
 import { useAdapters } from './AdaptersContext';
 import { ApiContext } from './ApiContext';
+import { useToast } from './ToastContext';
 import { useRequiredContext } from './useRequiredContext';
 
 interface Auth {
@@ -42,12 +45,17 @@ export function AuthProvider({
   children,
 }: AuthProviderProps): ReactElement {
   const { tokenStorage, connectivity } = useAdapters();
+  const showToast = useToast();
   const [session, setSession] = useState(initialSession);
   const token = session?.token;
   const userId = session?.user.id;
 
+  // The token of the last session that ended. A 401 for it is expected, and needs no message.
+  const endedToken = useRef<string | undefined>(undefined);
+
   // A late 401 for an earlier token must not end the session that replaced it.
   const clearSession = useCallback(async (): Promise<void> => {
+    endedToken.current = token;
     setSession((current) => (current?.token === token ? null : current));
     if (token !== undefined && (await tokenStorage.getToken()) === token) {
       await removeSession(tokenStorage);
@@ -56,15 +64,22 @@ export function AuthProvider({
     }
   }, [token, tokenStorage]);
 
+  const handleUnauthorized = useCallback((): void => {
+    if (token !== undefined && token !== endedToken.current) {
+      showToast(i18n.t('unauthenticated', { ns: 'errors' }), 'info');
+    }
+    void clearSession();
+  }, [token, clearSession, showToast]);
+
   const api = useMemo(
     () =>
       createApiClient({
         baseUrl: apiUrl,
         token,
-        onUnauthorized: () => void clearSession(),
+        onUnauthorized: handleUnauthorized,
         onNetworkError: connectivity.refresh,
       }),
-    [apiUrl, token, clearSession, connectivity],
+    [apiUrl, token, handleUnauthorized, connectivity],
   );
 
   const auth = useMemo<Auth>(
@@ -76,13 +91,14 @@ export function AuthProvider({
         setSession(newSession);
       },
       signOut: async () => {
+        endedToken.current = token;
         if (onlineManager.isOnline()) {
           await api.post('/auth/sign-out', { timeoutMs: signOutTimeoutMs }).catch(() => undefined);
         }
         await clearSession();
       },
     }),
-    [api, session, clearSession, tokenStorage],
+    [api, session, token, clearSession, tokenStorage],
   );
 
   // An effect runs after the previous account's components have unmounted and stopped writing.

@@ -6,7 +6,10 @@ import { Text } from 'react-native';
 import { createFakeApi } from '../../test/fakeApi';
 import type { FakeChatServer } from '../../test/fakeChatServer';
 import { createChatServer, renderLiveScreen } from '../../test/renderLiveScreen';
+import { renderWithProviders } from '../../test/renderScreen';
+import { useConfig } from '../hooks/useConfig';
 import type { ServerFrame } from '../services/live/socketClient';
+import { LiveProvider } from './LiveProvider';
 
 const needChanged: ServerFrame = { type: 'need.changed', payload: { needId: 'need-1' } };
 
@@ -16,13 +19,18 @@ let loadValue: jest.Mock<Promise<string>>;
 /** Shows one query, whose value is 'new' from the moment that this resolves. */
 async function renderQuery(queryKey: QueryKey, api = createFakeApi()): Promise<void> {
   server = createChatServer();
-  loadValue = jest.fn(async () => (server.sockets.size > 0 ? 'old' : 'before the socket'));
+  loadValue = jest.fn(async () => 'old');
   function QueryScreen(): ReactElement {
     return <Text>{useQuery({ queryKey, queryFn: () => loadValue() }).data}</Text>;
   }
   await renderLiveScreen(QueryScreen, server, { api });
   await screen.findByText('old');
   loadValue.mockResolvedValue('new');
+}
+
+function ConfigReader(): null {
+  useConfig();
+  return null;
 }
 
 it.each<[QueryKey, ServerFrame]>([
@@ -38,6 +46,24 @@ it.each<[QueryKey, ServerFrame]>([
   server.sendFrame(frame);
 
   expect(await screen.findByText('new')).toBeOnTheScreen();
+});
+
+it('refetches a query that loaded before a late socket opened', async () => {
+  const api = createFakeApi();
+  server = createChatServer();
+  server.acceptsConnections = false;
+  const adapters = { createSocket: server.createSocket };
+  await renderWithProviders(
+    <LiveProvider>
+      <ConfigReader />
+    </LiveProvider>,
+    { api, adapters },
+  );
+  await waitFor(() => expect(api.getRequests('get', '/config')).toHaveLength(1));
+
+  server.acceptsConnections = true;
+
+  await waitFor(() => expect(api.getRequests('get', '/config')).toHaveLength(2));
 });
 
 it('refetches after a reconnect', async () => {

@@ -1,14 +1,17 @@
 import { focusManager, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 
+import { currentUserKey } from '../hooks/useCurrentUser';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { addMessage } from '../services/live/chatCache';
 import { ChatQueue } from '../services/live/chatQueue';
+import { LaunchGate, launchGateTimeoutMs } from '../services/live/launchGate';
 import { applySocketEvent } from '../services/live/liveUpdates';
 import { NeedWatcher } from '../services/live/needWatcher';
+import { refreshQueries } from '../services/live/queryRefresh';
 import { SocketClient } from '../services/live/socketClient';
 import { useAdapters } from './AdaptersContext';
-import { useApi } from './ApiContext';
+import { ApiContext, useApi } from './ApiContext';
 import { useSession } from './AuthContext';
 import { LiveContext, type Live } from './LiveContext';
 
@@ -19,6 +22,8 @@ export function LiveProvider({ children }: { children: ReactNode }): ReactElemen
   const { createSocket } = useAdapters();
   const { token, user } = useSession();
   const isOnline = useIsOnline();
+
+  const launchGate = useMemo(() => new LaunchGate(api), [api]);
 
   const live = useMemo<Live>(() => {
     // The API client signs out on a 401, and goes offline when the server does not answer.
@@ -33,15 +38,29 @@ export function LiveProvider({ children }: { children: ReactNode }): ReactElemen
 
   useEffect(() => live.chatQueue.start(), [live]);
 
+  useEffect(() => {
+    const timer = setTimeout(() => launchGate.open(), launchGateTimeoutMs);
+    return () => clearTimeout(timer);
+  }, [launchGate]);
+
   useEffect(
-    () => live.socket.subscribe((event) => applySocketEvent(queryClient, user.id, event)),
-    [live, queryClient, user.id],
+    () =>
+      live.socket.subscribe((event) => {
+        if (event.type === 'connected' && !launchGate.isOpen) {
+          launchGate.open();
+          // The user is read above this provider, outside the gate.
+          refreshQueries(queryClient, { queryKey: currentUserKey, exact: true });
+        } else {
+          applySocketEvent(queryClient, user.id, event);
+        }
+      }),
+    [launchGate, live, queryClient, user.id],
   );
 
   useEffect(() => {
     if (!isOnline) return undefined;
     live.socket.start();
-    // A socket can die in the background and still look open.
+    // A socket can lose its connection in the background without a close event.
     const unsubscribe = focusManager.subscribe((isFocused) => {
       if (isFocused) live.socket.start();
     });
@@ -51,5 +70,9 @@ export function LiveProvider({ children }: { children: ReactNode }): ReactElemen
     };
   }, [live, isOnline]);
 
-  return <LiveContext value={live}>{children}</LiveContext>;
+  return (
+    <LiveContext value={live}>
+      <ApiContext value={launchGate.api}>{children}</ApiContext>
+    </LiveContext>
+  );
 }

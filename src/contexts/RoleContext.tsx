@@ -29,9 +29,9 @@ export function RoleProvider({ children }: { children: ReactNode }): ReactElemen
 
   useEffect(() => {
     if (role === null) {
-      void AsyncStorage.getItem(storageKey).then((storedRole) =>
-        setRole(storedRole === 'client' ? 'client' : 'provider'),
-      );
+      void AsyncStorage.getItem(storageKey)
+        .catch(() => null)
+        .then((storedRole) => setRole(storedRole === 'client' ? 'client' : 'provider'));
     } else {
       void AsyncStorage.setItem(storageKey, role);
     }

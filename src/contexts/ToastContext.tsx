@@ -7,10 +7,9 @@ import {
   type ReactNode,
 } from 'react';
 
-import { Toast } from '../components/Toast';
+import { Toast, type ToastTone } from '../components/Toast';
 import { useRequiredContext } from './useRequiredContext';
 
-type ToastTone = 'success' | 'error' | 'info';
 type ShowToast = (message: string, tone?: ToastTone) => void;
 
 interface VisibleToast {

@@ -4,11 +4,8 @@ import { useMemo, type ReactElement } from 'react';
 
 import { useAuth } from '../contexts/AuthContext';
 import { useColorSchemeName, useThemeColors } from '../theme/useTheme';
-import { createLinking } from './linking';
+import { createSignedInLinking, createSignedOutLinking, type PendingLink } from './linking';
 import { RootNavigator } from './RootNavigator';
-
-const signedInLinking = createLinking('Home');
-const signedOutLinking = createLinking('Welcome');
 
 function useNavigationTheme(): Theme {
   const isDark = useColorSchemeName() === 'dark';
@@ -24,16 +21,16 @@ function useNavigationTheme(): Theme {
   );
 }
 
-export function AppNavigation(): ReactElement {
-  const { session } = useAuth();
+export function AppNavigation({ pendingLink }: { pendingLink: PendingLink }): ReactElement {
+  const isSignedIn = useAuth().session !== null;
+  const linking = useMemo(
+    () => (isSignedIn ? createSignedInLinking(pendingLink) : createSignedOutLinking(pendingLink)),
+    [isSignedIn, pendingLink],
+  );
   const theme = useNavigationTheme();
 
   return (
-    <NavigationContainer
-      theme={theme}
-      linking={session ? signedInLinking : signedOutLinking}
-      onReady={SplashScreen.hide}
-    >
+    <NavigationContainer theme={theme} linking={linking} onReady={SplashScreen.hide}>
       <RootNavigator />
     </NavigationContainer>
   );

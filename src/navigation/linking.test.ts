@@ -1,8 +1,8 @@
 import { getStateFromPath } from '@react-navigation/native';
 
-import { createLinking } from './linking';
+import { createSignedInLinking } from './linking';
 
-const { config } = createLinking('Home');
+const { config } = createSignedInLinking({ url: null });
 
 it.each([
   ['needs/n1', 'NeedDetail', { needId: 'n1' }],

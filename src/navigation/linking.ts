@@ -1,4 +1,5 @@
 import type { LinkingOptions, PathConfigMap } from '@react-navigation/native';
+import { Linking } from 'react-native';
 
 import type { RootStackParamList } from './types';
 
@@ -44,9 +45,43 @@ export const screenPaths: PathConfigMap<RootStackParamList> = {
   Attributions: 'attributions',
 };
 
-/** initialRouteName lies beneath a linked screen, so that its back button leads somewhere. */
-export function createLinking(
-  initialRouteName: 'Home' | 'Welcome',
+const linkPrefix = 'timio://';
+
+/** A link that no signed-in navigator has opened yet. It outlives the navigator of each session. */
+export interface PendingLink {
+  url: string | null;
+}
+
+/** Opens and clears pendingLink. Later links open as they arrive. */
+export function createSignedInLinking(
+  pendingLink: PendingLink,
 ): LinkingOptions<RootStackParamList> {
-  return { prefixes: ['timio://'], config: { initialRouteName, screens: screenPaths } };
+  return {
+    prefixes: [linkPrefix],
+    // Home lies beneath a linked screen, so that its back button leads somewhere.
+    config: { initialRouteName: 'Home', screens: screenPaths },
+    getInitialURL: () => {
+      const { url } = pendingLink;
+      pendingLink.url = null;
+      return url;
+    },
+  };
+}
+
+/** Keeps the latest link in pendingLink until the user has signed in. */
+export function createSignedOutLinking(
+  pendingLink: PendingLink,
+): LinkingOptions<RootStackParamList> {
+  return {
+    prefixes: [linkPrefix],
+    config: { initialRouteName: 'Welcome', screens: screenPaths },
+    getInitialURL: () => null,
+    subscribe: () => {
+      const subscription = Linking.addEventListener('url', ({ url }) => {
+        // Google's redirect arrives here too, under another scheme.
+        if (url.startsWith(linkPrefix)) pendingLink.url = url;
+      });
+      return () => subscription.remove();
+    },
+  };
 }

@@ -62,7 +62,7 @@ export function addMessage(queryClient: QueryClient, message: Message): void {
     if (pageIndex > 0 || isKnown) return items;
     return [message, ...items].sort((first, second) => second.sequence - first.sequence);
   });
-  // Sequences have no gaps, so a jump means that a message was missed.
+  // Sequences have no gaps, so a gap means that a message was missed.
   if (message.sequence > (newestSequence ?? 0) + 1) refreshQueries(queryClient, { queryKey });
   refreshQueries(queryClient, { queryKey: threadKeys.list });
 }

@@ -69,25 +69,41 @@ it("does not send another user's queue", async () => {
   expect(server.listBodies()).toEqual([]);
 });
 
-it('resends a message whose ack was lost, and it is stored once', async () => {
+it('stores a resent message once after a lost ack', async () => {
+  server.getFault = jest.fn().mockReturnValueOnce('loseAck');
+  await startApp(['1']);
+
+  await jest.advanceTimersByTimeAsync(ackTimeoutMs * 2);
+
+  expect(server.listBodies()).toEqual(['1']);
+});
+
+it('reports a message as sent once it is resent after a lost ack', async () => {
   server.getFault = jest.fn().mockReturnValueOnce('loseAck');
   const { sentBodies } = await startApp(['1']);
 
   await jest.advanceTimersByTimeAsync(ackTimeoutMs * 2);
 
-  expect([sentBodies, server.listBodies()]).toEqual([['1'], ['1']]);
+  expect(sentBodies).toEqual(['1']);
 });
 
-it('marks a refused message as failed and sends the rest', async () => {
+it('sends the messages that follow a refused one', async () => {
+  server.getFault = ({ body }) => (body === '2' ? { code: 'chat_closed' } : undefined);
+
+  await startApp(['1', '2', '3']);
+
+  expect(server.listBodies()).toEqual(['1', '3']);
+});
+
+it('marks a refused message as failed', async () => {
   server.getFault = ({ body }) => (body === '2' ? { code: 'chat_closed' } : undefined);
 
   const { queue } = await startApp(['1', '2', '3']);
 
-  expect(server.listBodies()).toEqual(['1', '3']);
   expect(queue.getMessages()).toMatchObject([{ body: '2', refusalCode: 'chat_closed' }]);
 });
 
-it('waits out a rate limit and keeps the order', async () => {
+it('keeps the order while it waits for a rate limit to end', async () => {
   server.getFault = jest.fn().mockReturnValueOnce({ code: 'rate_limited', retryAfterSeconds: 20 });
   await startApp(['1', '2']);
 

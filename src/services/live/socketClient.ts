@@ -11,14 +11,14 @@ type Timer = ReturnType<typeof setTimeout>;
 export const heartbeatIntervalMs = 25_000;
 export const responseTimeoutMs = 8_000;
 
-/** Keeps one socket open between start and stop, and replaces it when it fails or goes silent. */
+/** Keeps one socket open between start and stop, and replaces it when it fails or stops responding. */
 export class SocketClient {
   isConnected = false;
   private readonly listeners = new Set<(event: SocketEvent) => void>();
   private socket: Socket | undefined;
   private isStarted = false;
   private failureCount = 0;
-  /** Runs the next step: a reconnect, a ping, or giving up on a response. */
+  /** Runs the next step: a reconnect, a ping, or a response timeout. */
   private timer: Timer | undefined;
 
   constructor(
@@ -60,7 +60,7 @@ export class SocketClient {
       this.emit({ type: 'connected' });
     };
     socket.onmessage = ({ data }) => {
-      // Not reset on open, so that a server that accepts and then drops is not hammered.
+      // Not reset on open, so that the backoff also applies to a server that accepts and then closes.
       this.failureCount = 0;
       this.schedule(() => this.sendPing(), heartbeatIntervalMs);
       this.emit(JSON.parse(String(data)) as ServerFrame);
