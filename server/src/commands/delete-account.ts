@@ -2,7 +2,7 @@ import { readDatabaseUrl } from '../config.js';
 import { createDatabase, createPool } from '../database/database.js';
 import { systemClock } from '../gateways/clock.js';
 import { createLogger } from '../logger.js';
-import { recordDeletionRequestByPhone } from '../modules/account/deletion.js';
+import { recordDeletionRequestByPhone } from '../modules/account/deletion-service.js';
 import { runMain } from '../utils/process.js';
 
 const USAGE = `Usage: npm run delete-account -- <phone, as +30XXXXXXXXXX>

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { runInTransaction } from '../../src/database/unit-of-work.js';
-import { recordDeletionRequestByPhone } from '../../src/modules/account/deletion.js';
+import { recordDeletionRequestByPhone } from '../../src/modules/account/deletion-service.js';
 import { useTestServer } from '../support/test-server.js';
 import { createUser } from '../support/user-factories.js';
 import { isErased } from '../support/account-factories.js';

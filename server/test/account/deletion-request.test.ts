@@ -5,6 +5,7 @@ import {
   requestDeletion,
   resolveAllDisputes,
 } from '../support/account-factories.js';
+import { runJobsAfter } from '../support/jobs.js';
 import {
   createAwardedNeed,
   createCompletedNeed,
@@ -20,11 +21,6 @@ import { openDispute } from '../support/trust-factories.js';
 import { createUser } from '../support/user-factories.js';
 
 const server = useTestServer();
-
-async function advanceDays(days: number) {
-  server.clock.advanceTime({ days });
-  await server.runDueJobs();
-}
 
 describe('with no unfinished need', () => {
   it('erases the account at once', async () => {
@@ -154,26 +150,26 @@ describe('escalation', () => {
 
   it('opens no dispute on day 22', async () => {
     await createPendingDeletion();
-    await advanceDays(22);
+    await runJobsAfter(server, { days: 22 });
     expect(await listUnresolvedDisputes(server)).toEqual([]);
   });
 
   it('sends the need to support on day 23', async () => {
     const { needId } = await createPendingDeletion();
-    await advanceDays(23);
+    await runJobsAfter(server, { days: 23 });
     expect(await listUnresolvedDisputes(server)).toMatchObject([{ needId, openedBy: null }]);
   });
 
   it('opens one dispute when both parties requested deletion', async () => {
     const { provider } = await createPendingDeletion();
     await requestDeletion(provider).expect(200);
-    await advanceDays(23);
+    await runJobsAfter(server, { days: 23 });
     expect(await listUnresolvedDisputes(server)).toHaveLength(1);
   });
 
   it('waits past day 30 for the resolution', async () => {
     const { client } = await createPendingDeletion();
-    await advanceDays(31);
+    await runJobsAfter(server, { days: 31 });
     expect(await isErased(server, client)).toBe(false);
   });
 
@@ -181,7 +177,7 @@ describe('escalation', () => {
     'erases after %s',
     async (resolution) => {
       const { client } = await createPendingDeletion();
-      await advanceDays(23);
+      await runJobsAfter(server, { days: 23 });
       await resolveAllDisputes(server, resolution);
       expect(await isErased(server, client)).toBe(true);
     },
@@ -189,7 +185,7 @@ describe('escalation', () => {
 
   it('erases after a resolution whose charge is declined', async () => {
     const { client } = await createPendingDeletion();
-    await advanceDays(23);
+    await runJobsAfter(server, { days: 23 });
     server.paymentGateway.behavior = 'decline';
     await resolveAllDisputes(server, 'resolved_provider');
     expect(await isErased(server, client)).toBe(true);
@@ -198,7 +194,7 @@ describe('escalation', () => {
   it("escalates when a party's dispute is withdrawn after day 23", async () => {
     const { provider, needId } = await createPendingDeletion();
     const disputeId = await openDispute(provider, needId);
-    await advanceDays(25);
+    await runJobsAfter(server, { days: 25 });
 
     await provider.post(`/disputes/${disputeId}/withdraw`).expect(200);
     await server.runDueJobs();

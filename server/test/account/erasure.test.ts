@@ -1,13 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { readdir } from 'node:fs/promises';
 import { describe, expect, it } from 'vitest';
 import { findTablesContaining, requestDeletion } from '../support/account-factories.js';
 import { createMessages } from '../support/chat-factories.js';
 import { createPaidNeed, createQuoteInput, needInput } from '../support/need-factories.js';
-import { uploadPhoto } from '../support/photo-factories.js';
+import { countPhotoFiles, uploadPhoto } from '../support/photo-factories.js';
 import { useTestServer } from '../support/test-server.js';
 import { openDispute } from '../support/trust-factories.js';
-import { createUser, createVerifiedProvider, type TestUser } from '../support/user-factories.js';
+import {
+  createUser,
+  createVerifiedProvider,
+  signIn,
+  type TestUser,
+} from '../support/user-factories.js';
 
 const server = useTestServer();
 
@@ -37,7 +41,7 @@ function createText(role: Role) {
   return `Κείμενο με τη λέξη ${personalData[role].text}`;
 }
 
-function postOnce(user: TestUser, path: string, body?: object) {
+function postWithIdempotencyKey(user: TestUser, path: string, body?: object) {
   return user.post(path, body).set('Idempotency-Key', randomUUID()).expect(201);
 }
 
@@ -55,7 +59,7 @@ async function createParties() {
     getUserColumns('provider'),
   );
   const idPhoto = await uploadPhoto(provider);
-  await postOnce(provider, '/me/verification', { idPhoto, certificatePhotos: [] });
+  await postWithIdempotencyKey(provider, '/me/verification', { idPhoto, certificatePhotos: [] });
   await server.database.updateTable('providerProfiles').set({ verification: 'verified' }).execute();
   return {
     client,
@@ -70,7 +74,7 @@ async function createFullHistory() {
   const { client, provider, photoIds } = parties;
   const { lat, lng } = personalData.client;
   const text = createText('client');
-  const { body: need } = await postOnce(client, '/needs', {
+  const { body: need } = await postWithIdempotencyKey(client, '/needs', {
     ...needInput,
     title: text,
     description: text,
@@ -81,7 +85,7 @@ async function createFullHistory() {
   });
   const needPath = `/needs/${need.id}`;
   const quoteInput = createQuoteInput(server, { message: createText('provider') });
-  const { body: quote } = await postOnce(provider, `${needPath}/quotes`, quoteInput);
+  const { body: quote } = await postWithIdempotencyKey(provider, `${needPath}/quotes`, quoteInput);
   await client
     .post(`${needPath}/accept`, { quoteId: quote.id, expectedAmountCents: quote.amountCents })
     .expect(200);
@@ -98,11 +102,11 @@ async function createFullHistory() {
       photos: [disputePhotoId],
     });
     const otherRole = role === 'client' ? 'provider' : 'client';
-    await postOnce(parties[otherRole], `/disputes/${disputeId}/replies`, {
+    await postWithIdempotencyKey(parties[otherRole], `/disputes/${disputeId}/replies`, {
       text: createText(otherRole),
     });
     await parties[role].post(`/disputes/${disputeId}/withdraw`).expect(200);
-    await postOnce(parties[role], '/reports', {
+    await postWithIdempotencyKey(parties[role], '/reports', {
       ...reportTargets[role],
       reason: 'other',
       description: createText(role),
@@ -113,16 +117,14 @@ async function createFullHistory() {
 
   await provider.post(`${needPath}/mark-done`).expect(200);
   await client.post(`${needPath}/mark-received`).expect(200);
-  await postOnce(client, `${needPath}/payments`);
+  await postWithIdempotencyKey(client, `${needPath}/payments`);
   for (const role of roles) {
-    await postOnce(parties[role], `${needPath}/reviews`, { stars: 4, text: createText(role) });
+    await postWithIdempotencyKey(parties[role], `${needPath}/reviews`, {
+      stars: 4,
+      text: createText(role),
+    });
   }
   return { ...parties, needPath };
-}
-
-async function countFiles(photoIds: string[]) {
-  const paths = await readdir(server.dependencies.config.uploadDirectory, { recursive: true });
-  return paths.filter((path) => photoIds.some((photoId) => path.includes(photoId))).length;
 }
 
 describe.each(roles)('erasure of a %s', (role) => {
@@ -150,8 +152,8 @@ describe.each(roles)('erasure of a %s', (role) => {
 
   it('deletes their files and no others', async () => {
     const { photoIds } = await eraseAfterFullHistory();
-    expect(await countFiles(photoIds[role])).toBe(0);
-    expect(await countFiles(photoIds[otherRole])).toBe(4);
+    expect(await countPhotoFiles(server, photoIds[role])).toBe(0);
+    expect(await countPhotoFiles(server, photoIds[otherRole])).toBe(4);
   });
 
   it('keeps the need open to the other party, with its payment and stars', async () => {
@@ -173,10 +175,6 @@ describe.each(roles)('erasure of a %s', (role) => {
 });
 
 describe('after an erasure', () => {
-  async function signIn(subject: string) {
-    return server.anonymous.post('/auth/google', { idToken: await server.signIdToken(subject) });
-  }
-
   it("keeps an erased client's stars on the provider's profile", async () => {
     const { client, provider, needId } = await createPaidNeed(server);
     await client.post(`/needs/${needId}/reviews`, { stars: 4, text: 'Καλή δουλειά.' }).expect(201);
@@ -190,14 +188,14 @@ describe('after an erasure', () => {
   it('gives the same Google account a new user', async () => {
     const user = await createUser(server);
     await requestDeletion(user).expect(200);
-    const response = await signIn(user.authSubject);
+    const response = await signIn(server, user.authSubject);
     expect(response.body.user).toMatchObject({ displayName: null, deletionRequestedAt: null });
   });
 
   it('refuses the Google account of a suspended user', async () => {
     const user = await createUser(server, { suspensionReason: 'Απάτη' });
     await requestDeletion(user).expect(200);
-    const response = await signIn(user.authSubject);
+    const response = await signIn(server, user.authSubject);
     expect(response.body.code).toBe('account_suspended');
   });
 

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import type { UnitOfWork } from '../../src/database/unit-of-work.js';
-import { recordDeletionRequestByPhone } from '../../src/modules/account/deletion.js';
+import { recordDeletionRequestByPhone } from '../../src/modules/account/deletion-service.js';
 import { suspendReportedAuthor } from '../../src/modules/reports/decisions.js';
 import { requestDeletion } from '../support/account-factories.js';
 import { runDuringTransaction } from '../support/concurrency.js';

@@ -5,7 +5,7 @@ import {
   createQuotedNeed,
   needInput,
 } from '../support/need-factories.js';
-import { addCompetingQuote } from '../support/quote-factories.js';
+import { createCompetingQuote } from '../support/quote-factories.js';
 import { useTestServer } from '../support/test-server.js';
 import { createUser, createVerifiedProvider, type TestUser } from '../support/user-factories.js';
 
@@ -26,14 +26,14 @@ async function createNeed(need: object = {}) {
   return (await createOpenNeed(server, { need })).needId;
 }
 
-async function browse(query: object = {}) {
+async function getBrowsePage(query: object = {}) {
   return (await provider.get('/needs').query(query).expect(200)).body;
 }
 
-async function browseIds(query: object = {}): Promise<string[]> {
-  const { items, nextCursor } = await browse(query);
+async function listBrowsedIds(query: object = {}): Promise<string[]> {
+  const { items, nextCursor } = await getBrowsePage(query);
   const ids = items.map(({ id }: { id: string }) => id);
-  return nextCursor ? [...ids, ...(await browseIds({ ...query, cursor: nextCursor }))] : ids;
+  return nextCursor ? [...ids, ...(await listBrowsedIds({ ...query, cursor: nextCursor }))] : ids;
 }
 
 describe.each(['newest', 'nearest'])('GET /needs by %s', (sort) => {
@@ -41,7 +41,7 @@ describe.each(['newest', 'nearest'])('GET /needs by %s', (sort) => {
     const needId = await createNeed({ category: 'home' });
     await createNeed({ category: 'education' });
 
-    expect(await browseIds({ sort })).toEqual([needId]);
+    expect(await listBrowsedIds({ sort })).toEqual([needId]);
   });
 
   it('lists only needs within the radius', async () => {
@@ -49,21 +49,21 @@ describe.each(['newest', 'nearest'])('GET /needs by %s', (sort) => {
     await createNeed(BOX_CORNER);
     await createNeed(CHANIA);
 
-    expect(await browseIds({ sort })).toEqual([needId]);
+    expect(await listBrowsedIds({ sort })).toEqual([needId]);
   });
 
   it('pages through needs that share a point', async () => {
     const needIds = [];
     for (let index = 0; index < 5; index++) needIds.push(await createNeed());
 
-    expect((await browseIds({ sort, limit: 2 })).sort()).toEqual(needIds.sort());
+    expect((await listBrowsedIds({ sort, limit: 2 })).sort()).toEqual(needIds.sort());
   });
 
   it('gives the quote count, the lowest amount and the own rank', async () => {
     const { needId } = await createQuotedNeed(server, { provider, amountCents: 24_500 });
-    await addCompetingQuote(server, needId, 21_000);
+    await createCompetingQuote(server, needId, 21_000);
 
-    expect((await browse({ sort })).items).toMatchObject([
+    expect((await getBrowsePage({ sort })).items).toMatchObject([
       { standing: { quoteCount: 2, lowestAmountCents: 21_000, rank: 2 } },
     ]);
   });
@@ -78,41 +78,41 @@ describe('GET /needs', () => {
     const olderId = await createNeed();
     const newerId = await createNeed(ARCHANES);
 
-    expect(await browseIds()).toEqual([newerId, olderId]);
+    expect(await listBrowsedIds()).toEqual([newerId, olderId]);
   });
 
   it('lists the nearest first on request', async () => {
     const nearerId = await createNeed();
     const fartherId = await createNeed(ARCHANES);
 
-    expect(await browseIds({ sort: 'nearest', limit: 1 })).toEqual([nearerId, fartherId]);
+    expect(await listBrowsedIds({ sort: 'nearest', limit: 1 })).toEqual([nearerId, fartherId]);
   });
 
   it('filters by category', async () => {
     const needId = await createNeed({ category: 'home' });
     await createNeed({ category: 'technical' });
 
-    expect(await browseIds({ category: 'home' })).toEqual([needId]);
+    expect(await listBrowsedIds({ category: 'home' })).toEqual([needId]);
   });
 
   it('lists nothing for a category that the provider does not serve', async () => {
     await createNeed({ category: 'education' });
 
-    expect(await browseIds({ category: 'education' })).toEqual([]);
+    expect(await listBrowsedIds({ category: 'education' })).toEqual([]);
   });
 
   it("searches around the device's point", async () => {
     await createNeed();
     const id = await createNeed(CHANIA);
 
-    expect(await browse(CHANIA)).toMatchObject({
+    expect(await getBrowsePage(CHANIA)).toMatchObject({
       items: [{ id }],
       area: { source: 'device', regionName: 'Χανιά' },
     });
   });
 
   it('falls back to the saved base when the device is outside Greece', async () => {
-    const { area } = await browse({ lat: 51.5, lng: -0.12 });
+    const { area } = await getBrowsePage({ lat: 51.5, lng: -0.12 });
 
     expect(area).toMatchObject({ source: 'base', regionName: 'Ηράκλειο', radiusKm: 30 });
   });
@@ -120,7 +120,7 @@ describe('GET /needs', () => {
   it('gives the rounded point, not the exact one', async () => {
     await createNeed();
 
-    const [need] = (await browse()).items;
+    const [need] = (await getBrowsePage()).items;
 
     expect(need.lat).not.toBe(needInput.lat);
     expect(need.lat).toBeCloseTo(needInput.lat, 1);
@@ -129,34 +129,34 @@ describe('GET /needs', () => {
   it("leaves out the provider's own needs", async () => {
     await createOpenNeed(server, { client: provider });
 
-    expect(await browseIds()).toEqual([]);
+    expect(await listBrowsedIds()).toEqual([]);
   });
 
   it('leaves out the needs of a client who blocked the provider', async () => {
     const { client } = await createOpenNeed(server);
     await client.put(`/me/blocks/${provider.id}`);
 
-    expect(await browseIds()).toEqual([]);
+    expect(await listBrowsedIds()).toEqual([]);
   });
 
   it('leaves out a hidden need', async () => {
     await createNeed();
     await server.database.updateTable('needs').set({ hiddenReason: 'Spam' }).execute();
 
-    expect(await browseIds()).toEqual([]);
+    expect(await listBrowsedIds()).toEqual([]);
   });
 
   it('leaves out an awarded need', async () => {
     await createAwardedNeed(server);
 
-    expect(await browseIds()).toEqual([]);
+    expect(await listBrowsedIds()).toEqual([]);
   });
 
   it('leaves out a need past its deadline before the expiry job has run', async () => {
     await createNeed({ deadlineDays: 1 });
     server.clock.advanceTime({ hours: 26 });
 
-    expect(await browseIds()).toEqual([]);
+    expect(await listBrowsedIds()).toEqual([]);
   });
 
   it('requires a provider profile', async () => {
@@ -182,7 +182,7 @@ describe('GET /needs?search', () => {
     const needId = await createNeed({ title });
     await createNeed({ title: 'Βάψιμο σαλονιού' });
 
-    expect(await browseIds({ search })).toEqual([needId]);
+    expect(await listBrowsedIds({ search })).toEqual([needId]);
   });
 
   it('rejects a NUL character', async () => {

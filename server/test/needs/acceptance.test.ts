@@ -5,11 +5,10 @@ import {
   createQuotedNeed,
   createQuoteInput,
   getNeedStatus,
-  submitQuote,
 } from '../support/need-factories.js';
 import { listNotificationKinds } from '../support/notification-factories.js';
 import { useTestServer } from '../support/test-server.js';
-import { createVerifiedProvider, type TestUser } from '../support/user-factories.js';
+import type { TestUser } from '../support/user-factories.js';
 
 const server = useTestServer();
 
@@ -21,12 +20,6 @@ function sendAcceptance(scenario: {
 }) {
   const { client, needId, quoteId, amountCents } = scenario;
   return client.post(`/needs/${needId}/accept`, { quoteId, expectedAmountCents: amountCents });
-}
-
-async function addQuote(needId: string, amountCents: number) {
-  const provider = await createVerifiedProvider(server);
-  const quoteId = await submitQuote(server, provider, needId, { amountCents });
-  return { provider, quoteId, amountCents };
 }
 
 describe('POST /needs/{id}/accept', () => {
@@ -45,7 +38,7 @@ describe('POST /needs/{id}/accept', () => {
 
   it('marks the other quotes lost', async () => {
     const scenario = await createQuotedNeed(server);
-    const { provider } = await addQuote(scenario.needId, 25_000);
+    const { provider } = await createCompetingQuote(server, scenario.needId, 25_000);
 
     await sendAcceptance(scenario);
 
@@ -54,7 +47,7 @@ describe('POST /needs/{id}/accept', () => {
 
   it('notifies the winner and the other providers', async () => {
     const scenario = await createQuotedNeed(server);
-    const { provider } = await addQuote(scenario.needId, 25_000);
+    const { provider } = await createCompetingQuote(server, scenario.needId, 25_000);
 
     await sendAcceptance(scenario);
 
@@ -120,7 +113,9 @@ describe('POST /needs/{id}/accept', () => {
   it('gives 20 simultaneous acceptances one winner', async () => {
     const { client, needId } = await createOpenNeed(server);
     const quotes = await Promise.all(
-      Array.from({ length: 20 }, (_, index) => addQuote(needId, 20_000 + index * 100)),
+      Array.from({ length: 20 }, (_, index) =>
+        createCompetingQuote(server, needId, 20_000 + index * 100),
+      ),
     );
 
     const responses = await Promise.all(

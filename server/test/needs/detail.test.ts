@@ -9,7 +9,6 @@ import {
   createQuotedNeed,
   needInput,
   postNeed,
-  submitQuote,
 } from '../support/need-factories.js';
 import { useTestServer } from '../support/test-server.js';
 import { createUser, createVerifiedProvider, type TestUser } from '../support/user-factories.js';
@@ -20,10 +19,6 @@ async function getNeed(user: TestUser, needId: string): Promise<NeedDetail> {
   return (await user.get(`/needs/${needId}`).expect(200)).body;
 }
 
-async function addQuote(needId: string, amountCents: number) {
-  return submitQuote(server, await createVerifiedProvider(server), needId, { amountCents });
-}
-
 async function updateNeed(needId: string, changes: Updateable<Needs>) {
   await server.database.updateTable('needs').set(changes).where('id', '=', needId).execute();
 }
@@ -31,8 +26,8 @@ async function updateNeed(needId: string, changes: Updateable<Needs>) {
 describe('GET /needs/{id} for the client', () => {
   it('lists boosted quotes first, then by price, and labels the cheapest', async () => {
     const { client, needId } = await createQuotedNeed(server, { amountCents: 28_000 });
-    await addQuote(needId, 21_000);
-    const boostedQuoteId = await addQuote(needId, 24_500);
+    await createCompetingQuote(server, needId, 21_000);
+    const { quoteId: boostedQuoteId } = await createCompetingQuote(server, needId, 24_500);
     await server.database
       .updateTable('quotes')
       .set({ boosted: true })

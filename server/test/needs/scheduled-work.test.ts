@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { enqueueJob } from '../../src/jobs/job.js';
 import { autoCompleteNeedJob, expireNeedJob } from '../../src/modules/needs/jobs.js';
+import { runJobsAfter } from '../support/jobs.js';
 import {
   createAwardedNeed,
   createDoneNeed,
@@ -13,16 +14,11 @@ import { useTestServer } from '../support/test-server.js';
 
 const server = useTestServer();
 
-async function runJobsAfter(hours: number) {
-  server.clock.advanceTime({ hours });
-  await server.runDueJobs();
-}
-
 describe('expiry', () => {
   it('expires an open need at its deadline', async () => {
     const { needId } = await createOpenNeed(server);
 
-    await runJobsAfter(74);
+    await runJobsAfter(server, { hours: 74 });
 
     expect(await getNeedStatus(server, needId)).toBe('expired');
   });
@@ -39,7 +35,7 @@ describe('expiry', () => {
   it('leaves an awarded need as it is', async () => {
     const { needId } = await createAwardedNeed(server);
 
-    await runJobsAfter(74);
+    await runJobsAfter(server, { hours: 74 });
 
     expect(await getNeedStatus(server, needId)).toBe('awarded');
   });
@@ -67,7 +63,7 @@ describe('auto-completion', () => {
   it('completes a need seven days after the work was marked done', async () => {
     const { client, needId } = await createDoneNeed(server);
 
-    await runJobsAfter(7 * 24 + 2);
+    await runJobsAfter(server, { hours: 7 * 24 + 2 });
 
     const { body } = await client.get(`/needs/${needId}`);
     expect(body.events.at(-1)).toMatchObject({ status: 'completed', actorRole: 'system' });
@@ -77,7 +73,7 @@ describe('auto-completion', () => {
     const { needId } = await createDoneNeed(server);
     await enqueueJob(server.database, autoCompleteNeedJob, { needId });
 
-    await runJobsAfter(7 * 24 - 2);
+    await runJobsAfter(server, { hours: 7 * 24 - 2 });
 
     expect(await getNeedStatus(server, needId)).toBe('done_by_provider');
   });
@@ -85,7 +81,7 @@ describe('auto-completion', () => {
   it('notifies the client', async () => {
     const { client } = await createDoneNeed(server);
 
-    await runJobsAfter(7 * 24 + 2);
+    await runJobsAfter(server, { hours: 7 * 24 + 2 });
 
     expect(await listNotificationKinds(server, client)).toContain('auto_completed');
   });
@@ -93,7 +89,7 @@ describe('auto-completion', () => {
   it('charges nothing', async () => {
     const { client, needId } = await createDoneNeed(server);
 
-    await runJobsAfter(7 * 24 + 2);
+    await runJobsAfter(server, { hours: 7 * 24 + 2 });
 
     expect((await client.get(`/needs/${needId}`)).body.payment).toBeNull();
   });
@@ -101,7 +97,7 @@ describe('auto-completion', () => {
   it('leaves a disputed need as it is', async () => {
     const { needId } = await needFactories.disputed(server);
 
-    await runJobsAfter(7 * 24 + 2);
+    await runJobsAfter(server, { hours: 7 * 24 + 2 });
 
     expect(await getNeedStatus(server, needId)).toBe('disputed');
   });

@@ -1,10 +1,10 @@
 import { describe, expect, it } from 'vitest';
+import { runJobsAfter } from '../support/jobs.js';
 import { getNeedStatus } from '../support/need-factories.js';
 import {
   createAttemptedNeed,
   listChargeStatuses,
   listPaymentStatuses,
-  runJobsAfter,
 } from '../support/payment-factories.js';
 import { useTestServer } from '../support/test-server.js';
 

@@ -1,16 +1,16 @@
 import { describe, expect, it } from 'vitest';
+import { runJobsAfter } from '../support/jobs.js';
 import { createCompletedNeed, createDoneNeed, createPaidNeed } from '../support/need-factories.js';
-import { listNotificationKinds } from '../support/notification-factories.js';
-import { listChargeStatuses, runJobsAfter } from '../support/payment-factories.js';
+import { countNotifications } from '../support/notification-factories.js';
+import { listChargeStatuses } from '../support/payment-factories.js';
 import { useTestServer } from '../support/test-server.js';
 import { openDispute, resolveDisputeAsAgent } from '../support/trust-factories.js';
 import type { TestUser } from '../support/user-factories.js';
 
 const server = useTestServer();
 
-async function countReminders(client: TestUser) {
-  const kinds = await listNotificationKinds(server, client);
-  return kinds.filter((kind) => kind === 'payment_reminder').length;
+function countReminders(user: TestUser) {
+  return countNotifications(server, user, 'payment_reminder');
 }
 
 describe('payment reminders', () => {

@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
+import { runJobsAfter } from '../support/jobs.js';
 import { createCompletedNeed, createQuotedNeed } from '../support/need-factories.js';
 import { listNotificationKinds } from '../support/notification-factories.js';
-import { listPaymentStatuses, runJobsAfter } from '../support/payment-factories.js';
+import { listPaymentStatuses } from '../support/payment-factories.js';
 import { useTestServer } from '../support/test-server.js';
 
 const server = useTestServer({

@@ -56,7 +56,7 @@ export async function createRelease() {
   };
 }
 
-export function createEnvironment(release: Release, overrides: NodeJS.ProcessEnv) {
+function createEnvironment(release: Release, overrides: NodeJS.ProcessEnv) {
   return {
     ...process.env,
     ...devEnvironment,

@@ -7,7 +7,7 @@ import {
   createQuotedNeed,
   submitQuote,
 } from '../support/need-factories.js';
-import { addCompetingQuote } from '../support/quote-factories.js';
+import { createCompetingQuote } from '../support/quote-factories.js';
 import { useTestServer } from '../support/test-server.js';
 import { createVerifiedProvider, type TestUser } from '../support/user-factories.js';
 
@@ -56,8 +56,8 @@ describe('GET /me/quotes', () => {
 
   it('asks for action on an outbid quote and gives its rank', async () => {
     const { provider, needId } = await createQuotedNeed(server, { amountCents: 24_500 });
-    await addCompetingQuote(server, needId, 21_000);
-    await addCompetingQuote(server, needId, 28_000);
+    await createCompetingQuote(server, needId, 21_000);
+    await createCompetingQuote(server, needId, 28_000);
 
     expect(await listQuotes(provider)).toMatchObject([
       { group: 'action_required', standing: { quoteCount: 3, lowestAmountCents: 21_000, rank: 2 } },
@@ -66,14 +66,14 @@ describe('GET /me/quotes', () => {
 
   it('gives equal amounts the same rank', async () => {
     const { needId } = await createQuotedNeed(server, { amountCents: 21_000 });
-    const { provider } = await addCompetingQuote(server, needId, 21_000);
+    const { provider } = await createCompetingQuote(server, needId, 21_000);
 
     expect(await listQuotes(provider)).toMatchObject([{ standing: { rank: 1 } }]);
   });
 
   it('gives a lost quote its rank and its difference from the accepted amount', async () => {
     const { client, needId, quoteId } = await createQuotedNeed(server, { amountCents: 21_000 });
-    const { provider } = await addCompetingQuote(server, needId, 24_500);
+    const { provider } = await createCompetingQuote(server, needId, 24_500);
     await client.post(`/needs/${needId}/accept`, { quoteId, expectedAmountCents: 21_000 });
 
     expect(await listQuotes(provider)).toMatchObject([

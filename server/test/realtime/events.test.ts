@@ -2,16 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { packEvents } from '../../src/events/payloads.js';
 import { createThread } from '../support/chat-factories.js';
-import { createOpenNeed, createQuotedNeed, submitQuote } from '../support/need-factories.js';
+import { createOpenNeed, createQuotedNeed } from '../support/need-factories.js';
 import { useTestServer } from '../support/test-server.js';
 import { connectSocket } from '../support/test-socket.js';
 import { createUser, createVerifiedProvider } from '../support/user-factories.js';
 
 const server = useTestServer();
-
-async function submitCompetingQuote(needId: string) {
-  await submitQuote(server, await createVerifiedProvider(server), needId, { amountCents: 9000 });
-}
 
 async function dropEventBusConnection() {
   await server.pool.query(`select pg_terminate_backend(pid) from pg_stat_activity
@@ -23,7 +19,7 @@ describe('need.changed', () => {
     const scenario = await createQuotedNeed(server);
     const socket = await connectSocket(server.port, scenario[role].token);
 
-    await submitCompetingQuote(scenario.needId);
+    await createCompetingQuote(server, scenario.needId, 9000);
 
     expect(await socket.waitForFrame('need.changed')).toEqual({ needId: scenario.needId });
   });
@@ -34,7 +30,7 @@ describe('need.changed', () => {
     socket.send('needs.watch', { needIds: [needId] });
     await socket.waitUntilIdle();
 
-    await submitCompetingQuote(needId);
+    await createCompetingQuote(server, needId, 9000);
 
     expect(await socket.waitForFrame('need.changed')).toEqual({ needId });
   });
@@ -47,8 +43,8 @@ describe('need.changed', () => {
     socket.send('needs.watch', { needIds: [laterNeedId] });
     await socket.waitUntilIdle();
 
-    await submitCompetingQuote(needId);
-    await submitCompetingQuote(laterNeedId);
+    await createCompetingQuote(server, needId, 9000);
+    await createCompetingQuote(server, laterNeedId, 9000);
 
     expect(await socket.waitForFrame('need.changed')).toEqual({ needId: laterNeedId });
   });

@@ -1,5 +1,6 @@
+import type { NotificationKind } from '../../src/database/generated/schema.js';
 import { runInTransaction } from '../../src/database/unit-of-work.js';
-import { type NotificationContent, notifyUsers } from '../../src/modules/notifications/notify.js';
+import { notifyUsers, type NotificationContent } from '../../src/modules/notifications/notify.js';
 import type { TestServer } from './test-server.js';
 import type { TestUser } from './user-factories.js';
 
@@ -31,4 +32,13 @@ export function listNotificationNotes(server: TestServer, user: TestUser) {
     .where('userId', '=', user.id)
     .where('note', 'is not', null)
     .execute();
+}
+
+export async function countNotifications(
+  server: TestServer,
+  user: TestUser,
+  kind: NotificationKind,
+) {
+  const kinds = await listNotificationKinds(server, user);
+  return kinds.filter((storedKind) => storedKind === kind).length;
 }

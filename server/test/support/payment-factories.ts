@@ -1,4 +1,3 @@
-import type { Duration } from 'date-fns';
 import type { PaymentBehavior } from './fake-payment-gateway.js';
 import { createCompletedNeed } from './need-factories.js';
 import type { TestServer } from './test-server.js';
@@ -24,9 +23,4 @@ export async function listPaymentStatuses(server: TestServer, needId: string) {
 
 export function listChargeStatuses(server: TestServer) {
   return server.paymentGateway.charges.map((charge) => charge.status);
-}
-
-export async function runJobsAfter(server: TestServer, duration: Duration) {
-  server.clock.advanceTime(duration);
-  await server.runDueJobs();
 }

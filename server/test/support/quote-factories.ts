@@ -3,7 +3,11 @@ import type { TestServer } from './test-server.js';
 import { createVerifiedProvider } from './user-factories.js';
 
 /** Adds a new provider's quote to a need. */
-export async function addCompetingQuote(server: TestServer, needId: string, amountCents: number) {
+export async function createCompetingQuote(
+  server: TestServer,
+  needId: string,
+  amountCents: number,
+) {
   const provider = await createVerifiedProvider(server, {}, { displayName: 'Γιώργος Σφακιανάκης' });
   const message = 'Τιμή με τα υλικά.';
   const quoteId = await submitQuote(server, provider, needId, { amountCents, message });

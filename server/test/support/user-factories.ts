@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { JWTPayload } from 'jose';
 import type { Insertable } from 'kysely';
 import { HERAKLION } from '../../dev/accounts.js';
 import type { ProviderProfiles, Users } from '../../src/database/generated/schema.js';
@@ -59,4 +60,9 @@ export async function createVerifiedProvider(
     })
     .execute();
   return provider;
+}
+
+export async function signIn(server: TestServer, subject: string, claims?: JWTPayload) {
+  const idToken = await server.signIdToken(subject, claims);
+  return server.anonymous.post('/auth/google', { idToken });
 }

@@ -4,7 +4,7 @@ import { runInTransaction } from '../../src/database/unit-of-work.js';
 import { getReminderInterval } from '../../src/modules/visits/rules.js';
 import { remindOfVisit } from '../../src/modules/visits/service.js';
 import { createAwardedNeed, createDoneNeed } from '../support/need-factories.js';
-import { listNotificationKinds } from '../support/notification-factories.js';
+import { countNotifications, listNotificationKinds } from '../support/notification-factories.js';
 import { useTestServer } from '../support/test-server.js';
 import { createUser, type TestUser } from '../support/user-factories.js';
 
@@ -44,9 +44,8 @@ async function runJobsAt(time: Date) {
   await server.runDueJobs();
 }
 
-async function countReminders(user: TestUser) {
-  const kinds = await listNotificationKinds(server, user);
-  return kinds.filter((kind) => kind === 'visit_reminder').length;
+function countReminders(user: TestUser) {
+  return countNotifications(server, user, 'visit_reminder');
 }
 
 describe('PUT /needs/{id}/visit', () => {

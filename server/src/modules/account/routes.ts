@@ -1,7 +1,7 @@
 import { defineRoute, type Route } from '../../http/route.js';
 import { renderDeletionPage } from './deletion-page.js';
-import { getDeletionStatus, requestDeletion } from './deletion.js';
-import { exportUserData } from './export.js';
+import { getDeletionStatus, requestDeletion } from './deletion-service.js';
+import { exportUserData } from './export-service.js';
 import { dataExportSchema, deletionStatusSchema } from './schemas.js';
 
 export const accountRoutes: Route[] = [

@@ -1,5 +1,5 @@
 import { defineTask, type Task } from '../../jobs/job.js';
-import { advanceDeletion } from './deletion.js';
+import { advanceDeletion } from './deletion-progress.js';
 import { advanceDeletionJob } from './jobs.js';
 
 export const accountTasks: Task[] = [defineTask(advanceDeletionJob, advanceDeletion)];

@@ -49,7 +49,7 @@ export const disputeCaseSchema = caseSchema
       addressText: z.string().nullable(),
       budgetCents: z.int(),
       status: needStatusSchema,
-      statusBeforeDispute: needStatusSchema.nullable(),
+      statusBeforeDispute: needStatusSchema.or(z.null()),
       photos: z.array(z.uuid()),
     }),
     quote: z.object({ amountCents: z.int(), message: z.string(), startDate: z.iso.date() }),

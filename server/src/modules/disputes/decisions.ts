@@ -5,8 +5,9 @@ import { getPartyIds } from '../needs/parties.js';
 import { transitionNeed, type Actor } from '../needs/transitions.js';
 import { collectPaymentJob, refundPaymentJob } from '../payments/jobs.js';
 import { schedulePaymentReminders } from '../payments/settlement.js';
-import { requireImpartialAgent } from '../users/agent-rules.js';
-import { lockDispute, recordDisputeEvent, type LockedDispute } from './events.js';
+import { requireImpartialAgent } from '../users/rules.js';
+import { recordDisputeEvent } from './events.js';
+import { lockDispute, type LockedDispute } from './locks.js';
 import { isUnresolved } from './rules.js';
 
 export interface DisputeResolution {

@@ -1,20 +1,9 @@
 import type { DisputeEventKind, NotificationKind } from '../../database/generated/schema.js';
 import type { UnitOfWork } from '../../database/unit-of-work.js';
-import { lockOwningNeed } from '../needs/locks.js';
 import { getOtherPartyIds } from '../needs/parties.js';
-import type { NeedRow } from '../needs/transition-queries.js';
 import { notifyUsers } from '../notifications/notify.js';
-import {
-  findDispute,
-  insertDisputeEvent,
-  updateDisputeStatus,
-  type DisputeRow,
-} from './queries.js';
-
-export interface LockedDispute {
-  dispute: DisputeRow;
-  need: NeedRow;
-}
+import type { LockedDispute } from './locks.js';
+import { insertDisputeEvent, updateDisputeStatus } from './queries.js';
 
 interface EventInput {
   kind: DisputeEventKind;
@@ -31,18 +20,6 @@ const notificationKindByEventKind: Record<DisputeEventKind, NotificationKind> = 
   resolved_provider: 'dispute_resolved',
   closed: 'dispute_withdrawn',
 };
-
-export async function lockDispute(
-  { database }: UnitOfWork,
-  disputeId: string,
-): Promise<LockedDispute> {
-  const { need, row } = await lockOwningNeed(
-    database,
-    () => findDispute(database, disputeId),
-    `dispute ${disputeId}`,
-  );
-  return { need, dispute: row };
-}
 
 /** Adds a step to the timeline, sets the status that it implies and notifies the other parties. */
 export async function recordDisputeEvent(

@@ -8,7 +8,8 @@ import type { NeedRow } from '../needs/transition-queries.js';
 import { transitionNeed, type Actor } from '../needs/transitions.js';
 import { schedulePaymentReminders, settleNeed } from '../payments/settlement.js';
 import { requireOwnPhotos } from '../photos/service.js';
-import { lockDispute, recordDisputeEvent, type LockedDispute } from './events.js';
+import { recordDisputeEvent } from './events.js';
+import { lockDispute, type LockedDispute } from './locks.js';
 import { presentDispute } from './presentation.js';
 import {
   findPartyDispute,

@@ -1,6 +1,7 @@
 import type { PartyRole } from '../../database/generated/schema.js';
 import { canOpenDispute } from '../disputes/rules.js';
 import { isReviewEditable } from '../reviews/rules.js';
+import { isRestricted } from '../users/rules.js';
 import type { User } from '../users/schemas.js';
 import { canConfirmVisit, canProposeVisit } from '../visits/rules.js';
 import { getPartyRole } from './parties.js';
@@ -80,8 +81,8 @@ export function getAllowedActions(context: ActionContext): NeedAction[] {
     ...(partyRole === 'client' ? getClientPermissions(context) : getProviderPermissions(context)),
     ...(partyRole && getPartyPermissions(context, partyRole)),
   };
-  const isRestricted = viewer.suspensionReason !== null || viewer.deletionRequestedAt !== null;
+
   return (Object.keys(permissions) as NeedAction[]).filter(
-    (action) => permissions[action] && (!isRestricted || finishingActions.includes(action)),
+    (action) => permissions[action] && (!isRestricted(viewer) || finishingActions.includes(action)),
   );
 }

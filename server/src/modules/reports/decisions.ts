@@ -8,8 +8,8 @@ import type { Actor } from '../needs/transitions.js';
 import { notifyUsers } from '../notifications/notify.js';
 import { findReview } from '../reviews/queries.js';
 import { hideReview } from '../reviews/service.js';
-import { requireImpartialAgent } from '../users/agent-rules.js';
 import { updateUser } from '../users/queries.js';
+import { requireImpartialAgent } from '../users/rules.js';
 import { findReport, lockOpenReports, updateReports, type ReportRow } from './queries.js';
 import { clearProviderBio, hideMessage } from './target-queries.js';
 

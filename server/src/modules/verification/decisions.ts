@@ -2,7 +2,7 @@ import type { UnitOfWork } from '../../database/unit-of-work.js';
 import { ProblemError, requireFound } from '../../http/problem.js';
 import { notifyUsers } from '../notifications/notify.js';
 import { withdrawActiveQuotes } from '../quotes/withdrawal.js';
-import { requireImpartialAgent } from '../users/agent-rules.js';
+import { requireImpartialAgent } from '../users/rules.js';
 import { lockVerification, updateVerification, updateVerificationStatus } from './queries.js';
 
 const decisionRules = {

@@ -1,4 +1,12 @@
 import { ProblemError } from '../../http/problem.js';
+import type { User } from './schemas.js';
+
+/** A restricted user can only finish awarded needs, dispute and request deletion. */
+export function isRestricted(
+  user: Pick<User, 'suspensionReason' | 'deletionRequestedAt'>,
+): boolean {
+  return user.suspensionReason !== null || user.deletionRequestedAt !== null;
+}
 
 /** An agent cannot decide a case in which they are a party. */
 export function requireImpartialAgent(agentId: string, partyIds: (string | null)[]): void {
