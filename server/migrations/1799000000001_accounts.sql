@@ -53,9 +53,18 @@ create table provider_profiles (
 create table photos (
   id uuid primary key,
   owner_id uuid not null references users,
+  -- The clean-up job has found the photo attached, and skips it until it is detached.
+  is_attachment_checked boolean not null default false,
   created_at timestamptz not null
 );
 create index on photos (owner_id);
+create index photos_unchecked on photos (created_at) where not is_attachment_checked;
+
+create function reset_attachment_check() returns trigger language plpgsql as $$
+begin
+  update photos set is_attachment_checked = false where id = old.photo_id and is_attachment_checked;
+  return null;
+end $$;
 
 create table idempotent_responses (
   user_id uuid not null references users,

@@ -48,6 +48,8 @@ create table need_photos (
   primary key (need_id, photo_id)
 );
 create index on need_photos (photo_id);
+create trigger reset_attachment_check after delete on need_photos
+  for each row execute function reset_attachment_check();
 
 create table need_events (
   id integer primary key generated always as identity,

@@ -1,3 +1,4 @@
+create extension if not exists btree_gin;
 create extension if not exists cube;
 create extension if not exists pg_trgm;
 
@@ -7,14 +8,12 @@ create function to_earth_point(lat double precision, lng double precision) retur
   language sql immutable parallel safe
   return cube(array[6371 * cosd(lat) * cosd(lng), 6371 * cosd(lat) * sind(lng), 6371 * sind(lat)]);
 
--- Browse by newest reads the first index in a dense area and the second in a sparse one.
+-- Browse by newest skips the needs outside its area without reading the table.
 create index needs_open_by_newest
-  on needs (created_at desc, id desc, category, rounded_lat, rounded_lng) where status = 'open';
-create index needs_open_by_coordinates on needs (rounded_lat, rounded_lng, category)
-  where status = 'open';
+  on needs (created_at desc, id desc, rounded_lat, rounded_lng) where status = 'open';
 create index needs_open_by_nearest on needs using gist (to_earth_point(rounded_lat, rounded_lng))
   where status = 'open';
-create index needs_open_by_title on needs using gin (search_title gin_trgm_ops)
+create index needs_open_by_title on needs using gin (category, search_title gin_trgm_ops)
   where status = 'open';
 
 create index provider_profiles_by_service_area on provider_profiles

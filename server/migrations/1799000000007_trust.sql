@@ -46,6 +46,8 @@ create table disputes (
 create unique index disputes_one_unresolved_per_need on disputes (need_id)
   where status in ('open', 'in_review');
 create index on disputes (status, created_at, id);
+create index disputes_unresolved_queue on disputes (created_at, id)
+  where status in ('open', 'in_review');
 create index on disputes (opened_by);
 
 -- The text is the description, a reply or the resolution note, by kind.
@@ -98,6 +100,8 @@ create table report_photos (
   primary key (report_id, photo_id)
 );
 create index on report_photos (photo_id);
+create trigger reset_attachment_check after delete on report_photos
+  for each row execute function reset_attachment_check();
 
 create table blocks (
   blocker_id uuid not null references users,

@@ -1,5 +1,5 @@
 import type { Request, Response } from 'express';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { runInTransaction, type UnitOfWork } from '../database/unit-of-work.js';
 import type { Dependencies } from '../dependencies.js';
 import { type Access, authorizeRequest, type UserByAccess } from './access.js';
@@ -64,8 +64,10 @@ async function readInput<
   } as RouteInput<RouteAccess, Params, Query, Body>;
 }
 
-function serializeResult(contract: RouteContract, result: unknown): string | null {
-  return contract.response ? JSON.stringify(contract.response.parse(result)) : null;
+function createSerializer({ response }: RouteContract): (result: unknown) => string | null {
+  if (!response) return () => null;
+  const compiledSchema = z.compile(response);
+  return (result) => JSON.stringify(compiledSchema.parse(result));
 }
 
 function sendResult(contract: RouteContract, response: Response, json: string | null): void {
@@ -91,6 +93,7 @@ export function defineRoute<
     input: RouteInput<RouteAccess, Params, Query, Body> & { request: Request; response: Response },
   ) => HandlerResult<NoInfer<Result>>,
 ): Route {
+  const serializeResult = createSerializer(contract);
   return {
     ...contract,
     acceptsIdempotencyKey: false,
@@ -98,7 +101,7 @@ export function defineRoute<
       const input = await readInput(contract, dependencies, request);
       const result = await handler(dependencies, { ...input, request, response });
       if (contract.responseMediaType) return;
-      sendResult(contract, response, serializeResult(contract, result));
+      sendResult(contract, response, serializeResult(result));
     },
   };
 }
@@ -120,6 +123,7 @@ export function defineTransactionalRoute<
     input: RouteInput<RouteAccess, Params, Query, Body>,
   ) => HandlerResult<NoInfer<Result>>,
 ): Route {
+  const serializeResult = createSerializer(contract);
   const acceptsIdempotencyKey = contract.status === 201;
   return {
     ...contract,
@@ -128,7 +132,7 @@ export function defineTransactionalRoute<
       const input = await readInput(contract, dependencies, request);
       const json = await runInTransaction(dependencies, (unitOfWork) => {
         const runHandler = async (): Promise<string | null> =>
-          serializeResult(contract, await handler(unitOfWork, input));
+          serializeResult(await handler(unitOfWork, input));
         return acceptsIdempotencyKey
           ? runIdempotently(unitOfWork, input.user.id, request, runHandler)
           : runHandler();

@@ -50,6 +50,18 @@ describe('the clean-up job', () => {
     expect(await countPhotoFiles(photoId)).toBe(2);
   });
 
+  it('deletes a photo that was removed from its need after an earlier clean-up', async () => {
+    const client = await createUser(server);
+    const photoId = await uploadPhoto(client);
+    const needId = await postNeed(client, { photos: [photoId], deadlineDays: 14 });
+    await cleanUpAfter(8);
+    await client.put(`/needs/${needId}`, needInput).expect(200);
+
+    await cleanUpAfter(1);
+
+    expect(await countPhotoFiles(photoId)).toBe(0);
+  });
+
   it('deletes expired tokens', async () => {
     await createUser(server);
 

@@ -1,6 +1,7 @@
 import type { Insertable, Selectable } from 'kysely';
 import type { Database } from '../../database/database.js';
 import type { AuthTokens, TokenAudience, Users } from '../../database/generated/schema.js';
+import { prepareQuery } from '../../database/prepared-query.js';
 
 const signedInUserColumns = [
   'users.id',
@@ -20,20 +21,27 @@ export type SignedInUser = Omit<
   'authSubject' | 'clientRatingSum' | 'clientRatingCount' | 'erasedAt'
 > & { authTokenId: string };
 
-export function findUserByToken(
-  database: Database,
-  tokenHash: Buffer,
-  audience: TokenAudience,
-  now: Date,
-): Promise<SignedInUser | undefined> {
-  return database
+const listUsersByToken = prepareQuery<
+  { tokenHash: Buffer; audience: TokenAudience; now: Date },
+  SignedInUser
+>((database, { tokenHash, audience, now }) =>
+  database
     .selectFrom('authTokens')
     .innerJoin('users', 'users.id', 'authTokens.userId')
     .select(signedInUserColumns)
     .where('tokenHash', '=', tokenHash)
     .where('audience', '=', audience)
-    .where('expiresAt', '>', now)
-    .executeTakeFirst();
+    .where('expiresAt', '>', now),
+);
+
+export async function findUserByToken(
+  database: Database,
+  tokenHash: Buffer,
+  audience: TokenAudience,
+  now: Date,
+): Promise<SignedInUser | undefined> {
+  const [user] = await listUsersByToken(database, { tokenHash, audience, now });
+  return user;
 }
 
 export function findOrCreateUser(

@@ -1,16 +1,18 @@
-import { type RawBuilder, sql, type SqlBool } from 'kysely';
+import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
+import { hideFromPlanner } from '../../database/prepared-query.js';
 
 export interface Coordinates {
   lat: number;
   lng: number;
 }
 
+type SqlCoordinates = Record<keyof Coordinates, number | Expression<number>>;
 type CoordinateColumns = [latColumn: string, lngColumn: string];
 
 // Slightly below the true 111.195, so that the bounding box always contains the circle.
 const KM_PER_DEGREE = 111;
 
-export function selectEarthPoint(point: Coordinates | CoordinateColumns): RawBuilder<unknown> {
+export function selectEarthPoint(point: SqlCoordinates | CoordinateColumns): RawBuilder<unknown> {
   return Array.isArray(point)
     ? sql`to_earth_point(${sql.ref(point[0])}, ${sql.ref(point[1])})`
     : sql`to_earth_point(${point.lat}, ${point.lng})`;
@@ -18,28 +20,25 @@ export function selectEarthPoint(point: Coordinates | CoordinateColumns): RawBui
 
 export function selectDistanceKm(
   columns: CoordinateColumns,
-  origin: Coordinates,
+  origin: SqlCoordinates,
 ): RawBuilder<number> {
-  return sql`(${selectEarthPoint(columns)} <-> ${selectEarthPoint(origin)})`;
+  return sql`(${selectEarthPoint(columns)} <-> ${hideFromPlanner(selectEarthPoint(origin), 'cube')})`;
 }
 
-/** A superset of the circle around `origin` that a B-tree index on `columns` can check. */
-function isInsideBoundingBox(
-  [latColumn, lngColumn]: CoordinateColumns,
-  { lat, lng }: Coordinates,
-  radiusKm: number,
-): RawBuilder<SqlBool> {
-  const latDelta = radiusKm / KM_PER_DEGREE;
-  const lngDelta = latDelta / Math.cos((lat * Math.PI) / 180);
-  return sql`(${sql.ref(latColumn)} between ${lat - latDelta} and ${lat + latDelta}
-    and ${sql.ref(lngColumn)} between ${lng - lngDelta} and ${lng + lngDelta})`;
+function isWithinDelta(column: string, center: unknown, delta: unknown): RawBuilder<SqlBool> {
+  return sql`${sql.ref(column)}
+    between ${hideFromPlanner(sql`${center} - ${delta}`, 'float')}
+    and ${hideFromPlanner(sql`${center} + ${delta}`, 'float')}`;
 }
 
+/** Checks a bounding box first, which a B-tree index on `columns` can do without the table. */
 export function isWithinRadius(
   columns: CoordinateColumns,
-  origin: Coordinates,
-  radiusKm: number,
+  origin: SqlCoordinates,
+  radiusKm: Expression<number>,
 ): RawBuilder<SqlBool> {
-  return sql`(${isInsideBoundingBox(columns, origin, radiusKm)}
+  const latDelta = sql`${radiusKm}::float / ${sql.lit(KM_PER_DEGREE)}`;
+  return sql`(${isWithinDelta(columns[0], origin.lat, latDelta)}
+    and ${isWithinDelta(columns[1], origin.lng, sql`${latDelta} / cosd(${origin.lat})`)}
     and ${selectDistanceKm(columns, origin)} <= ${radiusKm})`;
 }

@@ -1,17 +1,18 @@
-import { type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
-import { isAfterCursor, type TimeCursor } from '../../database/cursor.js';
+import { type Compilable, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 import type { Database } from '../../database/database.js';
 import type { Category, DB } from '../../database/generated/schema.js';
+import { hideFromPlanner, type Placeholders, prepareQuery } from '../../database/prepared-query.js';
 import { isBlockedBetween } from '../blocks/block-queries.js';
 import type { NeedRow } from '../needs/transition-queries.js';
 import { selectCoveringProviders } from '../providers/coverage-queries.js';
 import { selectStanding, type Standing } from '../quotes/standing-queries.js';
 import { type Coordinates, isWithinRadius, selectDistanceKm } from './distance-queries.js';
 
-export interface BrowseFilter {
+const MAX_RARE_MATCH_COUNT = 500;
+
+export interface BrowseFilter extends Coordinates {
   providerId: string;
   categories: Category[];
-  origin: Coordinates;
   radiusKm: number;
   searchPatterns: string[];
   now: Date;
@@ -34,76 +35,127 @@ const roundedPoint: [string, string] = ['roundedLat', 'roundedLng'];
 type MatchingNeed = Pick<NeedRow, (typeof cardColumns)[number]> & { distanceKm: number };
 export type BrowseRow = MatchingNeed & { standing: Standing };
 
+interface PageParameters extends BrowseFilter {
+  /** The page starts after the need with this `createdAt` or `distanceKm`, and this id. */
+  cursorValue: Date | number;
+  cursorId: string;
+  rowCount: number;
+}
+
+type PageQueryBuilder = (
+  database: Database,
+  matchingNeeds: SelectQueryBuilder<DB, 'needs', MatchingNeed>,
+  parameters: Placeholders<PageParameters>,
+) => Compilable<BrowseRow>;
+
 function selectMatchingNeeds(
   database: Database,
-  filter: BrowseFilter,
+  filter: Placeholders<BrowseFilter>,
 ): SelectQueryBuilder<DB, 'needs', MatchingNeed> {
-  const { providerId, categories, origin, searchPatterns, now } = filter;
+  const { providerId, categories, searchPatterns, now } = filter;
+  // The planner would guess that almost no need matches, and sort them all. It cannot see into
+  // coalesce, so it scans the index that is already in the list's order.
+  const isMatch = sql<SqlBool>`coalesce(
+    category = any(${categories}) and search_title like all(${searchPatterns}), false
+  )`;
   return database
     .selectFrom('needs')
     .select(cardColumns)
-    .select(selectDistanceKm(roundedPoint, origin).as('distanceKm'))
+    .select(selectDistanceKm(roundedPoint, filter).as('distanceKm'))
     .where('status', '=', sql.lit('open'))
-    .where('category', 'in', categories)
+    .where(isMatch)
     .where('deadline', '>', now)
     .where('hiddenReason', 'is', null)
     .where('clientId', '<>', providerId)
-    .where((eb) => eb.not(isBlockedBetween(providerId, eb.ref('needs.clientId'))))
-    .where((eb) => eb.and(searchPatterns.map((pattern) => eb('searchTitle', 'like', pattern))));
+    .where((eb) => eb.not(isBlockedBetween(providerId, eb.ref('needs.clientId'))));
 }
 
-export function listNewestNeeds(
+/** Returns undefined when there is no search, or when more than MAX_RARE_MATCH_COUNT needs match. */
+async function findRareMatchIds(
   database: Database,
-  filter: BrowseFilter,
-  cursor: TimeCursor | undefined,
-  rowCount: number,
-): Promise<BrowseRow[]> {
-  const page = selectMatchingNeeds(database, filter)
-    .where(isWithinRadius(roundedPoint, filter.origin, filter.radiusKm))
-    .where(isAfterCursor(['createdAt', 'id'], 'desc', cursor))
+  { categories, searchPatterns }: BrowseFilter,
+): Promise<string[] | undefined> {
+  if (searchPatterns.length === 0) return undefined;
+  const matches = database
+    .selectFrom('needs')
+    .select('id')
+    .where('status', '=', sql.lit('open'))
+    .where('category', 'in', categories)
+    .where((eb) => eb.and(searchPatterns.map((pattern) => eb('searchTitle', 'like', pattern))))
+    .limit(hideFromPlanner(sql.lit(MAX_RARE_MATCH_COUNT + 1), 'int'));
+  const { ids } = await database
+    .selectNoFrom(sql<string[]>`array(${matches})`.as('ids'))
+    .executeTakeFirstOrThrow();
+  return ids.length > MAX_RARE_MATCH_COUNT ? undefined : ids;
+}
+
+/**
+ * A page is read from an index in the list's order, which ends as soon as the page is full. For a
+ * rare search term it would read every open need, so those few needs are fetched by id instead.
+ */
+function preparePageQuery(
+  buildQuery: PageQueryBuilder,
+): (database: Database, parameters: PageParameters) => Promise<BrowseRow[]> {
+  const listByOrderedScan = prepareQuery<PageParameters, BrowseRow>((database, parameters) =>
+    buildQuery(database, selectMatchingNeeds(database, parameters), parameters),
+  );
+  const listByIds = prepareQuery<PageParameters & { ids: string[] }, BrowseRow>(
+    (database, parameters) => {
+      const hasListedId = sql<SqlBool>`id = any(${hideFromPlanner(parameters.ids, 'uuid[]')}::uuid[])`;
+      return buildQuery(
+        database,
+        selectMatchingNeeds(database, parameters).where(hasListedId),
+        parameters,
+      );
+    },
+  );
+  return async (database, parameters) => {
+    const ids = await findRareMatchIds(database, parameters);
+    return ids
+      ? listByIds(database, { ...parameters, ids })
+      : listByOrderedScan(database, parameters);
+  };
+}
+
+export const listNewestNeeds = preparePageQuery((database, matchingNeeds, parameters) => {
+  const page = matchingNeeds
+    .where(isWithinRadius(roundedPoint, parameters, parameters.radiusKm))
+    .where(
+      sql<SqlBool>`(created_at, id) < (${hideFromPlanner(parameters.cursorValue, 'timestamptz')}, ${parameters.cursorId})`,
+    )
     .orderBy('createdAt', 'desc')
     .orderBy('id', 'desc')
-    .limit(rowCount);
+    .limit(hideFromPlanner(parameters.rowCount, 'int'));
 
   return database
     .selectFrom(page.as('page'))
     .selectAll('page')
-    .select(selectStanding(sql.ref('page.id'), filter.providerId).as('standing'))
+    .select(selectStanding(sql.ref('page.id'), parameters.providerId).as('standing'))
     .orderBy('createdAt', 'desc')
-    .orderBy('id', 'desc')
-    .execute();
-}
+    .orderBy('id', 'desc');
+});
 
-export function listNearestNeeds(
-  database: Database,
-  filter: BrowseFilter,
-  cursor: { distanceKm: number; id: string } | undefined,
-  rowCount: number,
-): Promise<BrowseRow[]> {
-  const { origin, radiusKm, providerId } = filter;
-  const distanceKm = selectDistanceKm(roundedPoint, origin);
-  const isAfterDistanceCursor = cursor
-    ? sql<SqlBool>`(${distanceKm}, id) > (${cursor.distanceKm}, ${cursor.id})`
-    : sql.lit(true);
+export const listNearestNeeds = preparePageQuery((database, matchingNeeds, parameters) => {
+  const distanceKm = selectDistanceKm(roundedPoint, parameters);
+  const rowCount = hideFromPlanner(parameters.rowCount, 'int');
 
   // The index orders by distance alone. WITH TIES reads every need at the last distance, so that
   // the outer query can order equal distances by id. The radius is also checked outside, so that
   // the index scan ends after one page even where no need is in range.
-  const nearestNeeds = selectMatchingNeeds(database, filter)
-    .where(isAfterDistanceCursor)
+  const nearestNeeds = matchingNeeds
+    .where(sql<SqlBool>`(${distanceKm}, id) > (${parameters.cursorValue}, ${parameters.cursorId})`)
     .orderBy('distanceKm')
-    .modifyEnd(sql`fetch first ${sql.lit(rowCount)} rows with ties`);
+    .modifyEnd(sql`fetch first ${rowCount} rows with ties`);
 
   return database
     .selectFrom(nearestNeeds.as('nearest'))
     .selectAll('nearest')
-    .select(selectStanding(sql.ref('nearest.id'), providerId).as('standing'))
-    .where('distanceKm', '<=', radiusKm)
+    .select(selectStanding(sql.ref('nearest.id'), parameters.providerId).as('standing'))
+    .where('distanceKm', '<=', parameters.radiusKm)
     .orderBy('distanceKm')
     .orderBy('id')
-    .limit(rowCount)
-    .execute();
-}
+    .limit(rowCount);
+});
 
 /** The providers who would see `need` in Browse and have not been told about it yet. */
 export function selectProvidersToNotify(

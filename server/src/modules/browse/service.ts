@@ -27,6 +27,11 @@ import {
 } from './schemas.js';
 import { createSearchPatterns } from './search-text.js';
 
+// The first page starts from a position before every need, so all pages share one statement.
+const NIL_UUID = '00000000-0000-0000-0000-000000000000';
+const BEFORE_NEWEST = { time: new Date('9999-01-01'), id: NIL_UUID };
+const BEFORE_NEAREST = { distanceKm: -1, id: NIL_UUID };
+
 function getBrowseArea(
   profile: ProviderProfileRow,
   { lat, lng }: BrowseQuery,
@@ -50,14 +55,19 @@ async function listPage(
   { sort, cursor, limit }: BrowseQuery,
 ): Promise<Page<BrowseRow>> {
   if (filter.categories.length === 0) return { items: [], nextCursor: null };
+  const parameters = { ...filter, rowCount: limit + 1 };
   if (sort === 'nearest') {
-    const position = decodeCursor(distanceCursorSchema, cursor);
-    const rows = await listNearestNeeds(database, filter, position, limit + 1);
-    return createPage(rows, limit, ({ distanceKm, id }) => ({ distanceKm, id }));
+    const { distanceKm, id } = decodeCursor(distanceCursorSchema, cursor) ?? BEFORE_NEAREST;
+    const rows = await listNearestNeeds(database, {
+      ...parameters,
+      cursorValue: distanceKm,
+      cursorId: id,
+    });
+    return createPage(rows, limit, (row) => ({ distanceKm: row.distanceKm, id: row.id }));
   }
-  const position = decodeCursor(timeCursorSchema, cursor);
-  const rows = await listNewestNeeds(database, filter, position, limit + 1);
-  return createPage(rows, limit, ({ createdAt, id }) => ({ time: createdAt, id }));
+  const { time, id } = decodeCursor(timeCursorSchema, cursor) ?? BEFORE_NEWEST;
+  const rows = await listNewestNeeds(database, { ...parameters, cursorValue: time, cursorId: id });
+  return createPage(rows, limit, (row) => ({ time: row.createdAt, id: row.id }));
 }
 
 export async function browseNeeds(
@@ -74,7 +84,8 @@ export async function browseNeeds(
   const filter: BrowseFilter = {
     providerId: user.id,
     categories: profile.categories.filter((value) => !query.category || value === query.category),
-    origin: area,
+    lat: area.lat,
+    lng: area.lng,
     radiusKm: area.radiusKm,
     searchPatterns: createSearchPatterns(query.search ?? ''),
     now: clock.getTime(),
@@ -84,7 +95,14 @@ export async function browseNeeds(
     area,
     nextCursor,
     items: items.map((row) => ({
-      ...row,
+      id: row.id,
+      title: row.title,
+      category: row.category,
+      distanceKm: row.distanceKm,
+      budgetCents: row.budgetCents,
+      deadline: row.deadline,
+      createdAt: row.createdAt,
+      standing: row.standing,
       lat: row.roundedLat,
       lng: row.roundedLng,
       regionName: getRegionName(row, user.locale),

@@ -1,6 +1,7 @@
 import { type Selectable, sql } from 'kysely';
 import type { Database } from '../../database/database.js';
 import type { Messages } from '../../database/generated/schema.js';
+import { prepareQuery } from '../../database/prepared-query.js';
 import type { SendRefusal, ThreadKey } from './thread-queries.js';
 
 export type MessageRow = Selectable<Messages>;
@@ -21,15 +22,20 @@ type StoreResult =
     >)
   | { outcome: SendRefusal | 'not_found' };
 
-/** Checks, numbers and inserts a message in one round trip. The chat migration has the rules. */
-export async function storeMessage(database: Database, message: NewMessage): Promise<StoreResult> {
+const callStoreMessage = prepareQuery<NewMessage, StoreResult>((database, message) => {
   const { needId, providerId, senderId, clientMsgId, body, sentAt, pushAt } = message;
-  const { rows } = await sql<StoreResult>`
+  const query = sql<StoreResult>`
     select outcome, (message).id, (message).sequence, (message).recipient_id, (message).sent_at
     from store_message(
       ${needId}, ${providerId}, ${senderId}, ${clientMsgId}, ${body}, ${sentAt}, ${pushAt}
-    )`.execute(database);
-  return rows[0] as StoreResult;
+    )`;
+  return { compile: () => query.compile(database) };
+});
+
+/** Checks, numbers and inserts a message in one round trip. The chat migration has the rules. */
+export async function storeMessage(database: Database, message: NewMessage): Promise<StoreResult> {
+  const [result] = await callStoreMessage(database, message);
+  return result as StoreResult;
 }
 
 /** Newest first. */

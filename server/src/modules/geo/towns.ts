@@ -1,5 +1,5 @@
 import { readTable, splitList } from './data-files.js';
-import { getDistanceKm, type Point } from './distance.js';
+import { getDistanceKm, KM_PER_DEGREE, type Point } from './distance.js';
 
 export interface LocalizedName {
   el: string;
@@ -44,6 +44,8 @@ export function findNearestTown(point: Point): Town {
   let nearestTown: Town | undefined;
   let nearestDistanceKm = Infinity;
   for (const town of towns) {
+    // The difference in latitude alone rules out most towns, without trigonometry.
+    if (Math.abs(town.lat - point.lat) * KM_PER_DEGREE >= nearestDistanceKm) continue;
     const distanceKm = getDistanceKm(point, town);
     if (distanceKm < nearestDistanceKm) {
       nearestTown = town;

@@ -106,16 +106,22 @@ export async function deleteUnattachedPhotos(
     .selectFrom('photos')
     .select('id')
     .where('createdAt', '<', uploadedBefore)
-    .where(isUnattached)
+    .where((photo) => photo.not('isAttachmentChecked'))
     .forUpdate()
     .skipLocked()
     .execute();
+  const anyLockedId = sql<string>`any(${lockedRows.map((row) => row.id)})`;
   // A new statement also sees an attachment that committed just before its photo was locked.
   const rows = await database
     .deleteFrom('photos')
-    .where('id', '=', sql<string>`any(${lockedRows.map((row) => row.id)})`)
+    .where('id', '=', anyLockedId)
     .where(isUnattached)
     .returning('id')
+    .execute();
+  await database
+    .updateTable('photos')
+    .set({ isAttachmentChecked: true })
+    .where('id', '=', anyLockedId)
     .execute();
   return rows.map((row) => row.id);
 }

@@ -1,18 +1,25 @@
 import type { Insertable, Selectable } from 'kysely';
 import type { Database } from '../../database/database.js';
 import type { ProviderProfiles, VerificationStatus } from '../../database/generated/schema.js';
+import { prepareQuery } from '../../database/prepared-query.js';
 
 export type ProviderProfileRow = Selectable<ProviderProfiles>;
 
-export function findProviderProfile(
+const listProfilesByUser = prepareQuery<{ userId: string }, ProviderProfileRow>(
+  (database, { userId }) =>
+    database
+      .selectFrom('providerProfiles')
+      .select(['userId', 'categories', 'bio', 'baseLat', 'baseLng', 'radiusKm', 'verification'])
+      .select(['ratingSum', 'ratingCount', 'completedCount'])
+      .where('userId', '=', userId),
+);
+
+export async function findProviderProfile(
   database: Database,
   userId: string,
 ): Promise<ProviderProfileRow | undefined> {
-  return database
-    .selectFrom('providerProfiles')
-    .selectAll()
-    .where('userId', '=', userId)
-    .executeTakeFirst();
+  const [profile] = await listProfilesByUser(database, { userId });
+  return profile;
 }
 
 /** Holds the status until commit, so that a concurrent revocation sees the caller's new quote. */

@@ -11,7 +11,7 @@ export interface Standing {
 /** The figures of a need's quotes, as `providerId` may see them. Withdrawn quotes do not count. */
 export function selectStanding(
   needId: string | Expression<string>,
-  providerId: string,
+  providerId: string | Expression<string>,
 ): RawBuilder<Standing> {
   return sql`(
     select json_build_object(
