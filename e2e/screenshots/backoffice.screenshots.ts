@@ -121,6 +121,19 @@ test("an agent's own case", async ({ server, page, capturePage }) => {
   await capturePage('dispute-own');
 });
 
+test('a queue of 100 cases', async ({ server, page, texts, capturePage }) => {
+  const { needId } = await createReport(server);
+  for (let index = 1; index < 100; index++) {
+    const { api } = await server.createProvider();
+    await api.post('/reports', { body: { targetType: 'need', targetId: needId, reason: 'spam' } });
+  }
+  await openBackoffice(page, server, '/reports');
+  await page.getByRole('button', { name: texts.queue.loadMore }).scrollIntoViewIfNeeded();
+  await capturePage('queue-long');
+  await page.getByRole('row').nth(1).click();
+  await capturePage('report-repeated');
+});
+
 test('states', async ({ server, page, texts, capturePage, openLink }) => {
   await openBackoffice(page, server, '/unknown');
   await capturePage('not-found');
