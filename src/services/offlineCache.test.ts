@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { QueryClient } from '@tanstack/react-query';
 
 import { getAccountStorageKey } from './accountStorage';
+import { ApiError } from './apiError';
 import { createOfflineCache, maxCacheLength } from './offlineCache';
 import { createQueryClient } from './queryClient';
 
@@ -53,6 +54,18 @@ it('keeps the data of a query whose refetch failed', async () => {
     data: 'cached',
     status: 'success',
   });
+});
+
+it('omits a resource that the server reports as gone', async () => {
+  await saveQueries(async (client) => {
+    client.setQueryData(queryKey, 'cached');
+    await client.prefetchQuery({
+      queryKey,
+      queryFn: () => Promise.reject(new ApiError({ code: 'not_found', status: 404 })),
+      staleTime: 0,
+    });
+  });
+  expect((await restoreQueries()).getQueryData(queryKey)).toBeUndefined();
 });
 
 it('keeps only the first page of a list', async () => {

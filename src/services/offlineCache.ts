@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { DehydratedState, InfiniteData, QueryClient } from '@tanstack/react-query';
+import type { DehydratedState, InfiniteData, Query, QueryClient } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
@@ -9,6 +9,7 @@ import {
 import Constants from 'expo-constants';
 
 import { getAccountStorageKey } from './accountStorage';
+import { hasErrorCode } from './apiError';
 
 type StoredQuery = DehydratedState['queries'][number];
 
@@ -25,6 +26,15 @@ export const maxCacheLength = 800_000;
 
 function isPagedData(data: unknown): data is InfiniteData<unknown> {
   return typeof data === 'object' && data !== null && 'pages' in data && 'pageParams' in data;
+}
+
+/** Data survives a failed refetch, unless the failure says that the resource is gone. */
+function shouldStoreQuery({ state, meta }: Query): boolean {
+  return (
+    state.data !== undefined &&
+    meta?.isPersisted !== false &&
+    !hasErrorCode(state.error, 'not_found')
+  );
 }
 
 /** Keeps the first page, drops a failed refetch's error, and marks the data for refetching. */
@@ -81,10 +91,7 @@ export function createOfflineCache(queryClient: QueryClient, userId: string): Of
       isSaving = true;
       const unsubscribe = persistQueryClientSubscribe({
         ...options,
-        dehydrateOptions: {
-          shouldDehydrateQuery: (query) =>
-            query.state.data !== undefined && query.meta?.isPersisted !== false,
-        },
+        dehydrateOptions: { shouldDehydrateQuery: shouldStoreQuery },
       });
       return () => {
         isSaving = false;
