@@ -1,11 +1,10 @@
-import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
 import * as SplashScreen from 'expo-splash-screen';
 import { Linking } from 'react-native';
 
 import { createUser } from '../test/factories';
 import { createFakeApi, type FakeApi } from '../test/fakeApi';
-import { pressButton } from '../test/pressButton';
 import { createChatServer } from '../test/renderLiveScreen';
 import { prepareDevice, testApiUrl, type RenderOptions } from '../test/renderScreen';
 import { App } from './App';
@@ -100,7 +99,10 @@ describe('links', () => {
   }
 
   async function signIn(): Promise<void> {
-    await pressButton(/Google/);
+    fireEvent.press(await screen.findByRole('button', { name: /Google/ }));
+    await waitFor(() =>
+      expect(screen.queryByRole('button', { name: /Google/ })).not.toBeOnTheScreen(),
+    );
   }
 
   afterEach(() => jest.mocked(getLinkingURL).mockReturnValue(null));

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useQuery } from '@tanstack/react-query';
-import { render, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { Text } from 'react-native';
 
@@ -87,7 +87,7 @@ it("shows nothing of one user's cache to the next", async () => {
   fetchList.mockReturnValue(new Promise(() => undefined));
 
   await pressButton('Sign out');
-  await pressButton('Sign in');
+  fireEvent.press(await screen.findByRole('button', { name: 'Sign in' }));
 
   await screen.findByText('Nikos Pappas');
   expect(screen.getByText('No list')).toBeOnTheScreen();
