@@ -3,11 +3,13 @@ import './browser.css';
 import { createNativeConnectivity } from '../src/adapters/connectivity';
 import { nativeLocation } from '../src/adapters/location';
 import { nativePhotoSource } from '../src/adapters/photos';
+import type { PushPermission } from '../src/adapters/push';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { BrowserMap } from './BrowserMap';
 import { defaultApiPort, type DevEnvironment } from './devEnvironment';
 
 const tokenKey = 'timio.token';
+const pushPermissionKey = 'timio.pushPermission';
 const apiPortKey = 'timio.apiPort';
 
 /** Reads ?apiPort= and keeps it for this tab, because navigation rewrites the URL. */
@@ -51,7 +53,9 @@ export const environment: DevEnvironment = {
     haptics: { notifySuccess: doNothing, notifyError: doNothing, notifySelection: doNothing },
     Map: BrowserMap,
     push: {
-      getPermission: async () => 'unavailable',
+      // A browser has no pushes. A stored value previews the screens of another permission.
+      getPermission: async () =>
+        (localStorage.getItem(pushPermissionKey) as PushPermission | null) ?? 'unavailable',
       requestPermission: async () => 'unavailable',
       getToken: async () => null,
       subscribeToTaps: () => doNothing,

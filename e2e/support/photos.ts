@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import type { Account } from './server';
 
 /** A drawn water heater on a tiled wall. `hue` tells photos apart. */
-export function createPhoto(hue = 200): Promise<Buffer> {
+function createPhoto(hue = 200): Promise<Buffer> {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="800" height="600">
     <pattern id="tile" width="100" height="100" patternUnits="userSpaceOnUse">
       <rect width="100" height="100" fill="hsl(${hue},35%,78%)" stroke="white" stroke-width="4"/>

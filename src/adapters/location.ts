@@ -1,6 +1,6 @@
 import * as Location from 'expo-location';
 
-/** blocked: denied for good, so only the system settings can grant it. */
+/** blocked: denied permanently, so only the system settings can grant it. */
 export type LocationPermission = 'granted' | 'undetermined' | 'denied' | 'blocked';
 
 export type PositionResult =

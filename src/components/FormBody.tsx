@@ -3,7 +3,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { ScreenLayoutContext, useBodyStyle } from './screenLayout';
 
-/** Room under the caret for the field's border and its error message. */
+/** Space below the caret for the field's border and its error message. */
 const FIELD_CLEARANCE = 56;
 
 export function FormBody({ children }: { children: ReactNode }): ReactElement {

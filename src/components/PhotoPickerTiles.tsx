@@ -4,11 +4,11 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import type { PendingPhoto } from '../hooks/usePhotoUploads';
-import { useThemeColors } from '../theme/useTheme';
 import { Icon } from './Icon';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 
 interface RemovableTileProps {
@@ -46,7 +46,6 @@ interface UploadStatusProps {
 
 export function UploadStatus({ photo, number, onRetry }: UploadStatusProps): ReactElement {
   const { t } = useTranslation('photos');
-  const colors = useThemeColors();
   const percent = Math.round(photo.progress * 100);
 
   return (
@@ -62,7 +61,7 @@ export function UploadStatus({ photo, number, onRetry }: UploadStatusProps): Rea
           aria-valuenow={percent}
           className="flex-1 justify-end gap-2.5 bg-scrim p-2"
         >
-          <ActivityIndicator color={colors.white} />
+          <Spinner color="white" />
           <View className="h-1.5 overflow-hidden rounded-full bg-overlay">
             <View className="h-full bg-white" style={{ width: `${percent}%` }} />
           </View>
@@ -91,7 +90,6 @@ interface AddTileProps {
 
 export function AddTile({ accessibilityLabel, isBusy, onPress }: AddTileProps): ReactElement {
   const { t } = useTranslation('photos');
-  const colors = useThemeColors();
 
   return (
     <Pressable
@@ -102,11 +100,7 @@ export function AddTile({ accessibilityLabel, isBusy, onPress }: AddTileProps): 
       className="h-20 w-20 items-center justify-center gap-1 rounded-control border border-dashed border-accent bg-primaryTint active:opacity-70"
       onPress={onPress}
     >
-      {isBusy ? (
-        <ActivityIndicator color={colors.accent} />
-      ) : (
-        <Icon icon={Camera} size={22} color="accent" />
-      )}
+      {isBusy ? <Spinner /> : <Icon icon={Camera} size={22} color="accent" />}
       <Text variant="micro" color="accent" weight="semibold" numberOfLines={1} adjustsFontSizeToFit>
         {t('add')}
       </Text>

@@ -39,7 +39,9 @@ export function PriceBar({
 }: PriceBarProps): ReactElement {
   const { t } = useTranslation('common');
   const { formatMoney } = useFormatters();
-  const [lowestCents, ...higherAmountsCents] = [...new Set(amountsCents)].sort((a, b) => a - b);
+  const [lowestCents, ...higherAmountsCents] = [...new Set(amountsCents)].sort(
+    (first, second) => first - second,
+  );
 
   return (
     <View accessible className="gap-1.5">

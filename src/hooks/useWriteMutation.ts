@@ -10,6 +10,7 @@ import { useRef } from 'react';
 
 import { useToast } from '../contexts/ToastContext';
 import { ApiError, hasErrorCode } from '../services/apiError';
+import { waitWithTimeout } from '../utils/waitWithTimeout';
 import { useErrorMessage } from './useErrorMessage';
 
 interface WriteMutationOptions<Data, Variables> {
@@ -27,16 +28,6 @@ export type WriteMutation<Data, Variables = void> = UseMutationResult<Data, Erro
 
 // A refetch can pause or stall on a weak signal, and the write has already succeeded.
 const refetchTimeoutMs = 2_000;
-
-function waitWithTimeout(promise: Promise<unknown>, timeoutMs: number): Promise<void> {
-  return new Promise((resolve) => {
-    const timer = setTimeout(resolve, timeoutMs);
-    void promise.finally(() => {
-      clearTimeout(timer);
-      resolve();
-    });
-  });
-}
 
 /** A mutation that fails at once while offline, and is never sent later by itself. */
 export function useWriteMutation<Data, Variables = void>(

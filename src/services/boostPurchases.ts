@@ -13,7 +13,7 @@ function getOutcome(purchase: Schemas['Purchase']): BoostOutcome {
   return purchase.appliedAt ? 'boosted' : 'credited';
 }
 
-/** The store's transaction is finished only after the server's verdict, so none is lost. */
+/** The store's transaction is finished only after the server's response, so none is lost. */
 async function confirmTransaction(
   api: ApiClient,
   billing: BillingGateway,

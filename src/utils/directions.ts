@@ -6,7 +6,7 @@ interface Destination {
   addressText: string;
 }
 
-/** A typed address is stored with its town's centre, so one with a street number beats the point. */
+/** A typed address is stored with its town's centre, so one with a street number is more exact. */
 export function getDirectionsUrl({ lat, lng, addressText }: Destination): string {
   const destination = encodeURIComponent(/\d/.test(addressText) ? addressText : `${lat},${lng}`);
   return Platform.OS === 'ios'
