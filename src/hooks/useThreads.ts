@@ -11,6 +11,7 @@ import { useApi } from '../contexts/ApiContext';
 import type { ResponseBody, Schemas } from '../services/apiTypes';
 import { threadKeys } from '../services/live/chatCache';
 import type { ThreadKey } from '../services/live/chatQueue';
+import { waitWithTimeout } from '../utils/waitWithTimeout';
 import { getPageItems, usePagedQuery, type Page, type PagedQuery } from './usePagedQuery';
 
 export type Thread = Schemas['Thread'];
@@ -41,13 +42,7 @@ export function useFindLatestThread(): (needId: string | null) => Promise<Thread
   return useCallback(
     async (needId) => {
       // Offline, the refetch pauses until the connection returns, so the cache answers instead.
-      await new Promise<void>((resolve) => {
-        const timer = setTimeout(resolve, refetchTimeoutMs);
-        void refetch().then(() => {
-          clearTimeout(timer);
-          resolve();
-        });
-      });
+      await waitWithTimeout(refetch(), refetchTimeoutMs);
       return getCachedThreads(queryClient).find((thread) => thread.needId === needId);
     },
     [queryClient, refetch],

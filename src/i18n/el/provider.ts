@@ -66,8 +66,7 @@ export const provider: typeof english = {
   verification: {
     none: {
       title: 'Κάνε επαλήθευση για να δίνεις προσφορές',
-      message:
-        'Οι πελάτες παίρνουν προσφορές μόνο από επαληθευμένους επαγγελματίες. Αρκεί μια φωτογραφία της ταυτότητάς σου.',
+      message: 'Αρκεί μια φωτογραφία της ταυτότητάς σου.',
       action: 'Έναρξη επαλήθευσης',
     },
     pending: {
@@ -150,7 +149,7 @@ export const provider: typeof english = {
     openDispute: 'Άνοιγμα διαφωνίας',
     receipt: 'Δες την απόδειξη',
     ownReview: 'Η αξιολόγησή σου',
-    receivedReview: 'Η αξιολόγηση του πελάτη',
+    receivedReview: 'Τι έγραψε ο πελάτης',
     browse: 'Βρες άλλη δουλειά',
     outcome: {
       cancelled: 'Το αίτημα ακυρώθηκε',

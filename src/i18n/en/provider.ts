@@ -60,8 +60,7 @@ export const provider = {
   verification: {
     none: {
       title: 'Get verified to quote',
-      message:
-        'Clients get quotes only from verified professionals. All it takes is a photo of your ID.',
+      message: 'All it takes is a photo of your ID.',
       action: 'Start verification',
     },
     pending: {

@@ -13,7 +13,7 @@ import { Spinner } from '../../components/Spinner';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useSession } from '../../contexts/AuthContext';
 import { useQueuedMessages, useReadReceipts, type Message } from '../../hooks/useMessages';
-import { getPageItems, type PagedQuery } from '../../hooks/usePagedQuery';
+import { getPageItems, loadNextPage, type PagedQuery } from '../../hooks/usePagedQuery';
 import type { Thread } from '../../hooks/useThreads';
 import { MessageBubble } from './MessageBubble';
 import { createMessageRows, type MessageRow } from './messageRows';
@@ -31,7 +31,7 @@ const contentStyle = { paddingHorizontal: GUTTER, paddingVertical: 12 };
 
 function HistoryStatus({ query }: Pick<MessageListProps, 'query'>): ReactElement | null {
   if (!query.data) return <QueryFallback query={query} skeleton={<MessageSkeleton />} />;
-  if (query.isFetchNextPageError) return <ErrorState onRetry={() => void query.fetchNextPage()} />;
+  if (query.isFetchNextPageError) return <ErrorState onRetry={() => void loadNextPage(query)} />;
   if (!query.isFetchingNextPage) return null;
   return (
     <View className="py-3">
@@ -62,16 +62,18 @@ export function MessageList({ thread, query, onSelect }: MessageListProps): Reac
   }, [lastQueuedId]);
 
   function loadOlderMessages(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
-      void query.fetchNextPage();
-    }
+    if (query.hasNextPage && !query.isFetchNextPageError) void loadNextPage(query);
   }
+
+  // Offline, a thread without a last message has no history to wait for.
+  const isKnownEmpty = query.isPaused && thread.lastMessage === null;
+  const historyStatus = isKnownEmpty ? null : <HistoryStatus query={query} />;
 
   if (rows.length === 0) {
     return (
       <ScrollBody>
-        <HistoryStatus query={query} />
-        {query.data && !thread.sendRefusal && (
+        {historyStatus}
+        {(query.data || isKnownEmpty) && !thread.sendRefusal && (
           <EmptyState
             icon={MessagesSquare}
             title={t('start.title')}
@@ -90,7 +92,7 @@ export function MessageList({ thread, query, onSelect }: MessageListProps): Reac
       data={rows}
       keyExtractor={({ listKey }) => listKey}
       renderItem={({ item }) => <MessageBubble {...item} onSelect={onSelect} />}
-      ListFooterComponent={<HistoryStatus query={query} />}
+      ListFooterComponent={historyStatus}
       onEndReached={loadOlderMessages}
       onEndReachedThreshold={1}
       initialNumToRender={15}

@@ -8,7 +8,7 @@ import { Text } from '../../components/Text';
 import { useAdapters } from '../../contexts/AdaptersContext';
 import type { BrowseArea, BrowseNeed, BrowseQuery } from '../../hooks/useBrowse';
 import { useFormatters } from '../../hooks/useFormatters';
-import { getPageItems } from '../../hooks/usePagedQuery';
+import { getPageItems, loadNextPage } from '../../hooks/usePagedQuery';
 import { useWatchedNeeds } from '../../hooks/useWatchedNeeds';
 import { groupByPin, type PinGroup } from './groupByPin';
 import { PinCard } from './PinCard';
@@ -26,7 +26,7 @@ function MapStatus({ query }: { query: BrowseQuery }): ReactElement {
         size="small"
         label={t('map.loadMore')}
         isLoading={query.isFetchingNextPage}
-        onPress={() => void query.fetchNextPage()}
+        onPress={() => void loadNextPage(query)}
       />
     );
   }

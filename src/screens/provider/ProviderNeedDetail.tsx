@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import type { NeedDetail } from '../../hooks/useNeeds';
+import { getActiveQuote } from '../../hooks/useQuotes';
 import { useWatchedNeeds } from '../../hooks/useWatchedNeeds';
 import { ContactCard } from '../need/ContactCard';
 import { NeedDescription } from '../need/NeedDescription';
@@ -38,7 +39,7 @@ function OpenSections({ need }: { need: NeedDetail }): ReactElement {
         <StandingCard
           standing={standing}
           budgetCents={need.budgetCents}
-          ownAmountCents={ownQuote?.status === 'active' ? ownQuote.amountCents : null}
+          ownAmountCents={getActiveQuote(need)?.amountCents ?? null}
         />
       )}
       {ownQuote && <OwnQuoteCard need={need} quote={ownQuote} />}

@@ -67,8 +67,8 @@ export function ProviderProfileForm({
   // A grid or a picker cannot take the focus, so its error can be scrolled out of view.
   function getFooterError(): string | null {
     if (formState.errors.categories) return t('profileForm.missingCategories');
-    if (formState.errors.base || picker.queryError) return t('profileForm.invalidBase');
-    return errorMessage;
+    if (picker.queryError) return picker.queryError;
+    return formState.errors.base ? t('profileForm.invalidBase') : errorMessage;
   }
 
   function submitOrResolveBase(): void {

@@ -1,6 +1,6 @@
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import History from 'lucide-react-native/icons/history';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -21,7 +21,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useFormDraft } from '../../hooks/useFormDraft';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import type { NeedDetail } from '../../hooks/useNeeds';
-import { useSaveQuote } from '../../hooks/useQuotes';
+import { getActiveQuote, useSaveQuote } from '../../hooks/useQuotes';
 import { useTextField } from '../../hooks/useTextField';
 import { limits } from '../../services/generated/limits';
 import { parseAmountCents } from '../../utils/amount';
@@ -62,8 +62,8 @@ export function QuoteForm({
   const showToast = useToast();
   // On a small phone a second footer button would leave no room for the focused field.
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const activeQuote = need.ownQuote?.status === 'active' ? need.ownQuote : undefined;
-  const saveQuote = useSaveQuote(need.id, activeQuote?.id);
+  const activeQuote = getActiveQuote(need);
+  const [wasOpenedToEdit] = useState(activeQuote !== undefined);
 
   const form = useQuoteForm(need.budgetCents, need.ownQuote);
   const amount = useTextField(form.control, 'amountCents');
@@ -79,12 +79,18 @@ export function QuoteForm({
     onFinish();
   }
 
+  const saveQuote = useSaveQuote(need, () =>
+    finish(t(wasOpenedToEdit ? 'quoteForm.updated' : 'quoteForm.submitted')),
+  );
+  // A late confirmation of a failed request must not close a form that was edited since.
+  const { isError: hasFailed, reset: resetFailure } = saveQuote;
+  useEffect(
+    () => (hasFailed ? form.watch(() => resetFailure()).unsubscribe : undefined),
+    [form, hasFailed, resetFailure],
+  );
   const { submit, isSubmitting, errorMessage } = useFormSubmit(
     form,
-    async (values) => {
-      await saveQuote.mutateAsync(values);
-      finish(t(activeQuote ? 'quoteForm.updated' : 'quoteForm.submitted'));
-    },
+    (values) => saveQuote.mutateAsync(values),
     fieldNamesByProblemCode,
   );
 

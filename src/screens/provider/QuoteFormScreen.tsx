@@ -5,7 +5,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { StackHeader } from '../../components/StackHeader';
 import { useNeedTitle } from '../../hooks/useNeedTitle';
-import { useRecentQuoteMessages } from '../../hooks/useQuotes';
+import { getActiveQuote, useRecentQuoteMessages } from '../../hooks/useQuotes';
 import { useWatchedNeeds } from '../../hooks/useWatchedNeeds';
 import type { ScreenProps } from '../../navigation/types';
 import { NeedLoader } from '../need/NeedLoader';
@@ -22,10 +22,10 @@ export function QuoteFormScreen({ route, navigation }: ScreenProps<'QuoteForm'>)
   return (
     <NeedLoader key={needId} needId={needId} title={t('quoteForm.title')}>
       {(need, refetch) => {
-        const isEditing = need.allowedActions.includes('edit_quote');
-        const title = t(isEditing ? 'quoteForm.editTitle' : 'quoteForm.title');
+        const { allowedActions } = need;
+        const title = t(getActiveQuote(need) ? 'quoteForm.editTitle' : 'quoteForm.title');
         const header = <StackHeader title={title} subtitle={getNeedTitle(need)} />;
-        return isEditing || need.allowedActions.includes('quote') ? (
+        return allowedActions.includes('quote') || allowedActions.includes('edit_quote') ? (
           <QuoteForm
             header={header}
             need={need}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import type { NeedDetail } from '../../hooks/useNeeds';
+import { getActiveQuote } from '../../hooks/useQuotes';
 import { useSwitchRole } from '../../hooks/useSwitchRole';
 import { MarkDoneButton } from './MarkDoneButton';
 
@@ -15,17 +16,14 @@ export function useProviderNeedFooter(need: NeedDetail): ReactElement | null {
   const { id: needId, allowedActions } = need;
   // A notification can open this screen in the client role, whose tabs have no Browse.
   const openBrowse = (): void => switchRole('provider');
-  const openQuoteForm = (): void => navigation.navigate('QuoteForm', { needId });
 
-  if (allowedActions.includes('edit_quote')) {
-    return <Button label={t('detail.editQuote')} onPress={openQuoteForm} />;
-  }
   // To a provider who may not quote, the Quote Form explains why.
   if (need.status === 'open') {
+    const newQuoteLabel = t(need.ownQuote ? 'detail.quoteAgain' : 'detail.quote');
     return (
       <Button
-        label={t(need.ownQuote ? 'detail.quoteAgain' : 'detail.quote')}
-        onPress={openQuoteForm}
+        label={getActiveQuote(need) ? t('detail.editQuote') : newQuoteLabel}
+        onPress={() => navigation.navigate('QuoteForm', { needId })}
       />
     );
   }
