@@ -68,7 +68,7 @@ test('chat of a provider', async ({ server, openApp, t }) => {
     need: { title: 'Διαρροή στην κουζίνα' },
   });
 
-  const { page } = await openApp(need.provider, getChatPath(need));
+  const { page, network } = await openApp(need.provider, getChatPath(need));
   await expect(page.getByText(t('chat:start.title'))).toBeVisible();
   await captureScreenshot(page, 'chat-empty-with-visit');
 
@@ -78,6 +78,14 @@ test('chat of a provider', async ({ server, openApp, t }) => {
   await page.getByRole('button', { name: t('common:action.back') }).click();
   await page.getByRole('tab', { name: t('common:tabs.messages') }).click();
   await captureScreenshot(page, 'messages-provider');
+
+  await page.getByRole('button', { name: /Διαρροή στην κουζίνα/ }).click();
+  await network.goOffline();
+  await page.getByRole('textbox').fill('Μπορώ να περάσω αύριο το πρωί.');
+  await page.getByRole('button', { name: t('common:action.send') }).click();
+  await captureScreenshot(page, 'chat-anonymous-client');
+  await page.getByRole('button', { name: t('common:action.back') }).click();
+  await captureScreenshot(page, 'messages-offline');
 });
 
 test('messages without data', async ({ server, openApp, t }) => {
@@ -89,17 +97,24 @@ test('messages without data', async ({ server, openApp, t }) => {
   await expect(retryButton).toBeVisible();
   await captureScreenshot(page, 'messages-error');
 
-  await network.goOnline();
+  await network.stallRequests(/threads/);
   await retryButton.click();
+  await captureScreenshot(page, 'messages-loading');
+
+  await network.goOnline();
   await expect(page.getByText(t('chat:empty.title'))).toBeVisible();
   await captureScreenshot(page, 'messages-empty');
 
   await createQuotedNeed(server, { client });
   const threadRow = page.getByRole('button', { name: /Νίκος Παππάς/ });
   await expect(threadRow).toBeVisible();
-  await network.stallRequests(/^\/needs/);
+  await network.failRequests(/messages$/);
   await threadRow.click();
+  await expect(retryButton).toBeVisible();
+  await captureScreenshot(page, 'chat-error');
+  await network.stallRequests(/^\/needs/);
+  await retryButton.click();
   await captureScreenshot(page, 'chat-loading');
   await network.goOffline();
-  await captureScreenshot(page, 'chat-offline-uncached');
+  await captureScreenshot(page, 'chat-offline-empty');
 });

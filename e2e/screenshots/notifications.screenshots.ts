@@ -35,6 +35,22 @@ test('notifications without data', async ({ server, openApp, t }) => {
   await captureScreenshot(page, 'notifications-error');
 
   await network.stallRequests(/notification/);
+  await page.getByRole('button', { name: t('common:action.retry') }).click();
+  await captureScreenshot(page, 'notifications-loading');
   await page.getByRole('button', { name: t('notifications:settings.open') }).click();
   await captureScreenshot(page, 'notification-settings-loading');
+  await network.goOffline();
+  await captureScreenshot(page, 'notification-settings-offline');
 });
+
+for (const permission of ['undetermined', 'denied'] as const) {
+  test(`push permission ${permission}`, async ({ server, openApp, t }) => {
+    const { page } = await openApp(await server.createAccount(), '/settings/notifications', {
+      beforeLoad: async (app) => {
+        await app.page.addInitScript(`localStorage['timio.pushPermission'] = '${permission}'`);
+      },
+    });
+    await expect(page.getByText(t(`notifications:permission.${permission}.title`))).toBeVisible();
+    await captureScreenshot(page, `notification-settings-${permission}`);
+  });
+}
