@@ -60,11 +60,6 @@ export function VisitSheet({ isVisible, needId, visit, onClose }: VisitSheetProp
     onClose();
   }
 
-  // The sheet stays open while the request runs, so that its error has somewhere to show.
-  function closeWhenIdle(): void {
-    if (!proposeVisit.isPending) closeSheet();
-  }
-
   function sendProposal(): void {
     proposeVisit.mutate(time, {
       onSuccess: () => {
@@ -78,7 +73,8 @@ export function VisitSheet({ isVisible, needId, visit, onClose }: VisitSheetProp
     <BottomSheet
       isVisible={isVisible}
       title={t('sheet.title')}
-      onClose={closeWhenIdle}
+      isDismissible={!proposeVisit.isPending}
+      onClose={closeSheet}
       footer={
         <>
           <FormError message={hasPassed ? t('sheet.timePassed') : proposeVisit.errorMessage} />
