@@ -84,7 +84,7 @@ export const needs = {
     removed: 'The description is no longer available.',
     hidden: {
       title: 'Support hid this request',
-      message: 'Professionals no longer see it. Reason: {{reason}}',
+      message: 'Professionals no longer see it.\nReason: {{reason}}',
     },
     acceptedQuote: 'The quote you accepted',
     saved: 'You saved',

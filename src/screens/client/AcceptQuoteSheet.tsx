@@ -30,7 +30,7 @@ export function AcceptQuoteSheet({
   quote: initialQuote,
   onClose,
 }: AcceptQuoteSheetProps): ReactElement {
-  const { t } = useTranslation('needs');
+  const { t } = useTranslation(['needs', 'common']);
   const navigation = useNavigation();
   const { formatMoney } = useFormatters();
   const { haptics } = useAdapters();
@@ -54,6 +54,7 @@ export function AcceptQuoteSheet({
         title={t('accept.unavailableTitle')}
         message={t('accept.unavailableMessage')}
         confirmLabel={t('action.viewNeed')}
+        cancelLabel={t('common:action.close')}
         onClose={onClose}
         onConfirm={returnToNeed}
       />

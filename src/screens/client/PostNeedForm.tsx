@@ -45,7 +45,7 @@ export function PostNeedForm({
   const { step, stepNumber, stepCount, showStep, showNextStep } = useFormSteps(form);
   const draft = useFormDraft(form, draftName);
   const { errors, isDirty, submitCount } = form.formState;
-  const guard = useDiscardGuard(isDirty && step === 'what', draft.clear);
+  const guard = useDiscardGuard(isDirty && step === 'what', draftName ? draft.clear : undefined);
   const [isDraftDismissed, setIsDraftDismissed] = useState(false);
   const stepTitle = `${t('common:step', { step: stepNumber, stepCount })} · ${t(`form.step.${step}`)}`;
   // The Continue button keeps the screen reader's focus while the step changes above it.

@@ -242,6 +242,16 @@ describe('PostNeedScreen', () => {
     expect(await screen.findByDisplayValue('Replace a water heater')).toBeOnTheScreen();
   });
 
+  it('does not offer to keep a repost as a draft', async () => {
+    await renderPostNeed({ repostNeedId: 'need-1' });
+    await fillField('Title', 'Repair a water heater');
+
+    await pressButton('Back');
+
+    await screen.findByRole('button', { name: 'Discard' });
+    expect(screen.queryByRole('button', { name: 'Keep as draft' })).toBeNull();
+  });
+
   it('prefills a repost from the closed need', async () => {
     await renderPostNeed({ repostNeedId: 'need-1' });
 
