@@ -1,7 +1,7 @@
 export const legal = {
   contact: {
     title: 'Talk to us',
-    operator: 'Timio is operated by {{name}}.',
+    operator: 'Timio is operated by {{name}}',
     action: 'Email support',
     failed: 'No email app was found. Write to {{email}}.',
   },
@@ -46,7 +46,7 @@ export const legal = {
         text: 'Your Google account’s identifier (not your email or password), your name, phone and language.\n\nWhat you enter: requests with their address and photos, quotes, messages, visits, reviews, disputes, reports, blocks and, for professionals, a profile and verification documents.\n\nPayment amounts and references, but no card details. Your notifications and their settings, and your phone’s notification token if you allow them.',
       },
       purpose: {
-        title: 'Why',
+        title: 'Why we use it',
         text: 'To provide the service you asked for, to prevent fraud and abuse, and to keep the payment records that the law requires. IP addresses are used briefly to limit repeated requests. Timio has no advertising or analytics, and does not sell data.',
       },
       location: {

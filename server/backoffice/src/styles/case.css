@@ -42,7 +42,7 @@
 }
 
 .decision-dialog {
-  width: 520px;
+  width: 600px;
 }
 
 .decision-dialog h2 {

@@ -83,12 +83,6 @@ export const cases: typeof english = {
       review: 'Αξιολόγηση',
       message: 'Μήνυμα',
     },
-    titles: {
-      need: 'Αναφορά για αίτημα',
-      profile: 'Αναφορά για προφίλ',
-      review: 'Αναφορά για αξιολόγηση',
-      message: 'Αναφορά για μήνυμα',
-    },
     reasons: {
       spam: 'Σπαμ',
       offensive: 'Προσβλητικό',

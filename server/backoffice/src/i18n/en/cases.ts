@@ -79,12 +79,6 @@ export const cases = {
       review: 'Review',
       message: 'Message',
     },
-    titles: {
-      need: 'Reported request',
-      profile: 'Reported profile',
-      review: 'Reported review',
-      message: 'Reported message',
-    },
     reasons: {
       spam: 'Spam',
       offensive: 'Offensive',

@@ -9,6 +9,7 @@ import { CasePage } from '../../components/CasePage';
 import { PersonCard } from '../../components/PersonCard';
 import { PhotoGrid } from '../../components/PhotoGrid';
 import { Tile } from '../../components/Tile';
+import { useFormat } from '../../hooks/use-format';
 import { decideReport, useReport } from '../../hooks/use-reports';
 import { contentIcons } from './content-icons';
 
@@ -54,12 +55,15 @@ function ReportEvidence({ report }: { report: Schemas['ReportCase'] }): ReactNod
 export function ReportPage(): ReactNode {
   const { id = '' } = useParams();
   const { t } = useTranslation();
+  const { formatName } = useFormat();
   const query = useReport(id);
   return (
     <CasePage
       kind="report"
       query={query}
-      getTitle={({ targetType }) => t(`report.titles.${targetType}`)}
+      getTitle={({ targetType, author }) =>
+        `${t(`report.targetTypes.${targetType}`)}: ${formatName(author?.displayName ?? null)}`
+      }
       getRecipientLocale={({ author }) => author?.locale}
       renderEvidence={(report) => <ReportEvidence report={report} />}
       renderDetails={({ author, reporter }) => (
