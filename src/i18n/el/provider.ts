@@ -122,6 +122,7 @@ export const provider: typeof english = {
       closed: 'Ιστορικό',
     },
     yourPrice: 'η τιμή σου',
+    outbid: 'Υπάρχει χαμηλότερη προσφορά. Δες ξανά την τιμή σου.',
     next: {
       awarded: 'Πήρες τη δουλειά. Δήλωσέ το μόλις τελειώσεις.',
       done_by_provider: 'Μένει να επιβεβαιώσει ο πελάτης.',

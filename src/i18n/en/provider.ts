@@ -115,6 +115,7 @@ export const provider = {
       closed: 'History',
     },
     yourPrice: 'your price',
+    outbid: 'Another quote is lower. Review your price.',
     next: {
       awarded: 'You won. Mark the job done when you finish.',
       done_by_provider: 'The client has to confirm the work.',
@@ -145,7 +146,7 @@ export const provider = {
     receivedReview: 'The client’s review',
     browse: 'Find more jobs',
     outcome: {
-      cancelled: 'The request was cancelled',
+      cancelled: 'This job was cancelled',
       expired: 'The deadline passed with no quote accepted',
       awardedToOther: 'The client chose another professional',
     },

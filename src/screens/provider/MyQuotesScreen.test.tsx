@@ -27,6 +27,12 @@ test('says what a won need is waiting for', async () => {
   expect(screen.getByText('You won. Mark the job done when you finish.')).toBeOnTheScreen();
 });
 
+test('says why an outbid quote waits for the provider', async () => {
+  await renderQuotes([createOwnQuote({ group: 'action_required' })]);
+
+  expect(await screen.findByText('Another quote is lower. Review your price.')).toBeOnTheScreen();
+});
+
 test.each([
   [3500, 'You were 2nd of 3, €35 above the accepted price.'],
   [-1000, 'You were 2nd of 3, €10 below the accepted price.'],

@@ -13,8 +13,13 @@ import type { Tone } from '../../theme/tones';
 import { NeedSummary } from './NeedSummary';
 import { useLossText } from './useLossText';
 
-function getTone({ status, group, need }: OwnQuote): Tone {
-  if (status === 'active' && group === 'action_required') return 'warning';
+function isOutbid({ status, group }: OwnQuote): boolean {
+  return status === 'active' && group === 'action_required';
+}
+
+function getTone(quote: OwnQuote): Tone {
+  const { status, need } = quote;
+  if (isOutbid(quote)) return 'warning';
   if (status === 'accepted' && need.status !== 'awarded') return needStatusTones[need.status];
   return quoteStatusTones[status];
 }
@@ -65,6 +70,7 @@ export const OwnQuoteListCard = memo(function OwnQuoteListCard({
         amountLabel={t('myQuotes.yourPrice')}
         standing={isActive ? quote.standing : null}
       />
+      {isOutbid(quote) && <Band tone="warning" text={t('myQuotes.outbid')} />}
       {!isActive && <QuoteProgress quote={quote} />}
     </Card>
   );
