@@ -98,7 +98,7 @@ export const common = {
     message: 'It has closed or been removed since you last saw it.',
   },
   offline: {
-    banner: 'Offline. Showing saved data.',
+    banner: 'Offline',
     title: 'You’re offline',
     message: 'This hasn’t been saved on your phone yet. It will load when you reconnect.',
   },
