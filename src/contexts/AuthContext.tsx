@@ -5,7 +5,6 @@ import {
   useCallback,
   useEffect,
   useMemo,
-  useRef,
   useState,
   type ReactElement,
   type ReactNode,
@@ -50,26 +49,26 @@ export function AuthProvider({
   const token = session?.token;
   const userId = session?.user.id;
 
-  // The token of the last session that ended. A 401 for it is expected, and needs no message.
-  const endedToken = useRef<string | undefined>(undefined);
+  // The tokens of sessions that have ended. A 401 for one is expected, and needs no message.
+  const [endedTokens] = useState(() => new Set<string | undefined>());
 
   // A late 401 for an earlier token must not end the session that replaced it.
   const clearSession = useCallback(async (): Promise<void> => {
-    endedToken.current = token;
+    endedTokens.add(token);
     setSession((current) => (current?.token === token ? null : current));
     if (token !== undefined && (await tokenStorage.getToken()) === token) {
       await removeSession(tokenStorage);
       // The image cache can hold identity documents.
       await Image.clearDiskCache();
     }
-  }, [token, tokenStorage]);
+  }, [token, tokenStorage, endedTokens]);
 
   const handleUnauthorized = useCallback((): void => {
-    if (token !== undefined && token !== endedToken.current) {
+    if (token !== undefined && !endedTokens.has(token)) {
       showToast(i18n.t('unauthenticated', { ns: 'errors' }), 'info');
     }
     void clearSession();
-  }, [token, clearSession, showToast]);
+  }, [token, endedTokens, clearSession, showToast]);
 
   const api = useMemo(
     () =>
@@ -91,14 +90,14 @@ export function AuthProvider({
         setSession(newSession);
       },
       signOut: async () => {
-        endedToken.current = token;
+        endedTokens.add(token);
         if (onlineManager.isOnline()) {
           await api.post('/auth/sign-out', { timeoutMs: signOutTimeoutMs }).catch(() => undefined);
         }
         await clearSession();
       },
     }),
-    [api, session, token, clearSession, tokenStorage],
+    [api, session, token, endedTokens, clearSession, tokenStorage],
   );
 
   // An effect runs after the previous account's components have unmounted and stopped writing.
