@@ -1,3 +1,4 @@
+import { pickCyclically } from '../pick-cyclically.js';
 import type { Subject } from './people.js';
 import type { NeedScenario } from './scenario.js';
 
@@ -63,10 +64,6 @@ const clients: Subject[] = [
 ];
 const winners: Subject[] = ['provider-1', 'provider-2', 'provider-1', 'provider-3', 'provider-1'];
 const priceRatios = [0.7, 0.85, 0.75, 0.65];
-
-function pickCyclically<Item>(items: Item[], index: number): Item {
-  return items[index % items.length] as Item;
-}
 
 /** A year of paid work in Heraklion, behind the ratings, earnings and price guide. */
 export const pastNeeds: NeedScenario[] = Array.from({ length: PAST_NEED_COUNT }, (_, index) => {

@@ -26,6 +26,8 @@ describe('a search that matches hundreds of needs', () => {
 
     const { body } = await provider.get('/needs').query({ sort, search: 'κλειδαρ' });
 
-    expect(body.items.map((item) => item.title)).toEqual(Array(20).fill('Αλλαγή κλειδαριάς'));
+    expect(body.items.map((item: { title: string }) => item.title)).toEqual(
+      Array(20).fill('Αλλαγή κλειδαριάς'),
+    );
   });
 });

@@ -20,7 +20,8 @@ export type Cluster = Awaited<ReturnType<typeof startCluster>>;
 async function serveGateway(gateway: FakePaymentGateway) {
   const app = express().post('/:method', express.json(), async (request, response) => {
     try {
-      response.json({ result: await gateway[request.params.method](...request.body) });
+      const method = Reflect.get(gateway, request.params.method);
+      response.json({ result: await method.apply(gateway, request.body) });
     } catch {
       response.sendStatus(504);
     }
@@ -70,7 +71,8 @@ export async function startCluster() {
   }
 
   async function killInstance(index: number) {
-    if (processes[index].kill('SIGKILL')) await once(processes[index], 'exit');
+    const instance = processes[index];
+    if (instance?.kill('SIGKILL')) await once(instance, 'exit');
   }
 
   await Promise.all([startInstance(0), startInstance(1)]);

@@ -1,12 +1,13 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { type AccountInput, createAccount } from '../../dev/accounts.js';
+import { createAccount, type AccountInput } from '../../dev/accounts.js';
+import { pickCyclically } from '../../dev/pick-cyclically.js';
 import { createDatabase } from '../../src/database/database.js';
 import { systemClock } from '../../src/gateways/clock.js';
 import { listViolations } from '../support/invariants.js';
 import { createSeededRandom } from '../support/seeded-random.js';
-import { type Cluster, startCluster } from './cluster.js';
+import { startCluster, type Cluster } from './cluster.js';
 import { RetryingUser } from './retrying-user.js';
-import { type AcknowledgedIds, completeNeed } from './workload.js';
+import { completeNeed, type AcknowledgedIds } from './workload.js';
 
 const CONCURRENT_NEED_COUNT = 3;
 const QUEUE_TIMEOUT_MS = 120_000;
@@ -27,7 +28,7 @@ async function injectFaults(cluster: Cluster, faultCount: number, seed: number) 
   const injectors = Object.values(faults);
   for (let index = 0; index < faultCount; index += 1) {
     await sleep(300 + getRandom() * 900);
-    await injectors[index % injectors.length](cluster, getRandom());
+    await pickCyclically(injectors, index)(cluster, getRandom());
   }
 }
 
@@ -73,9 +74,8 @@ export async function runFaultInjection({
   const database = createDatabase(cluster.pool);
   const getRandom = createSeededRandom(seed + 1);
   const createUser = async (input: AccountInput) =>
-    new RetryingUser(
-      await createAccount({ database, clock: systemClock }, input),
-      () => cluster.ports[Math.floor(getRandom() * 2)],
+    new RetryingUser(await createAccount({ database, clock: systemClock }, input), () =>
+      pickCyclically(cluster.ports, Math.floor(getRandom() * 2)),
     );
 
   try {

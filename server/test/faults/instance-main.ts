@@ -22,4 +22,4 @@ Object.assign(standIns.paymentGateway, {
 
 const server = await startDevServer(readDevConfig(process.env), standIns, { runsJobs: true });
 process.on('disconnect', () => process.exit());
-process.send(server.port);
+process.send?.(server.port);

@@ -1,5 +1,6 @@
 import { describe, expect, it, vi } from 'vitest';
 import { createApiClient } from '../support/api-client.js';
+import { FakePaymentGateway } from '../support/fake-payment-gateway.js';
 import { createCompletedNeed, createQuotedNeed } from '../support/need-factories.js';
 import { useTestServer } from '../support/test-server.js';
 
@@ -23,11 +24,10 @@ describe('stopping an instance', () => {
   it('finishes a request in progress', async () => {
     const { client, needId } = await createCompletedNeed(server);
     const charge = suspendCalls(server.paymentGateway.charge.bind(server.paymentGateway));
-    const paymentGateway = {
-      ...server.paymentGateway,
+    const paymentGateway = Object.assign(new FakePaymentGateway(), {
       timeoutMs: 30_000,
       charge: charge.suspendedMethod,
-    };
+    });
     const instance = await server.startInstance({ gateways: { paymentGateway } });
     const payment = createApiClient(instance.port, client.token)
       .post(`/needs/${needId}/payments`)

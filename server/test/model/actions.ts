@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { runDueJobs } from '../../dev/due-jobs.js';
+import { pickCyclically } from '../../dev/pick-cyclically.js';
 import { ProblemError } from '../../src/http/problem.js';
 import { paymentBehaviors } from '../support/fake-payment-gateway.js';
 import { createQuoteInput } from '../support/need-factories.js';
@@ -7,7 +8,7 @@ import type { TestServer } from '../support/test-server.js';
 import { disputeInput, resolveDisputeAsAgent } from '../support/trust-factories.js';
 import type { TestUser } from '../support/user-factories.js';
 
-export interface ActionContext {
+interface ActionContext {
   server: TestServer;
   user: TestUser;
   needId: string;
@@ -19,10 +20,6 @@ export interface ActionContext {
   };
   /** Varies the action's input. */
   variant: number;
-}
-
-function pickVariant<Item>(items: readonly Item[], variant: number) {
-  return items[variant % items.length];
 }
 
 const createQuoteBody = ({ server, variant }: ActionContext) =>
@@ -38,7 +35,9 @@ export const userActions = {
   withdraw_quote: (context: ActionContext) =>
     context.user.post(`${getQuotePath(context)}/withdraw`),
   accept({ user, needId, need, variant }: ActionContext) {
-    const quote = pickVariant(need.quotes ?? [], variant) ?? { id: randomUUID(), amountCents: 100 };
+    const quote = need.quotes?.length
+      ? pickCyclically(need.quotes, variant)
+      : { id: randomUUID(), amountCents: 100 };
     return user.post(`/needs/${needId}/accept`, {
       quoteId: quote.id,
       expectedAmountCents: quote.amountCents,
@@ -48,7 +47,7 @@ export const userActions = {
   mark_done: ({ user, needId }: ActionContext) => user.post(`/needs/${needId}/mark-done`),
   mark_received: ({ user, needId }: ActionContext) => user.post(`/needs/${needId}/mark-received`),
   pay({ server, user, needId, variant }: ActionContext) {
-    server.paymentGateway.behavior = pickVariant(paymentBehaviors, variant);
+    server.paymentGateway.behavior = pickCyclically(paymentBehaviors, variant);
     return user.post(`/needs/${needId}/payments`);
   },
   open_dispute: ({ user, needId }: ActionContext) =>
@@ -65,18 +64,18 @@ export const otherActions = {
   },
   async resolveDispute({ server, need, variant }: ActionContext) {
     if (!need.dispute) return;
-    const resolution = pickVariant(['resolved_client', 'resolved_provider'] as const, variant);
+    const resolution = pickCyclically(['resolved_client', 'resolved_provider'] as const, variant);
     await resolveDisputeAsAgent(server, need.dispute.id, resolution).catch((error) => {
       if (!(error instanceof ProblemError)) throw error;
     });
   },
   async resolveCharges({ server, variant }: ActionContext) {
     server.paymentGateway.resolvePendingCharges(
-      pickVariant(['succeeded', 'failed'] as const, variant),
+      pickCyclically(['succeeded', 'failed'] as const, variant),
     );
   },
   async advanceClock({ server, variant }: ActionContext) {
-    server.clock.advanceTime({ hours: pickVariant([1, 2, 25, 170], variant) });
+    server.clock.advanceTime({ hours: pickCyclically([1, 2, 25, 170], variant) });
   },
   async runJobs({ server }: ActionContext) {
     await runDueJobs(server);

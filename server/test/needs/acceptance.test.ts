@@ -7,6 +7,7 @@ import {
   getNeedStatus,
 } from '../support/need-factories.js';
 import { listNotificationKinds } from '../support/notification-factories.js';
+import { createCompetingQuote } from '../support/quote-factories.js';
 import { useTestServer } from '../support/test-server.js';
 import type { TestUser } from '../support/user-factories.js';
 

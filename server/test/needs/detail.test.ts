@@ -10,6 +10,7 @@ import {
   needInput,
   postNeed,
 } from '../support/need-factories.js';
+import { createCompetingQuote } from '../support/quote-factories.js';
 import { useTestServer } from '../support/test-server.js';
 import { createUser, createVerifiedProvider, type TestUser } from '../support/user-factories.js';
 

@@ -64,4 +64,11 @@ describe("a need's photo", () => {
 
     expect(await getAccess(provider)).toEqual(hidden);
   });
+
+  it('is hidden from a suspended provider', async () => {
+    const { getAccess } = await createNeedWithPhoto();
+    const provider = await createVerifiedProvider(server, {}, { suspensionReason: 'Απάτη.' });
+
+    expect(await getAccess(provider)).toEqual({ isListed: false, status: 404 });
+  });
 });

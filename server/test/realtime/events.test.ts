@@ -3,6 +3,7 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 import { packEvents } from '../../src/events/payloads.js';
 import { createThread } from '../support/chat-factories.js';
 import { createOpenNeed, createQuotedNeed } from '../support/need-factories.js';
+import { createCompetingQuote } from '../support/quote-factories.js';
 import { useTestServer } from '../support/test-server.js';
 import { connectSocket } from '../support/test-socket.js';
 import { createUser, createVerifiedProvider } from '../support/user-factories.js';

@@ -1,14 +1,14 @@
 import { describe, expect, it } from 'vitest';
 import { useTestServer } from '../support/test-server.js';
 import { createUser, type TestUser } from '../support/user-factories.js';
-import { operationCases } from './operation-cases.js';
+import { getOperationCase, operationCases } from './operation-cases.js';
 import {
-  type Caller,
   callers,
   createAgentHeaders,
   createUserHeaders,
   operations,
   sendRequest,
+  type Caller,
 } from './operation.js';
 
 const server = useTestServer();
@@ -42,9 +42,9 @@ it('has an expectation for exactly the operations in openapi.json', () => {
 });
 
 describe.each(operations)('$method $path', (operation) => {
-  const { expectations, prepare } = operationCases[operation.operationId] ?? {};
+  const { expectations, prepare } = getOperationCase(operation);
 
-  it.each(callers.map((caller) => [caller, expectations?.[caller]] as const))(
+  it.each(callers.map((caller) => [caller, expectations[caller]] as const))(
     'answers %s with %s',
     async (caller, expectation) => {
       const { party, otherProvider, ...request } = await prepare(server);

@@ -12,13 +12,13 @@ import {
   malformedValue,
   replaceOneField,
 } from './malformed-values.js';
-import { operationCases } from './operation-cases.js';
+import { getOperationCase } from './operation-cases.js';
 import {
   createAgentHeaders,
   createUserHeaders,
-  type Operation,
   operations,
   sendRequest,
+  type Operation,
   type ValidRequest,
 } from './operation.js';
 import { createQuotedScenario } from './scenarios.js';
@@ -54,7 +54,7 @@ function createMalformedRequests(
 
 describe('malformed requests', () => {
   it.each(operations)('never fail $method $path with a 5xx', async (operation) => {
-    const { expectations, prepare } = operationCases[operation.operationId];
+    const { expectations, prepare } = getOperationCase(operation);
     const { party, params, query, body } = await prepare(server);
     const credentials =
       expectations.party === 'allowed'

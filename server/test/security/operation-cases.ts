@@ -7,6 +7,7 @@ import { createUser } from '../support/user-factories.js';
 import {
   defineCase,
   type Expectations,
+  type Operation,
   type OperationCase,
   type ValidRequest,
 } from './operation.js';
@@ -293,3 +294,9 @@ export const operationCases: Record<string, OperationCase> = {
     forReport({ action: 'hide_content', reason }),
   ),
 };
+
+export function getOperationCase({ operationId }: Operation): OperationCase {
+  const operationCase = operationCases[operationId];
+  if (!operationCase) throw new Error(`operationCases has no entry for ${operationId}`);
+  return operationCase;
+}

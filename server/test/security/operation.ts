@@ -25,7 +25,7 @@ export const operations = Object.entries(paths).flatMap(([path, pathItem]) =>
 
 /** A request that succeeds for the caller who is entitled to it. */
 export interface ValidRequest {
-  params?: Record<string, string>;
+  params?: Record<string, unknown>;
   query?: object;
   body?: object;
   image?: Buffer;
@@ -88,10 +88,10 @@ export async function createAgentHeaders(server: TestServer): Promise<Record<str
 export function sendRequest(
   server: TestServer,
   { method, path }: Operation,
-  { params = {}, query = {}, body, image }: ValidRequest,
+  { params = {}, query = {}, body, image }: Omit<ValidRequest, 'body'> & { body?: object | string },
   headers: Record<string, string>,
 ) {
-  const url = path.replaceAll(/\{(\w+)\}/g, (_match, name) => params[name] ?? '');
+  const url = path.replaceAll(/\{(\w+)\}/g, (_match, name) => String(params[name] ?? ''));
   const client = supertest(`http://127.0.0.1:${server.port}`);
   const request = client[method](url)
     .set({ ...headers, [CSRF_HEADER_NAME]: 'test' })

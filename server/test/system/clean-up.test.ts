@@ -1,4 +1,3 @@
-import { readdir } from 'node:fs/promises';
 import { describe, expect, it } from 'vitest';
 import { enqueueJob } from '../../src/jobs/job.js';
 import { replaceNeedPhotos } from '../../src/modules/needs/posting-queries.js';
@@ -6,38 +5,33 @@ import { cleanUpJob } from '../../src/modules/system/jobs.js';
 import { deleteExpiredData } from '../../src/modules/system/service.js';
 import { runDuringTransaction } from '../support/concurrency.js';
 import { needInput, postNeed } from '../support/need-factories.js';
-import { uploadPhoto } from '../support/photo-factories.js';
+import { countPhotoFiles, uploadPhoto } from '../support/photo-factories.js';
 import { useTestServer } from '../support/test-server.js';
 import { createUser } from '../support/user-factories.js';
 
 const server = useTestServer();
 
-async function cleanUpAfter(days: number) {
+async function runCleanUpAfterDays(days: number) {
   server.clock.advanceTime({ days });
   await enqueueJob(server.database, cleanUpJob, {});
   await server.runDueJobs();
-}
-
-async function countPhotoFiles(photoId: string) {
-  const paths = await readdir(server.dependencies.config.uploadDirectory, { recursive: true });
-  return paths.filter((path) => path.includes(photoId)).length;
 }
 
 describe('the clean-up job', () => {
   it('deletes an upload that is still unattached after a week', async () => {
     const photoId = await uploadPhoto(await createUser(server));
 
-    await cleanUpAfter(8);
+    await runCleanUpAfterDays(8);
 
-    expect(await countPhotoFiles(photoId)).toBe(0);
+    expect(await countPhotoFiles(server, [photoId])).toBe(0);
   });
 
   it('keeps a recent upload', async () => {
     const photoId = await uploadPhoto(await createUser(server));
 
-    await cleanUpAfter(6);
+    await runCleanUpAfterDays(6);
 
-    expect(await countPhotoFiles(photoId)).toBe(2);
+    expect(await countPhotoFiles(server, [photoId])).toBe(2);
   });
 
   it("keeps a need's photo", async () => {
@@ -45,27 +39,27 @@ describe('the clean-up job', () => {
     const photoId = await uploadPhoto(client);
     await postNeed(client, { photos: [photoId] });
 
-    await cleanUpAfter(8);
+    await runCleanUpAfterDays(8);
 
-    expect(await countPhotoFiles(photoId)).toBe(2);
+    expect(await countPhotoFiles(server, [photoId])).toBe(2);
   });
 
   it('deletes a photo that was removed from its need after an earlier clean-up', async () => {
     const client = await createUser(server);
     const photoId = await uploadPhoto(client);
     const needId = await postNeed(client, { photos: [photoId], deadlineDays: 14 });
-    await cleanUpAfter(8);
+    await runCleanUpAfterDays(8);
     await client.put(`/needs/${needId}`, needInput).expect(200);
 
-    await cleanUpAfter(1);
+    await runCleanUpAfterDays(1);
 
-    expect(await countPhotoFiles(photoId)).toBe(0);
+    expect(await countPhotoFiles(server, [photoId])).toBe(0);
   });
 
   it('deletes expired tokens', async () => {
     await createUser(server);
 
-    await cleanUpAfter(91);
+    await runCleanUpAfterDays(91);
 
     expect(await server.database.selectFrom('authTokens').select('id').execute()).toEqual([]);
   });
@@ -74,7 +68,7 @@ describe('the clean-up job', () => {
     const client = await createUser(server);
     await client.post('/needs', needInput).set('Idempotency-Key', 'key').expect(201);
 
-    await cleanUpAfter(2);
+    await runCleanUpAfterDays(2);
 
     expect(await server.database.selectFrom('idempotentResponses').selectAll().execute()).toEqual(
       [],
@@ -93,6 +87,6 @@ describe('the clean-up job', () => {
       [() => deleteExpiredData(server.dependencies)],
     );
 
-    expect(await countPhotoFiles(photoId)).toBe(2);
+    expect(await countPhotoFiles(server, [photoId])).toBe(2);
   });
 });

@@ -6,6 +6,7 @@ import { getDistanceKm } from '../geo/distance.js';
 import { findCurrentPayment } from '../payments/queries.js';
 import { findProviderProfile } from '../providers/queries.js';
 import { getStanding } from '../quotes/standing-queries.js';
+import { isRestricted } from '../users/rules.js';
 import type { User } from '../users/schemas.js';
 import { findVisit } from '../visits/queries.js';
 import { getAllowedActions } from './allowed-actions.js';
@@ -122,7 +123,10 @@ export async function getNeedDetail(
   const acceptedQuote = quotes.find((quote) => quote.status === 'accepted');
   const isContentVisible = isClient || need.hiddenReason === null;
   const arePhotosVisible =
-    isParty || (summary.status === 'open' && providerFields.viewerVerification === 'verified');
+    isParty ||
+    (summary.status === 'open' &&
+      providerFields.viewerVerification === 'verified' &&
+      !isRestricted(viewer));
 
   return {
     ...summary,

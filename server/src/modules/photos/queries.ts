@@ -37,9 +37,12 @@ export async function isPhotoVisible(
 ): Promise<boolean> {
   const verifiedProvider = database
     .selectFrom('providerProfiles')
+    .innerJoin('users', 'users.id', 'providerProfiles.userId')
     .select('userId')
     .where('userId', '=', userId)
-    .where('verification', '=', 'verified');
+    .where('verification', '=', 'verified')
+    .where('suspensionReason', 'is', null)
+    .where('deletionRequestedAt', 'is', null);
 
   const visibleNeed = database
     .selectFrom('needPhotos')
