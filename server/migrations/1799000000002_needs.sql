@@ -39,6 +39,7 @@ create index on needs (awarded_provider_id, status) where awarded_provider_id is
 -- The price guide's grid, with cells of about 22 km.
 create index needs_paid_by_cell
   on needs (category, floor(rounded_lat * 5), floor(rounded_lng * 4), created_at desc)
+  include (awarded_amount_cents, rounded_lat, rounded_lng)
   where status = 'paid';
 
 create table need_photos (

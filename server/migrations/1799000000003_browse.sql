@@ -16,8 +16,16 @@ create index needs_open_by_nearest on needs using gist (to_earth_point(rounded_l
 create index needs_open_by_title on needs using gin (category, search_title gin_trgm_ops)
   where status = 'open';
 
+-- A box of longitudes and latitudes that contains the circle. A degree is just over 111 km.
+create function to_bounding_box(lat double precision, lng double precision, radius_km double precision)
+  returns box language sql immutable parallel safe
+  return box(
+    point(lng - radius_km / 111.0 / cosd(lat), lat - radius_km / 111.0),
+    point(lng + radius_km / 111.0 / cosd(lat), lat + radius_km / 111.0)
+  );
+
 create index provider_profiles_by_service_area on provider_profiles
-  using gist (cube_enlarge(to_earth_point(base_lat, base_lng), radius_km, 3))
+  using gist (to_bounding_box(base_lat, base_lng, radius_km))
   where verification = 'verified';
 
 create index quotes_by_provider on quotes (provider_id, created_at desc, id desc);

@@ -48,7 +48,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   };
 
   const worker = options.runsJobs ? startWorker(dependencies, pool) : undefined;
-  const socketServer = await startSocketServer(dependencies, httpServer, options.readSocketToken);
+  const socketServer = startSocketServer(dependencies, httpServer, options.readSocketToken);
   httpServer.on('request', createApp(dependencies, options));
   await once(httpServer.listen(config.port), 'listening');
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { ProblemError } from './problem.js';
 
-export const DEFAULT_PAGE_SIZE = 20;
+const DEFAULT_PAGE_SIZE = 20;
 const MAX_PAGE_SIZE = 50;
 
 export interface Page<Item> {

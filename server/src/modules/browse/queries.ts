@@ -67,7 +67,7 @@ function selectMatchingNeeds(
     .where('deadline', '>', now)
     .where('hiddenReason', 'is', null)
     .where('clientId', '<>', providerId)
-    .where((eb) => eb.not(isBlockedBetween(providerId, eb.ref('needs.clientId'))));
+    .where((builder) => builder.not(isBlockedBetween(providerId, builder.ref('needs.clientId'))));
 }
 
 /** Returns undefined when there is no search, or when more than MAX_RARE_MATCH_COUNT needs match. */
@@ -81,7 +81,9 @@ async function findRareMatchIds(
     .select('id')
     .where('status', '=', sql.lit('open'))
     .where('category', 'in', categories)
-    .where((eb) => eb.and(searchPatterns.map((pattern) => eb('searchTitle', 'like', pattern))))
+    .where((builder) =>
+      builder.and(searchPatterns.map((pattern) => builder('searchTitle', 'like', pattern))),
+    )
     .limit(hideFromPlanner(sql.lit(MAX_RARE_MATCH_COUNT + 1), 'int'));
   const { ids } = await database
     .selectNoFrom(sql<string[]>`array(${matches})`.as('ids'))
@@ -165,7 +167,7 @@ export function selectProvidersToNotify(
   const point = { lat: need.roundedLat, lng: need.roundedLng };
   return selectCoveringProviders(database, need.category, point)
     .where('users.id', '<>', need.clientId)
-    .where((eb) => eb.not(isBlockedBetween(need.clientId, eb.ref('users.id'))))
+    .where((builder) => builder.not(isBlockedBetween(need.clientId, builder.ref('users.id'))))
     .where(({ not, exists, selectFrom }) =>
       not(
         exists(

@@ -16,7 +16,9 @@ export function selectCoveringProviders(
     .innerJoin('users', 'users.id', 'providerProfiles.userId')
     .select('providerProfiles.userId')
     .where('verification', '=', sql.lit('verified'))
-    .where(sql<SqlBool>`cube_enlarge(${base}, radius_km, 3) @> ${target}`)
+    .where(
+      sql<SqlBool>`to_bounding_box(base_lat, base_lng, radius_km) @> box(point(${point.lng}, ${point.lat}))`,
+    )
     .where(sql<SqlBool>`${base} <-> ${target} <= radius_km`)
     .where(sql<SqlBool>`${category} = any(categories)`)
     .where('users.suspensionReason', 'is', null)

@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { WebSocket } from 'ws';
+import { z } from 'zod';
 import { type ServerFrame, serverFrameSchema } from './schemas.js';
 
 // A peer that reads this slowly is dropped. It catches up over HTTP when it reconnects.
 const MAX_BUFFERED_BYTES = 1024 * 1024;
+
+const compiledFrameSchema = z.compile(serverFrameSchema);
 
 export const closeCodes = { serverStopping: 1001, unauthenticated: 4401 } as const;
 
@@ -24,7 +27,7 @@ export class Connection {
   /** Drops any field that the frame's schema does not declare. */
   sendFrame(frame: ServerFrame): void {
     if (this.socket.bufferedAmount > MAX_BUFFERED_BYTES) this.socket.terminate();
-    else this.socket.send(JSON.stringify(serverFrameSchema.parse(frame)));
+    else this.socket.send(JSON.stringify(compiledFrameSchema.parse(frame)));
   }
 }
 

@@ -1,4 +1,3 @@
-import { on } from 'node:events';
 import { type IncomingMessage, type Server, STATUS_CODES } from 'node:http';
 import type { Duplex } from 'node:stream';
 import { WebSocket, WebSocketServer } from 'ws';
@@ -32,28 +31,37 @@ function refuseHandshake(stream: Duplex, error: unknown): void {
   stream.end(`${head.join('\r\n')}\r\n\r\n${body}`, () => stream.destroy());
 }
 
-/** Handles one frame at a time, so that a socket's messages are stored in the order sent. */
-async function serveConnection(
+/**
+ * Handles one frame at a time, so that a socket's messages are stored in the order sent. The queue
+ * is a promise chain, because the iterator of `events.on` preallocates 32 KB for each socket.
+ */
+function serveConnection(
   dependencies: Dependencies,
   registry: ConnectionRegistry,
   connection: Connection,
-): Promise<void> {
+): void {
   const { socket } = connection;
-  socket.on('error', (error) => dependencies.logger.debug({ err: error }, 'socket failed'));
-  socket.on('pong', () => (connection.isAwaitingPong = false));
-  registry.add(connection);
-  try {
-    const frames = on(socket, 'message', { close: ['close'], highWaterMark: MAX_WAITING_FRAMES });
-    for await (const [data] of frames) {
-      if (socket.readyState !== WebSocket.OPEN) continue;
-      connection.frameInProgress = handleFrame(dependencies, registry, connection, String(data));
+  let lastFrame = Promise.resolve();
+  let waitingFrameCount = 0;
+
+  async function handleWaitingFrame(text: string): Promise<void> {
+    if (socket.readyState === WebSocket.OPEN) {
+      connection.frameInProgress = handleFrame(dependencies, registry, connection, text);
       await connection.frameInProgress;
     }
-  } catch {
-    // ws has reported a protocol error to the listener above, and closes the socket itself.
-  } finally {
-    registry.delete(connection);
+    waitingFrameCount -= 1;
+    if (waitingFrameCount === 0 && socket.isPaused) socket.resume();
   }
+
+  registry.add(connection);
+  socket.on('message', (data) => {
+    waitingFrameCount += 1;
+    if (waitingFrameCount >= MAX_WAITING_FRAMES) socket.pause();
+    lastFrame = lastFrame.then(() => handleWaitingFrame(String(data)));
+  });
+  socket.on('pong', () => (connection.isAwaitingPong = false));
+  socket.on('error', (error) => dependencies.logger.debug({ err: error }, 'socket failed'));
+  socket.on('close', () => void lastFrame.then(() => registry.delete(connection)));
 }
 
 async function drainConnection({ socket, frameInProgress }: Connection): Promise<void> {
@@ -65,7 +73,7 @@ export function startSocketServer(
   dependencies: Dependencies,
   httpServer: Server,
   readToken: SocketTokenReader,
-): Promise<{ stop(): Promise<void> }> {
+): { stop(): Promise<void> } {
   const server = new WebSocketServer({ noServer: true, path: '/ws', maxPayload: MAX_BODY_BYTES });
   const registry = new ConnectionRegistry();
   const heartbeatTimer = startHeartbeat(dependencies, registry);
@@ -84,7 +92,7 @@ export function startSocketServer(
       (user) =>
         server.handleUpgrade(request, stream, head, (socket) => {
           const connection = new Connection(socket, user.id, user.authTokenId);
-          void serveConnection(dependencies, registry, connection);
+          serveConnection(dependencies, registry, connection);
         }),
       (error: unknown) => refuseHandshake(stream, error),
     );
@@ -101,5 +109,5 @@ export function startSocketServer(
     clearTimeout(closeTimer);
   }
 
-  return Promise.resolve({ stop });
+  return { stop };
 }
