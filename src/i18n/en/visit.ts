@@ -20,7 +20,7 @@ export const visit = {
     time: 'Time',
     datePicker: 'Day of the visit',
     timePicker: 'Time of the visit',
-    hint: 'The visit is agreed once the other side confirms it.',
+    hint: 'The other side then confirms it.',
     replacesConfirmed: 'This replaces the agreed time, and has to be confirmed again.',
     timePassed: 'That time has passed. Choose a later one.',
     submit: 'Send proposal',
