@@ -61,6 +61,8 @@ test('a client and three providers complete a job through the screens', async ({
   await test.step('the client accepts the cheapest quote', async () => {
     await pressButton(clientPage, 'Accept €210 from Nikos Pappas');
     await pressButton(clientPage, 'Accept for €210');
+    // The sheet shows the saving too, so it must have closed first.
+    await expect(clientPage.getByRole('dialog')).toBeHidden();
     await expect(clientPage.getByText('30%', { exact: true })).toBeVisible();
   });
 
