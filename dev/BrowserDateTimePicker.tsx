@@ -5,12 +5,13 @@ import type { ReactElement } from 'react';
 import type { DateTimePickerProps } from '../src/adapters/dateTimePicker';
 import { DateTimeSheet } from '../src/adapters/DateTimeSheet';
 import { fontFamilies } from '../src/theme/typography';
-import { useColorSchemeName } from '../src/theme/useTheme';
+import { useColorSchemeName, useThemeColors } from '../src/theme/useTheme';
 import { toCalendarDate } from '../src/utils/calendarDate';
 
 export function BrowserDateTimePicker(props: DateTimePickerProps): ReactElement {
   const { mode, title, minimumDate, maximumDate } = props;
   const colorScheme = useColorSchemeName();
+  const colors = useThemeColors();
 
   function renderInput(selection: Date, onSelect: (date: Date) => void): ReactElement {
     const parts = { date: toCalendarDate(selection), time: format(selection, 'HH:mm') };
@@ -26,6 +27,8 @@ export function BrowserDateTimePicker(props: DateTimePickerProps): ReactElement 
         max={formatBound(maximumDate)}
         style={{
           colorScheme,
+          color: colors.text,
+          backgroundColor: colors.surface,
           fontFamily: fontFamilies.regular,
           fontSize: 16,
           padding: 14,
