@@ -1,17 +1,19 @@
 create extension if not exists btree_gin;
-create extension if not exists cube;
 create extension if not exists pg_trgm;
 
--- A point on the Earth's surface, in kilometres from its centre. Up to 300 km, the straight line
--- between two such points is within 0.01% of the great-circle distance.
-create function to_earth_point(lat double precision, lng double precision) returns cube
+-- Kilometres east and north on the plane that touches the Earth at 38° N, 24° E. Inside Greece, the
+-- distance between two such points is within 0.4% of the great-circle distance.
+create function to_planar_point(lat double precision, lng double precision) returns point
   language sql immutable parallel safe
-  return cube(array[6371 * cosd(lat) * cosd(lng), 6371 * cosd(lat) * sind(lng), 6371 * sind(lat)]);
+  return point(
+    6371 * cosd(lat) * sind(lng - 24),
+    6371 * (cosd(38) * sind(lat) - sind(38) * cosd(lat) * cosd(lng - 24))
+  );
 
 -- Browse by newest skips the needs outside its area without reading the table.
 create index needs_open_by_newest
   on needs (created_at desc, id desc, rounded_lat, rounded_lng) where status = 'open';
-create index needs_open_by_nearest on needs using gist (to_earth_point(rounded_lat, rounded_lng))
+create index needs_open_by_nearest on needs using gist (to_planar_point(rounded_lat, rounded_lng))
   where status = 'open';
 create index needs_open_by_title on needs using gin (category, search_title gin_trgm_ops)
   where status = 'open';

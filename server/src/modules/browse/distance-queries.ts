@@ -9,20 +9,20 @@ export interface Coordinates {
 type SqlCoordinates = Record<keyof Coordinates, number | Expression<number>>;
 type CoordinateColumns = [latColumn: string, lngColumn: string];
 
-// Slightly below the true 111.195, so that the bounding box always contains the circle.
+// Slightly below the true 111.195, so that the bounding box contains the circle.
 const KM_PER_DEGREE = 111;
 
-export function selectEarthPoint(point: SqlCoordinates | CoordinateColumns): RawBuilder<unknown> {
+export function selectPlanarPoint(point: SqlCoordinates | CoordinateColumns): RawBuilder<unknown> {
   return Array.isArray(point)
-    ? sql`to_earth_point(${sql.ref(point[0])}, ${sql.ref(point[1])})`
-    : sql`to_earth_point(${point.lat}, ${point.lng})`;
+    ? sql`to_planar_point(${sql.ref(point[0])}, ${sql.ref(point[1])})`
+    : sql`to_planar_point(${point.lat}, ${point.lng})`;
 }
 
 export function selectDistanceKm(
   columns: CoordinateColumns,
   origin: SqlCoordinates,
 ): RawBuilder<number> {
-  return sql`(${selectEarthPoint(columns)} <-> ${hideFromPlanner(selectEarthPoint(origin), 'cube')})`;
+  return sql`(${selectPlanarPoint(columns)} <-> ${hideFromPlanner(selectPlanarPoint(origin), 'point')})`;
 }
 
 function isWithinDelta(column: string, center: unknown, delta: unknown): RawBuilder<SqlBool> {

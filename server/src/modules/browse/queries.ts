@@ -70,25 +70,32 @@ function selectMatchingNeeds(
     .where((builder) => builder.not(isBlockedBetween(providerId, builder.ref('needs.clientId'))));
 }
 
+const listMatchIds = prepareQuery<BrowseFilter & { indexedPattern: string }, { ids: string[] }>(
+  (database, { categories, searchPatterns, indexedPattern }) => {
+    const matches = database
+      .selectFrom('needs')
+      .select('id')
+      .where('status', '=', sql.lit('open'))
+      .where(sql<SqlBool>`category = any(${categories})`)
+      .where('searchTitle', 'like', hideFromPlanner(indexedPattern, 'text'))
+      .where(sql<SqlBool>`search_title like all(${searchPatterns})`)
+      .limit(sql.lit(MAX_RARE_MATCH_COUNT + 1));
+    return database.selectNoFrom(sql<string[]>`array_to_json(array(${matches}))`.as('ids'));
+  },
+);
+
 /** Returns undefined when there is no search, or when more than MAX_RARE_MATCH_COUNT needs match. */
 async function findRareMatchIds(
   database: Database,
-  { categories, searchPatterns }: BrowseFilter,
+  filter: BrowseFilter,
 ): Promise<string[] | undefined> {
-  if (searchPatterns.length === 0) return undefined;
-  const matches = database
-    .selectFrom('needs')
-    .select('id')
-    .where('status', '=', sql.lit('open'))
-    .where('category', 'in', categories)
-    .where((builder) =>
-      builder.and(searchPatterns.map((pattern) => builder('searchTitle', 'like', pattern))),
-    )
-    .limit(hideFromPlanner(sql.lit(MAX_RARE_MATCH_COUNT + 1), 'int'));
-  const { ids } = await database
-    .selectNoFrom(sql<string[]>`array(${matches})`.as('ids'))
-    .executeTakeFirstOrThrow();
-  return ids.length > MAX_RARE_MATCH_COUNT ? undefined : ids;
+  // The trigram index cannot serve LIKE ALL, so it gets the longest word.
+  const [indexedPattern] = filter.searchPatterns.toSorted(
+    (first, second) => second.length - first.length,
+  );
+  if (indexedPattern === undefined) return undefined;
+  const [matches] = await listMatchIds(database, { ...filter, indexedPattern });
+  return matches && matches.ids.length <= MAX_RARE_MATCH_COUNT ? matches.ids : undefined;
 }
 
 /**

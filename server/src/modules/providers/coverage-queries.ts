@@ -1,7 +1,7 @@
 import { type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 import type { Database } from '../../database/database.js';
 import type { Category, DB } from '../../database/generated/schema.js';
-import { type Coordinates, selectEarthPoint } from '../browse/distance-queries.js';
+import { type Coordinates, selectPlanarPoint } from '../browse/distance-queries.js';
 
 /** The providers who can quote on a need of `category` and whose service area contains `point`. */
 export function selectCoveringProviders(
@@ -9,8 +9,8 @@ export function selectCoveringProviders(
   category: Category,
   point: Coordinates,
 ): SelectQueryBuilder<DB, 'providerProfiles' | 'users', { userId: string }> {
-  const base = selectEarthPoint(['baseLat', 'baseLng']);
-  const target = selectEarthPoint(point);
+  const base = selectPlanarPoint(['baseLat', 'baseLng']);
+  const target = selectPlanarPoint(point);
   return database
     .selectFrom('providerProfiles')
     .innerJoin('users', 'users.id', 'providerProfiles.userId')
