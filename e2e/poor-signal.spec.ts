@@ -70,6 +70,23 @@ test('confirms a quote whose response was lost', async ({ server, openApp }) => 
   await expect(app.page.getByText('Quote sent')).toBeVisible();
 });
 
+test('keeps an edit made before a lost quote is confirmed', async ({ server, openApp }) => {
+  const needId = await postNeed(await server.createAccount());
+  const app = await openApp(await server.createProvider(), `/needs/${needId}`);
+  const { page, network } = app;
+  await enterQuote(app, '240');
+  await network.stallRequests(new RegExp(`${needId}$`));
+  await dropNextResponse(page, /quotes$/);
+  await pressButton(page, 'Send quote');
+  await expect(page.getByText(/^We got no answer/)).toBeVisible();
+
+  await page.getByLabel(amountLabel).fill('230');
+  await network.goOnline();
+
+  await expect(page.getByRole('button', { name: 'Update quote' })).toBeVisible();
+  await expect(page.getByLabel(amountLabel)).toHaveValue('230');
+});
+
 test('invites the first message offline in a chat without any', async ({ server, openApp }) => {
   const { provider } = await createQuotedNeed(server);
   const { page, network } = await openApp(provider, '/messages');
