@@ -1,7 +1,10 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import { useApi } from '../contexts/ApiContext';
+import { useSession } from '../contexts/AuthContext';
+import { getAccountStorageKey } from '../services/accountStorage';
 import type { RequestBody, Schemas } from '../services/apiTypes';
+import { sendWithStoredKey } from '../services/storedIdempotencyKey';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 import { useWriteMutation, type WriteMutation } from './useWriteMutation';
 
@@ -42,8 +45,13 @@ export function useMyNeeds(): PagedQuery<MyNeed> {
 export function usePostNeed(): WriteMutation<NeedDetail, NeedInput> {
   const api = useApi();
   const queryClient = useQueryClient();
+  // The draft outlives the form, so a need whose response was lost can be sent again after a restart.
+  const storageKey = getAccountStorageKey(useSession().user.id, 'idempotencyKey.postNeed');
   return useWriteMutation({
-    mutationFn: (body: NeedInput, idempotencyKey) => api.post('/needs', { body, idempotencyKey }),
+    mutationFn: (body: NeedInput, newKey) =>
+      sendWithStoredKey(storageKey, newKey, (idempotencyKey) =>
+        api.post('/needs', { body, idempotencyKey }),
+      ),
     onSuccess: (need) => queryClient.setQueryData(needKeys.detail(need.id), need),
     invalidates: [needKeys.mine],
   });
