@@ -21,6 +21,8 @@ export interface DateFormatters {
   formatDay: DateFormatter;
   formatTime: DateFormatter;
   formatDateTime: DateFormatter;
+  /** 14 Jan 2027, 14:05: always with the year, for records. */
+  formatTimestamp: DateFormatter;
   formatMonth: DateFormatter;
   formatLongMonth: DateFormatter;
   /** 5 minutes ago, or in 2 days. */
@@ -66,6 +68,7 @@ export function createDateFormatters(language: Language): DateFormatters {
     formatTime: createFormatter('HH:mm'),
     formatDateTime: createFormatter(`${dayMonthPattern}, HH:mm`, `${dayMonthPattern} yyyy, HH:mm`),
     formatMonth: createFormatter('LLL'),
+    formatTimestamp: createFormatter(`${dayMonthPattern} yyyy, HH:mm`),
     formatLongMonth: createFormatter('LLLL yyyy'),
     formatRelativeTime: (value) => {
       const offsetMs = toDate(value).getTime() - Date.now();

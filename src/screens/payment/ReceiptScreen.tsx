@@ -55,7 +55,7 @@ function ReceiptNote({ receipt }: { receipt: Receipt }): ReactElement | null {
 
 function ReceiptDetails({ receipt }: { receipt: Receipt }): ReactElement {
   const { t } = useTranslation(['payment', 'common']);
-  const { formatExactMoney, formatDateTime } = useFormatters();
+  const { formatExactMoney, formatTimestamp } = useFormatters();
   const getNeedTitle = useNeedTitle();
   const { payment } = receipt;
   const isRefunded = payment.status === 'refunded';
@@ -77,7 +77,7 @@ function ReceiptDetails({ receipt }: { receipt: Receipt }): ReactElement {
         <Divider />
         <DetailRow
           label={t('receipt.date')}
-          value={formatDateTime(payment.settledAt ?? payment.createdAt)}
+          value={formatTimestamp(payment.settledAt ?? payment.createdAt)}
         />
         <DetailRow label={t('payer')} value={receipt.clientName ?? t('common:deletedUser')} />
         <DetailRow label={t('payee')} value={receipt.providerName ?? t('common:deletedUser')} />
