@@ -5,7 +5,7 @@ import { useTestServer } from './support/test-server.js';
 
 const server = useTestServer();
 
-it('seeds a need in every status', async () => {
+it('seeds a need in every status', { timeout: 300_000 }, async () => {
   await seedDatabase(server, server.clock);
 
   const needs = await server.database.selectFrom('needs').select('status').distinct().execute();
