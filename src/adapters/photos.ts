@@ -9,7 +9,7 @@ export type PickResult = { status: 'picked'; uris: string[] } | { status: 'denie
 export interface PhotoSource {
   /** Resolves to at most `limit` compressed JPEG files. */
   pickPhotos: (origin: PhotoOrigin, limit: number) => Promise<PickResult>;
-  /** Returns the photos of a pick during which Android destroyed the activity. */
+  /** Returns, only once, the photos of a pick during which Android destroyed the activity. */
   getPendingPhotos: () => Promise<string[]>;
 }
 

@@ -1,8 +1,10 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { useState, type ReactElement } from 'react';
 
+import { createUser } from '../../test/factories';
 import { createFakeAdapters } from '../../test/fakeAdapters';
 import { createFakeApi } from '../../test/fakeApi';
+import { createInterruptedPhotoSource } from '../../test/interruptedPhotoSource';
 import {
   renderWithProviders,
   type RenderOptions,
@@ -14,9 +16,15 @@ import { PhotoPicker } from './PhotoPicker';
 
 const onChange = jest.fn();
 
-function PhotoField({ initialIds }: { initialIds: string[] }): ReactElement {
+interface PhotoFieldProps {
+  fieldId: string;
+  initialIds: string[];
+}
+
+function PhotoField({ fieldId, initialIds }: PhotoFieldProps): ReactElement {
   const [photoIds, setPhotoIds] = useState(initialIds);
   const uploads = usePhotoUploads({
+    fieldId,
     limit: 3,
     photoIds,
     onChange: (ids) => {
@@ -27,12 +35,12 @@ function PhotoField({ initialIds }: { initialIds: string[] }): ReactElement {
   return <PhotoPicker uploads={uploads} label="Photos" />;
 }
 
-interface PickerOptions extends RenderOptions {
-  initialIds?: string[];
+interface PickerOptions extends RenderOptions, Partial<PhotoFieldProps> {
   photoSource?: Partial<PhotoSource>;
 }
 
 function renderPicker({
+  fieldId = 'needPhotos',
   initialIds = [],
   photoSource,
   api = createFakeApi(),
@@ -41,7 +49,7 @@ function renderPicker({
   api.setDefault('post', '/photos', () => ({
     id: `photo-${api.getRequests('post', '/photos').length}`,
   }));
-  return renderWithProviders(<PhotoField initialIds={initialIds} />, {
+  return renderWithProviders(<PhotoField fieldId={fieldId} initialIds={initialIds} />, {
     ...options,
     api,
     adapters: { photoSource: { ...createFakeAdapters().photoSource, ...photoSource } },
@@ -113,7 +121,71 @@ it('explains a denied camera permission', async () => {
   expect(await screen.findByText(/no access to the camera/)).toBeOnTheScreen();
 });
 
-it('uploads a photo that was picked before Android destroyed the activity', async () => {
-  await renderPicker({ photoSource: { getPendingPhotos: async () => ['recovered'] } });
-  await waitFor(() => expect(onChange).toHaveBeenLastCalledWith(['photo-1']));
+describe('after Android destroys the activity during a pick', () => {
+  async function interruptPick(options: PickerOptions): Promise<void> {
+    const { adapters } = await renderPicker(options);
+    await addPhotos();
+    await waitFor(() => expect(adapters.photoSource.pickPhotos).toHaveBeenCalled());
+    await screen.unmountAsync();
+  }
+
+  /** Flushes the field's effects, so that a recovered photo's upload would have started. */
+  async function renderSettledPicker(options: PickerOptions): Promise<RenderResult> {
+    const result = await renderPicker(options);
+    await act(async () => undefined);
+    return result;
+  }
+
+  it('uploads the photo in the field that asked for it', async () => {
+    const photoSource = createInterruptedPhotoSource(['id-card']);
+    await interruptPick({ fieldId: 'idPhoto', photoSource });
+
+    await renderPicker({ fieldId: 'idPhoto', photoSource });
+
+    await waitFor(() => expect(onChange).toHaveBeenLastCalledWith(['photo-1']));
+  });
+
+  it('gives another field nothing', async () => {
+    const photoSource = createInterruptedPhotoSource(['id-card']);
+    await interruptPick({ fieldId: 'idPhoto', photoSource });
+
+    const { api } = await renderSettledPicker({ fieldId: 'needPhotos', photoSource });
+
+    expect(api.getRequests('post', '/photos')).toHaveLength(0);
+  });
+
+  it("gives another user's field nothing", async () => {
+    const photoSource = createInterruptedPhotoSource(['id-card']);
+    await interruptPick({ fieldId: 'idPhoto', photoSource });
+
+    const user = createUser({ id: 'nikos' });
+    const { api } = await renderSettledPicker({ fieldId: 'idPhoto', photoSource, user });
+
+    expect(api.getRequests('post', '/photos')).toHaveLength(0);
+  });
+
+  it('keeps the photo for its field while another field is open', async () => {
+    const photoSource = createInterruptedPhotoSource(['id-card']);
+    await interruptPick({ fieldId: 'idPhoto', photoSource });
+    await renderSettledPicker({ fieldId: 'needPhotos', photoSource });
+    await screen.unmountAsync();
+
+    const { api } = await renderPicker({ fieldId: 'idPhoto', photoSource });
+
+    await waitFor(() => expect(api.getRequests('post', '/photos')).toHaveLength(1));
+  });
+
+  it('gives nothing to another field whose own pick is interrupted and cancelled', async () => {
+    const photoSource = createInterruptedPhotoSource(['id-card']);
+    await interruptPick({ fieldId: 'idPhoto', photoSource });
+    const pickWithoutResult = jest.fn(() => new Promise<never>(() => undefined));
+    await interruptPick({
+      fieldId: 'needPhotos',
+      photoSource: { ...photoSource, pickPhotos: pickWithoutResult },
+    });
+
+    const { api } = await renderSettledPicker({ fieldId: 'needPhotos', photoSource });
+
+    expect(api.getRequests('post', '/photos')).toHaveLength(0);
+  });
 });

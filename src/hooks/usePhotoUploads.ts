@@ -6,8 +6,11 @@ import { useAdapters } from '../contexts/AdaptersContext';
 import { useApi } from '../contexts/ApiContext';
 import { ApiError } from '../services/apiError';
 import { useErrorMessage } from './useErrorMessage';
+import { useFieldPhotoSource } from './useFieldPhotoSource';
 
 interface PhotoUploadsOptions {
+  /** Unique to the field and to what its form edits, and the same after a restart. */
+  fieldId: string;
   limit: number;
   /** The ids of the uploaded photos. The form owns them, so that a draft can keep them. */
   photoIds: string[];
@@ -38,9 +41,15 @@ export interface PhotoUploads {
 
 const uploadTimeoutMs = 120_000;
 
-export function usePhotoUploads({ limit, photoIds, onChange }: PhotoUploadsOptions): PhotoUploads {
+export function usePhotoUploads({
+  fieldId,
+  limit,
+  photoIds,
+  onChange,
+}: PhotoUploadsOptions): PhotoUploads {
   const api = useApi();
-  const { photoSource, createPhotoForm } = useAdapters();
+  const { createPhotoForm } = useAdapters();
+  const photoSource = useFieldPhotoSource(fieldId);
   const getErrorMessage = useErrorMessage();
   const [pendingPhotos, setPendingPhotos] = useState<PendingPhoto[]>([]);
   const [pickStatus, setPickStatus] = useState<'idle' | 'picking' | 'denied' | 'failed'>('idle');

@@ -39,7 +39,7 @@ function EditNeedForm({ need, onSaved }: EditNeedFormProps): ReactElement {
   const { formatAmountInput } = useFormatters();
   const showToast = useToast();
   const editNeed = useEditNeed(need.id);
-  const needForm = useNeedForm({
+  const needForm = useNeedForm(`editNeed.${need.id}`, {
     ...createValuesFromNeed(need, formatAmountInput),
     deadlineDays: getRemainingDays(need),
   });

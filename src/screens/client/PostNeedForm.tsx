@@ -26,26 +26,28 @@ import { useFormSteps } from './useFormSteps';
 import { needFieldNames, useNeedForm, type NeedFormValues } from './useNeedForm';
 
 interface PostNeedFormProps {
+  formId: string;
   initialValues: NeedFormValues;
-  /** Null for a repost, which must neither read nor replace the draft of a new need. */
-  draftName: string | null;
+  /** False for a repost, which always starts from the earlier need. */
+  hasDraft: boolean;
   onPosted: (needId: string) => void;
 }
 
 export function PostNeedForm({
+  formId,
   initialValues,
-  draftName,
+  hasDraft,
   onPosted,
 }: PostNeedFormProps): ReactElement {
   const { t } = useTranslation(['needs', 'common']);
   const showToast = useToast();
   const postNeed = usePostNeed();
-  const needForm = useNeedForm(initialValues);
+  const needForm = useNeedForm(formId, initialValues);
   const { form, uploads, locationPicker, uploadMessage } = needForm;
   const { step, stepNumber, stepCount, showStep, showNextStep } = useFormSteps(form);
-  const draft = useFormDraft(form, draftName);
+  const draft = useFormDraft(form, hasDraft ? formId : null);
   const { errors, isDirty, submitCount } = form.formState;
-  const guard = useDiscardGuard(isDirty && step === 'what', draftName ? draft.clear : undefined);
+  const guard = useDiscardGuard(isDirty && step === 'what', hasDraft ? draft.clear : undefined);
   const [isDraftDismissed, setIsDraftDismissed] = useState(false);
   const stepTitle = `${t('common:step', { step: stepNumber, stepCount })} · ${t(`form.step.${step}`)}`;
   // The Continue button keeps the screen reader's focus while the step changes above it.

@@ -19,8 +19,9 @@ export function PostNeedScreen({ route, navigation }: ScreenProps<'PostNeed'>): 
     const knownCategory = categories.find((name) => name === category);
     return (
       <PostNeedForm
+        formId="postNeed"
         initialValues={createBlankValues(knownCategory)}
-        draftName="postNeed"
+        hasDraft
         onPosted={openNeed}
       />
     );
@@ -29,8 +30,9 @@ export function PostNeedScreen({ route, navigation }: ScreenProps<'PostNeed'>): 
     <NeedLoader needId={repostNeedId} title={t('form.newTitle')}>
       {(need) => (
         <PostNeedForm
+          formId={`repostNeed.${need.id}`}
           initialValues={createValuesFromNeed(need, formatAmountInput)}
-          draftName={null}
+          hasDraft={false}
           onPosted={openNeed}
         />
       )}

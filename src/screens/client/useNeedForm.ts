@@ -98,13 +98,17 @@ function useNeedSchema(): z.ZodType<NeedInput, NeedFormValues> {
     }));
 }
 
-/** The state that Post Need and Edit Need share. It outlives the step that shows a field. */
-export function useNeedForm(initialValues: NeedFormValues): NeedForm {
+/**
+ * The state that Post Need and Edit Need share. It outlives the step that shows a field.
+ * formId is unique to the form and to the need that it edits.
+ */
+export function useNeedForm(formId: string, initialValues: NeedFormValues): NeedForm {
   const { t } = useTranslation('needs');
   const form = useZodForm(useNeedSchema(), initialValues);
   const [photoIds, location] = useWatch({ control: form.control, name: ['photos', 'location'] });
 
   const uploads = usePhotoUploads({
+    fieldId: `${formId}.photos`,
     limit: limits.needPhotoCount.max,
     photoIds,
     onChange: (ids) => form.setValue('photos', ids, { shouldDirty: true, shouldValidate: true }),

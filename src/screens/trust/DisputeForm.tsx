@@ -49,8 +49,12 @@ export function DisputeForm({ header, needId, onOpened }: DisputeFormProps): Rea
   );
   const reason = useController({ control: form.control, name: 'reason' });
   const description = useTextField(form.control, 'description');
-  const photoField = usePhotoField(form.control, 'photos', limits.disputePhotoCount.max);
-  const draft = useFormDraft(form, `dispute.${needId}`);
+  const formId = `dispute.${needId}`;
+  const photoField = usePhotoField(form.control, 'photos', {
+    formId,
+    limit: limits.disputePhotoCount.max,
+  });
+  const draft = useFormDraft(form, formId);
   const guard = useDiscardGuard(form.formState.isDirty, draft.clear);
   const openDispute = useOpenDispute(needId, (dispute) => {
     draft.clear();

@@ -42,8 +42,12 @@ export function DisputeReplyScreen({
     { text: '', photos: [] },
   );
   const text = useTextField(form.control, 'text');
-  const photoField = usePhotoField(form.control, 'photos', limits.disputePhotoCount.max);
-  const draft = useFormDraft(form, `disputeReply.${disputeId}`);
+  const formId = `disputeReply.${disputeId}`;
+  const photoField = usePhotoField(form.control, 'photos', {
+    formId,
+    limit: limits.disputePhotoCount.max,
+  });
+  const draft = useFormDraft(form, formId);
   const guard = useDiscardGuard(form.formState.isDirty, draft.clear);
   const submission = useFormSubmit(
     form,

@@ -25,6 +25,8 @@ interface VerificationFormProps {
   verification: Verification;
 }
 
+const formId = 'verification';
+
 export function VerificationForm({ header, verification }: VerificationFormProps): ReactElement {
   const { t } = useTranslation('trust');
   const showToast = useToast();
@@ -40,14 +42,13 @@ export function VerificationForm({ header, verification }: VerificationFormProps
     // A rejection usually concerns the ID, so the certificates need not be photographed again.
     { idPhotos: [], certificatePhotos: verification.submission?.certificatePhotos ?? [] },
   );
-  const idField = usePhotoField(form.control, 'idPhotos', 1);
-  const certificatesField = usePhotoField(
-    form.control,
-    'certificatePhotos',
-    limits.certificateCount.max,
-  );
+  const idField = usePhotoField(form.control, 'idPhotos', { formId, limit: 1 });
+  const certificatesField = usePhotoField(form.control, 'certificatePhotos', {
+    formId,
+    limit: limits.certificateCount.max,
+  });
   // Android can end the app while its camera is open, which would lose the earlier photos.
-  const draft = useFormDraft(form, 'verification');
+  const draft = useFormDraft(form, formId);
   const guard = useDiscardGuard(form.formState.isDirty, draft.clear);
   const submission = useFormSubmit(form, async ({ idPhotos: [idPhoto], certificatePhotos }) => {
     await submitVerification.mutateAsync({ idPhoto, certificatePhotos });

@@ -2,8 +2,10 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { addGalleryPhoto } from '../../../test/addGalleryPhoto';
 import { createFakeApi } from '../../../test/fakeApi';
+import { createInterruptedPhotoSource } from '../../../test/interruptedPhotoSource';
 import { pressButton } from '../../../test/pressButton';
 import { renderScreen, type RenderResult } from '../../../test/renderScreen';
+import type { Adapters } from '../../adapters/adapters';
 import type { Verification } from '../../hooks/useVerification';
 import { VerificationScreen } from './VerificationScreen';
 
@@ -17,7 +19,10 @@ const submission = {
   decidedAt: null,
 };
 
-function renderVerification(fields: Partial<Verification> = {}): Promise<RenderResult> {
+function renderVerification(
+  fields: Partial<Verification> = {},
+  adapters: Partial<Adapters> = {},
+): Promise<RenderResult> {
   const api = createFakeApi();
   api.on('get', '/me/verification', { ...unverified, ...fields });
   api.on('post', '/photos', { id: 'id-photo' });
@@ -26,7 +31,7 @@ function renderVerification(fields: Partial<Verification> = {}): Promise<RenderR
     api.on('get', '/me/verification', pending);
     return pending;
   });
-  return renderScreen(VerificationScreen, { name: 'Verification', api });
+  return renderScreen(VerificationScreen, { name: 'Verification', api, adapters });
 }
 
 async function submitIdPhoto(): Promise<void> {
@@ -65,6 +70,19 @@ it('keeps an uploaded photo across a restart', async () => {
   await renderVerification();
 
   expect(await screen.findByRole('button', { name: 'Remove photo 1' })).toBeOnTheScreen();
+});
+
+it('does not recover an interrupted certificate photo as the ID photo', async () => {
+  const photoSource = createInterruptedPhotoSource(['certificate']);
+  await renderVerification({}, { photoSource });
+  await addGalleryPhoto('Certificates (optional)');
+  await waitFor(() => expect(photoSource.pickPhotos).toHaveBeenCalled());
+  await screen.unmountAsync();
+
+  await renderVerification({}, { photoSource });
+
+  await screen.findByRole('button', { name: 'Remove photo 1' });
+  expect(screen.getByLabelText(/^Add a photo: ID card/)).toBeOnTheScreen();
 });
 
 it('holds the submission back after a failed upload', async () => {

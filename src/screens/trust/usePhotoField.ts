@@ -7,6 +7,12 @@ import {
 
 import { usePhotoUploads, type PhotoUploads } from '../../hooks/usePhotoUploads';
 
+interface PhotoFieldOptions {
+  /** Unique to the form and to what it edits. */
+  formId: string;
+  limit: number;
+}
+
 export interface PhotoField {
   uploads: PhotoUploads;
   error: string | undefined;
@@ -16,9 +22,14 @@ export interface PhotoField {
 export function usePhotoField<Input extends FieldValues, Output>(
   control: Control<Input, unknown, Output>,
   name: FieldPathByValue<Input, string[]>,
-  limit: number,
+  { formId, limit }: PhotoFieldOptions,
 ): PhotoField {
   const { field, fieldState } = useController({ control, name });
-  const uploads = usePhotoUploads({ limit, photoIds: field.value, onChange: field.onChange });
+  const uploads = usePhotoUploads({
+    fieldId: `${formId}.${name}`,
+    limit,
+    photoIds: field.value,
+    onChange: field.onChange,
+  });
   return { uploads, error: fieldState.error?.message };
 }
