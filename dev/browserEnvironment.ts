@@ -1,7 +1,7 @@
 import './browser.css';
 
 import { createNativeConnectivity } from '../src/adapters/connectivity';
-import { nativeLocation } from '../src/adapters/location';
+import { nativeLocation, type DeviceLocation } from '../src/adapters/location';
 import { nativePhotoSource } from '../src/adapters/photos';
 import type { PushPermission } from '../src/adapters/push';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
@@ -9,7 +9,9 @@ import { BrowserMap } from './BrowserMap';
 import { defaultApiPort, type DevEnvironment } from './devEnvironment';
 
 const tokenKey = 'timio.token';
+const signedOutTokensKey = 'timio.signedOutTokens';
 const pushPermissionKey = 'timio.pushPermission';
+const locationPermissionKey = 'timio.locationPermission';
 const apiPortKey = 'timio.apiPort';
 
 /** Reads ?apiPort= and keeps it for this tab, because navigation rewrites the URL. */
@@ -38,12 +40,19 @@ async function downloadJsonFile(fileName: string, data: unknown): Promise<void> 
 
 function doNothing(): void {}
 
+// In a browser expo-location never reports a permanent denial. A stored value previews it.
+const isLocationBlocked = localStorage.getItem(locationPermissionKey) === 'blocked';
+const blockedLocation: DeviceLocation = {
+  getPermission: async () => 'blocked',
+  getPosition: async () => ({ status: 'blocked' }),
+};
+
 export const environment: DevEnvironment = {
   apiUrl: `http://${location.hostname}:${getApiPort()}`,
   adapters: {
     // These libraries have browser implementations of their own.
     connectivity: createNativeConnectivity(),
-    location: nativeLocation,
+    location: isLocationBlocked ? blockedLocation : nativeLocation,
     photoSource: nativePhotoSource,
 
     createPhotoForm,
@@ -65,6 +74,10 @@ export const environment: DevEnvironment = {
       getToken: async () => localStorage.getItem(tokenKey),
       setToken: async (token) => localStorage.setItem(tokenKey, token),
       removeToken: async () => localStorage.removeItem(tokenKey),
+      getSignedOutTokens: async () =>
+        JSON.parse(localStorage.getItem(signedOutTokensKey) ?? '[]') as string[],
+      setSignedOutTokens: async (tokens) =>
+        localStorage.setItem(signedOutTokensKey, JSON.stringify(tokens)),
     },
   },
 };

@@ -1,3 +1,4 @@
+import { pressButton } from './support/buttons';
 import { expect, test } from './support/fixtures';
 import { postNeed } from './support/needs';
 
@@ -8,6 +9,24 @@ test('returns to Welcome when the token is revoked', async ({ server, openApp })
   const { page } = await openApp(client, '/my-needs');
 
   await expect(page.getByRole('button', { name: /Google/ })).toBeVisible();
+});
+
+test('revokes the token of an offline sign-out after a restart', async ({ server, openApp }) => {
+  const client = await server.createAccount();
+  const { page, network } = await openApp(client, '/settings');
+  await expect(page.getByRole('button', { name: 'Sign out' })).toBeVisible();
+  await network.goOffline();
+  await pressButton(page, 'Sign out');
+  await pressButton(page, 'Yes, sign out');
+  await expect(page.getByRole('button', { name: /Google/ })).toBeVisible();
+  await page.reload();
+  await expect(client.api.get('/me')).resolves.toMatchObject({ id: client.id });
+
+  await network.goOnline();
+
+  await expect(() =>
+    expect(client.api.get('/me')).rejects.toMatchObject({ code: 'unauthenticated' }),
+  ).toPass();
 });
 
 test('opens cached lists when launched with the server unreachable', async ({

@@ -37,6 +37,7 @@ function createIdleSocket(): Socket {
 
 function createMemoryTokenStorage(): TokenStorage {
   let storedToken: string | null = null;
+  let signedOutTokens: string[] = [];
   return {
     getToken: async () => storedToken,
     setToken: async (token) => {
@@ -44,6 +45,10 @@ function createMemoryTokenStorage(): TokenStorage {
     },
     removeToken: async () => {
       storedToken = null;
+    },
+    getSignedOutTokens: async () => signedOutTokens,
+    setSignedOutTokens: async (tokens) => {
+      signedOutTokens = tokens;
     },
   };
 }

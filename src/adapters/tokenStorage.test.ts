@@ -31,3 +31,14 @@ it('rejects when the token cannot be stored', async () => {
   jest.mocked(SecureStore.setItemAsync).mockRejectedValueOnce(new Error('Keychain is locked'));
   await expect(secureTokenStorage.setToken('another')).rejects.toThrow('Keychain is locked');
 });
+
+it('keeps the signed-out tokens when the token is removed', async () => {
+  await secureTokenStorage.setSignedOutTokens(['first', 'second']);
+  await secureTokenStorage.removeToken();
+  expect(await secureTokenStorage.getSignedOutTokens()).toEqual(['first', 'second']);
+});
+
+it('treats signed-out tokens that cannot be decrypted as absent', async () => {
+  jest.mocked(SecureStore.getItemAsync).mockRejectedValueOnce(new Error('Could not decrypt'));
+  expect(await secureTokenStorage.getSignedOutTokens()).toEqual([]);
+});

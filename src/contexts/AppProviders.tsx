@@ -3,6 +3,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { Adapters } from '../adapters/adapters';
+import { usePendingSignOuts } from '../hooks/usePendingSignOuts';
 import type { Session } from '../services/sessionStorage';
 import { ThemeProvider } from '../theme/ThemeProvider';
 import { AdaptersContext } from './AdaptersContext';
@@ -18,12 +19,18 @@ interface AppProvidersProps {
   children: ReactNode;
 }
 
+function PendingSignOutSender(): null {
+  usePendingSignOuts();
+  return null;
+}
+
 /** The key remounts everything below it, so no state passes from one account to the next. */
 function AccountProviders({ children }: { children: ReactNode }): ReactElement {
   const userId = useAuth().session?.user.id;
 
   return (
     <QueryProvider key={userId} userId={userId}>
+      <PendingSignOutSender />
       {userId === undefined ? children : <RoleProvider>{children}</RoleProvider>}
     </QueryProvider>
   );

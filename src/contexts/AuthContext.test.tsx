@@ -5,10 +5,10 @@ import type { ReactElement } from 'react';
 import { Text } from 'react-native';
 
 import { createUser } from '../../test/factories';
-import { createFakeApi } from '../../test/fakeApi';
+import { createFakeApi, type FakeApi } from '../../test/fakeApi';
 import { setOnline } from '../../test/connectivity';
 import { pressButton } from '../../test/pressButton';
-import { prepareDevice, testApiUrl, type RenderOptions } from '../../test/renderScreen';
+import { prepareDevice, testApiUrl, testToken, type RenderOptions } from '../../test/renderScreen';
 import type { Adapters } from '../adapters/adapters';
 import { Button } from '../components/Button';
 import { useSignIn } from '../hooks/useSignIn';
@@ -108,6 +108,99 @@ it('signs out while offline', async () => {
   await launchNewDevice({ isOnline: false });
   await pressButton('Sign out');
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
+describe('a sign-out that has not reached the server', () => {
+  async function signOutOffline(): ReturnType<typeof prepareDevice> {
+    const device = await launchNewDevice({ isOnline: false });
+    device.api.on('post', '/auth/sign-out', undefined);
+    await pressButton('Sign out');
+    await screen.findByRole('button', { name: 'Sign in' });
+    return device;
+  }
+
+  function getSignOutCredentials(api: FakeApi): unknown[] {
+    return api.getRequests('post', '/auth/sign-out').map(({ headers }) => headers.Authorization);
+  }
+
+  function waitUntilNoneIsPending({ tokenStorage }: Adapters): Promise<void> {
+    return waitFor(async () => expect(await tokenStorage.getSignedOutTokens()).toEqual([]));
+  }
+
+  /** Signs Nikos in while Eleni's sign-out keeps failing. */
+  async function signInNextUser(api: FakeApi): Promise<void> {
+    api.drop('post', '/auth/sign-out');
+    api.on('post', '/auth/google', { token: 'token-of-nikos', user: nikos });
+    api.on('get', '/me', nikos);
+    setOnline(true);
+    fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+    await screen.findByText('Nikos Pappas');
+  }
+
+  it('is sent when the connection returns', async () => {
+    const { api } = await signOutOffline();
+
+    setOnline(true);
+
+    await waitFor(() => expect(getSignOutCredentials(api)).toEqual([`Bearer ${testToken}`]));
+  });
+
+  it('is sent after a restart', async () => {
+    const { api, adapters } = await signOutOffline();
+    await screen.unmountAsync();
+
+    setOnline(true);
+    await launchApp(adapters);
+
+    await waitFor(() => expect(getSignOutCredentials(api)).toEqual([`Bearer ${testToken}`]));
+  });
+
+  it('is sent again after a server error', async () => {
+    const { api } = await launchNewDevice();
+    api.fail('post', '/auth/sign-out', { status: 500, code: 'internal_error' });
+
+    await pressButton('Sign out');
+
+    await waitFor(() => expect(getSignOutCredentials(api).length).toBeGreaterThan(1));
+  });
+
+  it('leaves no token in storage once it succeeds', async () => {
+    const { adapters } = await signOutOffline();
+    expect(await adapters.tokenStorage.getSignedOutTokens()).toEqual([testToken]);
+
+    setOnline(true);
+
+    await waitUntilNoneIsPending(adapters);
+  });
+
+  it('does not restore the session at the next launch', async () => {
+    const { adapters } = await prepareDevice({ isOnline: false });
+    await adapters.tokenStorage.setSignedOutTokens([testToken]);
+
+    await launchApp(adapters);
+
+    expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  });
+
+  it("never carries the next user's token", async () => {
+    const { api, adapters } = await signOutOffline();
+    await signInNextUser(api);
+
+    api.on('post', '/auth/sign-out', undefined);
+
+    await waitUntilNoneIsPending(adapters);
+    expect(new Set(getSignOutCredentials(api))).toEqual(new Set([`Bearer ${testToken}`]));
+  });
+
+  it("keeps the next user's session when it gets a 401", async () => {
+    const { api, adapters } = await signOutOffline();
+    await signInNextUser(api);
+
+    api.fail('post', '/auth/sign-out', { status: 401, code: 'unauthenticated' });
+
+    await waitUntilNoneIsPending(adapters);
+    expect(screen.getByText('Nikos Pappas')).toBeOnTheScreen();
+  });
 });
 
 it('signs out after a 401', async () => {

@@ -1,4 +1,3 @@
-import { onlineManager } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import {
   createContext,
@@ -13,6 +12,7 @@ import {
 import { i18n } from '../i18n/i18n';
 import { removeSignedOutAccounts } from '../services/accountStorage';
 import { createApiClient } from '../services/apiClient';
+import { sendOrStoreSignOut } from '../services/pendingSignOuts';
 import { removeSession, saveSession, type Session } from '../services/sessionStorage';
 import { useAdapters } from './AdaptersContext';
 import { ApiContext } from './ApiContext';
@@ -22,7 +22,7 @@ import { useRequiredContext } from './useRequiredContext';
 interface Auth {
   session: Session | null;
   startSession: (session: Session) => Promise<void>;
-  /** Revokes the token if the server is reachable, and clears the session in any case. */
+  /** Clears the session, and revokes its token now or once the server is reachable. */
   signOut: () => Promise<void>;
   /** Clears the session on this device only. */
   clearSession: () => Promise<void>;
@@ -33,8 +33,6 @@ interface AuthProviderProps {
   initialSession: Session | null;
   children: ReactNode;
 }
-
-const signOutTimeoutMs = 5_000;
 
 const AuthContext = createContext<Auth | null>(null);
 
@@ -90,14 +88,16 @@ export function AuthProvider({
         setSession(newSession);
       },
       signOut: async () => {
+        if (token === undefined) return;
         endedTokens.add(token);
-        if (onlineManager.isOnline()) {
-          await api.post('/auth/sign-out', { timeoutMs: signOutTimeoutMs }).catch(() => undefined);
+        try {
+          await sendOrStoreSignOut(apiUrl, tokenStorage, token);
+        } finally {
+          await clearSession();
         }
-        await clearSession();
       },
     }),
-    [api, session, token, endedTokens, clearSession, tokenStorage],
+    [apiUrl, session, token, endedTokens, clearSession, tokenStorage],
   );
 
   // An effect runs after the previous account's components have unmounted and stopped writing.

@@ -13,7 +13,16 @@ const userKey = 'timio.user';
 
 /** Restores the session without a request, so that a launch works offline. */
 export async function loadSession(tokenStorage: TokenStorage): Promise<Session | null> {
-  const [token, user] = await Promise.all([tokenStorage.getToken(), readJson<User>(userKey)]);
+  const [token, user, signedOutTokens] = await Promise.all([
+    tokenStorage.getToken(),
+    readJson<User>(userKey),
+    tokenStorage.getSignedOutTokens(),
+  ]);
+  // The app was killed during a sign-out, before it removed the session.
+  if (token && signedOutTokens.includes(token)) {
+    await removeSession(tokenStorage);
+    return null;
+  }
   // The iOS keychain outlives a reinstall. A token without a stored user is from an earlier one.
   return token && user ? { token, user } : null;
 }
