@@ -65,6 +65,7 @@ function useNeedMutation<Variables = void>(
     mutationFn,
     onSuccess: (need) => queryClient.setQueryData(needKeys.detail(need.id), need),
     invalidates: [needKeys.all, ['quotes'], ['threads']],
+    awaitsRefetch: false,
   });
 }
 

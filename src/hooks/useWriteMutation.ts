@@ -17,6 +17,8 @@ interface WriteMutationOptions<Data, Variables> {
   mutationFn: (variables: Variables, idempotencyKey: string) => Promise<Data>;
   /** Queries to refetch after a success, and after a 409, which means that they are outdated. */
   invalidates?: readonly QueryKey[];
+  /** False if onSuccess caches all that the screen shows. A success then does not await the refetch. */
+  awaitsRefetch?: boolean;
   onSuccess?: (data: Data, variables: Variables) => unknown;
   /** For one-tap actions. Forms and sheets show errorMessage themselves. */
   showsErrorToast?: boolean;
@@ -33,7 +35,13 @@ const refetchTimeoutMs = 2_000;
 export function useWriteMutation<Data, Variables = void>(
   options: WriteMutationOptions<Data, Variables>,
 ): WriteMutation<Data, Variables> {
-  const { mutationFn, invalidates = [], onSuccess, showsErrorToast = false } = options;
+  const {
+    mutationFn,
+    invalidates = [],
+    awaitsRefetch = true,
+    onSuccess,
+    showsErrorToast = false,
+  } = options;
   const queryClient = useQueryClient();
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
@@ -56,7 +64,10 @@ export function useWriteMutation<Data, Variables = void>(
     },
     onSuccess: async (data, variables) => {
       await onSuccess?.(data, variables);
-      await refetchAffectedQueries();
+      const refetch = refetchAffectedQueries();
+      if (awaitsRefetch) {
+        await refetch;
+      }
       idempotencyKey.current = null;
     },
     onError: async (error) => {
