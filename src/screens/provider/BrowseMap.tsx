@@ -6,6 +6,7 @@ import { RADII_IN_VIEW, type MapPin } from '../../adapters/map';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { useAdapters } from '../../contexts/AdaptersContext';
+import { useBackButton } from '../../hooks/useBackButton';
 import type { BrowseArea, BrowseNeed, BrowseQuery } from '../../hooks/useBrowse';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getPageItems, loadNextPage } from '../../hooks/usePagedQuery';
@@ -57,6 +58,7 @@ export function BrowseMap({ query, area }: BrowseMapProps): ReactElement {
   const selectedGroup = selectedNeed && groups.find((group) => group.includes(selectedNeed));
   // Pins show only budgets. The card shows the quotes, which change more often.
   useWatchedNeeds(selectedGroup?.map((need) => need.id) ?? []);
+  useBackButton(selectedGroup !== undefined, () => setSelectedNeedId(null));
 
   function createPin(group: PinGroup<BrowseNeed>): MapPin {
     const [{ id, lat, lng, title, budgetCents }] = group;

@@ -1,4 +1,5 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { setOnline } from '../../../test/connectivity';
 import { createUser } from '../../../test/factories';
@@ -139,6 +140,51 @@ test('steps through the needs that share a map pin', async () => {
   await pressButton('Next job');
 
   expect(screen.getByRole('button', { name: /Fix a tap/ })).toBeOnTheScreen();
+});
+
+const describeOnAndroid = Platform.OS === 'android' ? describe : describe.skip;
+
+describeOnAndroid("Android's back button on the map", () => {
+  const cardName = /^Replace a water heater(?!, budget)/;
+
+  async function selectPin(): Promise<RenderResult> {
+    const result = await renderBrowse();
+    await pressButton('Show map');
+    await pressButton('Replace a water heater, budget €300');
+    await screen.findByRole('button', { name: cardName });
+    return result;
+  }
+
+  function pressBackButton(): void {
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+  }
+
+  test('closes the card and stays on the map', async () => {
+    await selectPin();
+
+    pressBackButton();
+
+    expect(screen.queryByRole('button', { name: cardName })).toBeNull();
+    expect(screen.getByRole('button', { name: 'Show list' })).toBeOnTheScreen();
+  });
+
+  test('leaves the screen once the card is closed', async () => {
+    const { getCurrentRoute } = await selectPin();
+
+    pressBackButton();
+    pressBackButton();
+
+    expect(getCurrentRoute()?.name).toBe('Home');
+  });
+
+  test('returns from the opened need to its card', async () => {
+    await selectPin();
+    await pressButton(cardName);
+
+    pressBackButton();
+
+    expect(screen.getByRole('button', { name: cardName })).toBeOnTheScreen();
+  });
 });
 
 test('keeps the last results when the position changes while offline', async () => {
