@@ -9,20 +9,69 @@ import { Text } from '../../components/Text';
 import type { Earnings } from '../../hooks/useEarnings';
 import { useFormatters } from '../../hooks/useFormatters';
 
-const MAX_BAR_HEIGHT = 112;
-const MIN_BAR_HEIGHT = 3;
+interface MonthRowProps {
+  month: string;
+  amountCents: number;
+  maxCents: number;
+  isCurrent: boolean;
+}
+
+// The rest of the row holds the amount, which follows the end of its bar.
+const MAX_BAR_WIDTH_PERCENT = 60;
 
 function getBarClassName(amountCents: number, isCurrent: boolean): string {
   if (amountCents === 0) return 'bg-border';
   return isCurrent ? 'bg-savings' : 'bg-accent';
 }
 
-export function EarningsChart({ months }: Pick<Earnings, 'months'>): ReactElement {
+function MonthRow({ month, amountCents, maxCents, isCurrent }: MonthRowProps): ReactElement {
   const { t } = useTranslation('payment');
   const { formatMoney, formatMonth, formatLongMonth } = useFormatters();
+  const amount = formatMoney(amountCents);
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('earnings.monthLabel', { month: formatLongMonth(month), amount })}
+      className="flex-row items-center"
+    >
+      <Text
+        variant="caption"
+        color={isCurrent ? 'text' : 'secondary'}
+        weight={isCurrent ? 'bold' : 'medium'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+        className="w-12"
+      >
+        {formatMonth(month)}
+      </Text>
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+        <View
+          className={clsx('h-4 min-w-1 rounded-[4px]', getBarClassName(amountCents, isCurrent))}
+          style={{ width: `${(MAX_BAR_WIDTH_PERCENT * amountCents) / maxCents}%` }}
+        />
+        <Text
+          variant="caption"
+          color={amountCents === 0 ? 'secondary' : 'text'}
+          weight={amountCents === 0 ? 'regular' : 'semibold'}
+        >
+          {amount}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+/** One row a month, newest first like the list below it, back to the first month with a payment. */
+export function EarningsChart({ months }: Pick<Earnings, 'months'>): ReactElement {
+  const { t } = useTranslation('payment');
+  const { formatMoney } = useFormatters();
   const amountsCents = months.map((month) => month.amountCents);
   const totalCents = amountsCents.reduce((sum, amountCents) => sum + amountCents, 0);
   const maxCents = Math.max(1, ...amountsCents);
+  const firstPaidIndex = amountsCents.findIndex((amountCents) => amountCents > 0);
+  const visibleMonths = months.slice(firstPaidIndex).reverse();
 
   return (
     <Card>
@@ -35,49 +84,16 @@ export function EarningsChart({ months }: Pick<Earnings, 'months'>): ReactElemen
         </View>
         <Pill tone="success" label={t('earnings.noCommission')} />
       </View>
-      <View className="gap-0.5">
-        <Text aria-hidden variant="micro" color="secondary">
-          {formatMoney(maxCents)}
-        </Text>
-        <View className="flex-row gap-1.5 border-t border-border">
-          {months.map(({ month, amountCents }, index) => {
-            const isCurrent = index === months.length - 1;
-            const height = Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * amountCents) / maxCents);
-            return (
-              <View
-                key={month}
-                accessible
-                role="img"
-                aria-label={t('earnings.monthLabel', {
-                  month: formatLongMonth(month),
-                  amount: formatMoney(amountCents),
-                })}
-                className="flex-1 items-center gap-1.5"
-              >
-                <View className="w-full justify-end" style={{ height: MAX_BAR_HEIGHT }}>
-                  <View
-                    className={clsx('rounded-[4px]', getBarClassName(amountCents, isCurrent))}
-                    style={{ height }}
-                  />
-                </View>
-                {/* Twelve month names do not fit a narrow screen, so every second one is shown. */}
-                {index % 2 === 1 && (
-                  <View className="w-11 items-center">
-                    <Text
-                      variant="micro"
-                      color={isCurrent ? 'text' : 'secondary'}
-                      weight={isCurrent ? 'bold' : 'medium'}
-                      numberOfLines={1}
-                      maxFontSizeMultiplier={1.2}
-                    >
-                      {formatMonth(month)}
-                    </Text>
-                  </View>
-                )}
-              </View>
-            );
-          })}
-        </View>
+      <View className="gap-2">
+        {visibleMonths.map(({ month, amountCents }, index) => (
+          <MonthRow
+            key={month}
+            month={month}
+            amountCents={amountCents}
+            maxCents={maxCents}
+            isCurrent={index === 0}
+          />
+        ))}
       </View>
     </Card>
   );

@@ -36,6 +36,29 @@ describe('EarningsScreen', () => {
     expect(await screen.findByRole('img', { name: 'February 2026: €500' })).toBeOnTheScreen();
   });
 
+  it("shows each month's amount beside its bar", async () => {
+    await renderScreen(EarningsScreen, { api: createApi() });
+
+    expect(await screen.findByRole('img', { name: /^February/ })).toHaveTextContent(/€500/);
+    expect(screen.getByRole('img', { name: /^March/ })).toHaveTextContent(/€210/);
+  });
+
+  it('lists the months from the newest back to the first with a payment', async () => {
+    const api = createApi();
+    const months = [
+      { month: '2026-01-01', amountCents: 0, needCount: 0 },
+      { month: '2026-02-01', amountCents: 50_000, needCount: 2 },
+      { month: '2026-03-01', amountCents: 0, needCount: 0 },
+    ];
+    api.on('get', '/me/earnings', createEarnings({ months }));
+    await renderScreen(EarningsScreen, { api });
+
+    expect(await screen.findAllByRole('img', { name: /2026/ })).toEqual([
+      screen.getByRole('img', { name: 'March 2026: €0' }),
+      screen.getByRole('img', { name: 'February 2026: €500' }),
+    ]);
+  });
+
   it('opens the receipt of a paid need', async () => {
     const { getCurrentRoute } = await renderScreen(EarningsScreen, { api: createApi() });
 
