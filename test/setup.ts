@@ -1,4 +1,6 @@
 import '@testing-library/react-native/dont-cleanup-after-each';
+// It replaces requestAnimationFrame as it loads, so it must load before the replacement below.
+import 'react-native-worklets';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager, onlineManager } from '@tanstack/react-query';

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createUser } from '../../../test/factories';
 import { createFakeApi } from '../../../test/fakeApi';
@@ -7,8 +7,9 @@ import { WelcomeScreen } from './WelcomeScreen';
 
 const signedOut = { name: 'Welcome', user: null } as const;
 
-function pressSignIn(): Promise<void> {
-  return userEvent.press(screen.getByRole('button', { name: 'Sign in with Google' }));
+// Synchronous, so that the test's next wait covers every update that the sign-in causes.
+function pressSignIn(): void {
+  fireEvent.press(screen.getByRole('button', { name: 'Sign in with Google' }));
 }
 
 describe('WelcomeScreen', () => {
@@ -29,7 +30,7 @@ describe('WelcomeScreen', () => {
     api.on('get', '/me', createUser());
     await renderScreen(WelcomeScreen, { ...signedOut, api });
 
-    await pressSignIn();
+    pressSignIn();
 
     await waitFor(() => expect(api.getRequests('get', '/me')).not.toHaveLength(0));
     expect(api.getRequests('post', '/auth/google')[0]?.body).toEqual({
@@ -42,7 +43,7 @@ describe('WelcomeScreen', () => {
     api.fail('post', '/auth/google', { status: 401, code: 'invalid_id_token' });
     await renderScreen(WelcomeScreen, { ...signedOut, api });
 
-    await pressSignIn();
+    pressSignIn();
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/Google did not confirm/);
   });
