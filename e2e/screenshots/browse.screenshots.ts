@@ -1,7 +1,8 @@
 import { pressButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
+import { blockLocation } from '../support/location';
 import { postNeed } from '../support/needs';
-import { captureScreenshot } from './capture';
+import { captureAfterText, captureScreenshot } from './capture';
 import { createMarket } from './market';
 
 test('browse', { tag: '@filled' }, async ({ server, openApp, t }) => {
@@ -82,4 +83,14 @@ test('browse with each location permission', async ({ server, openApp, t }) => {
   await areaButton.click();
   await expect(page.getByRole('button', { name: t('provider:area.useBase') })).toBeVisible();
   await captureScreenshot(page, 'browse-area-device');
+});
+
+test('browse with the location blocked', async ({ server, openApp, t }) => {
+  await postNeed(await server.createAccount());
+  const { page } = await openApp(await server.createProvider(), '/browse', {
+    beforeLoad: blockLocation,
+  });
+
+  await page.getByRole('button', { name: t('provider:area.label', { area: '' }) }).click();
+  await captureAfterText(page, t('action.openSettings'), 'browse-area-blocked');
 });

@@ -2,6 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 
 import { pressButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
+import { blockLocation } from '../support/location';
 import { createPaidNeed, createQuotedNeed, postNeed } from '../support/needs';
 import { pickPhoto } from '../support/photos';
 import { captureAfterText, captureScreenshot, scrollToEnd } from './capture';
@@ -128,4 +129,16 @@ test('edit need, after a quote', async ({ server, openApp, t }) => {
 
   await expect(page.getByText(t('needs:form.locked.title'))).toBeVisible();
   await captureScreenshot(page, 'edit-need-locked');
+});
+
+test('post need with the location blocked', async ({ server, openApp, t }) => {
+  const { page } = await openApp(await server.createAccount(), '/post?category=technical', {
+    beforeLoad: blockLocation,
+  });
+  await page.getByLabel(t('needs:form.title')).fill('Αλλαγή θερμοσίφωνα');
+  await page.getByLabel(t('needs:form.description')).fill('Ο θερμοσίφωνας 80 λίτρων στάζει.');
+  await pressButton(page, t('common:action.continue'));
+
+  await pressButton(page, t('location:useDevice'));
+  await captureAfterText(page, t('location:failure.blocked'), 'post-need-location-blocked');
 });
