@@ -2,7 +2,7 @@
 export type ServerEvent =
   /** The need, or one of its quotes, payments, reviews, visits or disputes, changed. */
   | { type: 'need.changed'; needId: string }
-  /** The user's account, provider profile, verification or blocks changed. */
+  /** The user's account, provider profile, verification, blocks or counterparties changed. */
   | { type: 'user.changed'; userId: string }
   | { type: 'notifications.changed'; userId: string }
   /** Without `authTokenId`, every token of the user was revoked. */

@@ -12,6 +12,18 @@ export async function insertSuspendedSubject(
     .execute();
 }
 
+/** The users who share a quote and its chat with the user, or have blocked them. */
+export async function listCounterpartyIds(database: Database, userId: string): Promise<string[]> {
+  const rows = await database
+    .selectFrom('threads')
+    .select('providerId as id')
+    .where('clientId', '=', userId)
+    .union(database.selectFrom('threads').select('clientId as id').where('providerId', '=', userId))
+    .union(database.selectFrom('blocks').select('blockerId as id').where('blockedId', '=', userId))
+    .execute();
+  return rows.map(({ id }) => id);
+}
+
 /** The rows stay, without personal data, so that the other party's history still opens. */
 export async function eraseProfile(
   database: Database,

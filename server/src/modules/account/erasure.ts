@@ -22,6 +22,8 @@ export async function eraseUser(
       hashSubject(config.subjectHashKey, user.authSubject),
     );
   }
+  // Read first, because the erasure deletes the blocks.
+  const counterpartyIds = await queries.listCounterpartyIds(database, user.id);
   await queries.eraseAuthoredText(database, user.id);
   await queries.eraseReviewText(database, user.id);
   await queries.eraseProfile(database, user.id, user.erasedAt ?? now);
@@ -36,4 +38,6 @@ export async function eraseUser(
   // The rows' deletion commits only after the files are gone, so a crash leaves no orphan file.
   await deletePhotoFiles(config.uploadDirectory, await queries.deletePhotos(database, user.id));
   publishEvent({ type: 'tokens.revoked', userId: user.id });
+  // The name and text also appear outside a need's screens, so each app refetches all it shows.
+  for (const userId of counterpartyIds) publishEvent({ type: 'user.changed', userId });
 }
