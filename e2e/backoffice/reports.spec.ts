@@ -40,6 +40,26 @@ test('suspending the author shows them the reason', async ({ server, page, openA
   await expect(authorPage.getByText(reason).filter({ visible: true })).toBeVisible();
 });
 
+test('lifting a suspension tells the author why', async ({ server, page, openApp }) => {
+  const { author, reportId } = await createReport(server);
+  await openBackoffice(page, server, `/reports/${reportId}`);
+  await confirmDecision(page, 'Suspend author', reason);
+  await page.goBack();
+
+  await confirmDecision(page, 'Lift suspension', 'We suspended the wrong account.');
+
+  const { page: authorPage } = await openApp(author, '/notifications');
+  await expect(authorPage.getByText('We suspended the wrong account.')).toBeVisible();
+});
+
+test('shows an excerpt of the content in the queue', async ({ server, page }) => {
+  await createReport(server);
+
+  await openBackoffice(page, server, '/reports');
+
+  await expect(page.getByRole('cell', { name: /^Εύκολα χρήματα από το σπίτι/ })).toBeVisible();
+});
+
 test('keeps a filter in the URL of a case', async ({ server, page }) => {
   const { reportId } = await createReport(server);
   await openBackoffice(page, server, '/reports');

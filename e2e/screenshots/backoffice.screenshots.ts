@@ -12,7 +12,7 @@ import {
 } from '../support/backoffice';
 import { pressButton } from '../support/buttons';
 import { expect, test as baseTest } from '../support/fixtures';
-import { captureScreenshot } from './capture';
+import { captureAfterText, captureScreenshot } from './capture';
 
 const test = baseTest.extend<{
   texts: typeof en;
@@ -112,6 +112,30 @@ test('reports', { tag: '@filled' }, async ({ server, page, texts, capturePage, o
   await page.keyboard.press('Escape');
   await page.setViewportSize({ width: 390, height: 844 });
   await capturePage('report-narrow');
+});
+
+test('a lifted suspension', async ({ server, page, texts, capturePage, openApp }) => {
+  const { author, reportId } = await createReport(server);
+  await openBackoffice(page, server, `/reports/${reportId}`);
+  await confirmDecision(
+    page,
+    texts.actions.suspend_author.label,
+    'Ζητάει προκαταβολή για εγγραφή.',
+  );
+  await page.goBack();
+  await capturePage('report-suspended');
+  await pressButton(page, texts.actions.lift_suspension.label);
+  await capturePage('report-lift');
+  await page.keyboard.press('Escape');
+  await confirmDecision(page, texts.actions.lift_suspension.label, 'Η αναστολή έγινε κατά λάθος.');
+  await capturePage('report-lifted');
+  await page.goto(`${server.url}/backoffice/reports?status=suspension_lifted`);
+  await page.getByRole('row').nth(1).waitFor();
+  await capturePage('reports-lifted');
+
+  const { page: authorPage } = await openApp(author, '/notifications');
+  await authorPage.setViewportSize({ width: 320, height: 568 });
+  await captureAfterText(authorPage, 'κατά λάθος', 'notifications-suspension-lifted');
 });
 
 test("an agent's own case", async ({ server, page, capturePage }) => {

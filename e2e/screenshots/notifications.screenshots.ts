@@ -1,6 +1,6 @@
 import { expect, test } from '../support/fixtures';
-import { createDoneNeed, createPaidNeed } from '../support/needs';
-import { captureScreenshot, scrollToEnd } from './capture';
+import { createCompletedNeed, createDoneNeed, createPaidNeed } from '../support/needs';
+import { captureAfterText, captureScreenshot, scrollToEnd } from './capture';
 
 test('notifications', { tag: '@filled' }, async ({ server, openApp, t }) => {
   const user = await server.createProvider();
@@ -25,6 +25,23 @@ test('notifications', { tag: '@filled' }, async ({ server, openApp, t }) => {
   await page.getByRole('button', { name: t('common:action.back') }).click();
   await network.goOffline();
   await captureScreenshot(page, 'notifications-offline');
+});
+
+test('notifications of reconciled payments', async ({ server, openApp, t }) => {
+  const client = await server.createAccount();
+  await server.advanceClock(-29);
+  for (const behavior of ['timeout', 'charge_then_timeout'] as const) {
+    const { needId } = await createCompletedNeed(server, { client });
+    await server.setPaymentBehavior(behavior);
+    await client.api.post('/needs/{id}/payments', { path: { id: needId } });
+  }
+  for (const hours of [1, 1, 2, 25]) {
+    await server.advanceClock(hours);
+    await server.runDueJobs();
+  }
+  const { page } = await openApp(client, '/notifications');
+  await page.getByText(t('notifications:kind.payment_succeeded')).scrollIntoViewIfNeeded();
+  await captureAfterText(page, t('notifications:kind.payment_failed'), 'notifications-payments');
 });
 
 test('notifications without data', async ({ server, openApp, t }) => {

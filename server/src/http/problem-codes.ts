@@ -47,6 +47,7 @@ export const statusByProblemCode = {
 
   chat_closed: 403,
   verification_exists: 409,
+  name_locked: 409,
   dispute_not_allowed: 409,
   dispute_closed: 409,
   deletion_blocked_by_dispute: 409,

@@ -1,8 +1,10 @@
 import { describe, expect, it } from 'vitest';
-import { createAwardedNeed, createQuotedNeed } from '../support/need-factories.js';
-import { submitReport } from '../support/report-factories.js';
+import { requestDeletion } from '../support/account-factories.js';
+import { createAwardedNeed, createQuotedNeed, needInput } from '../support/need-factories.js';
+import { createMessagedNeed, submitReport } from '../support/report-factories.js';
 import { useTestServer } from '../support/test-server.js';
 import { openDispute } from '../support/trust-factories.js';
+import { createUser, createVerifiedProvider } from '../support/user-factories.js';
 import { createVerificationCase, listIds, signInAgent } from '../support/agent-factories.js';
 
 const server = useTestServer();
@@ -90,6 +92,39 @@ it('filters reports by target type', async () => {
   const reportId = await submitReport(provider, 'need', needId);
 
   expect(await listIds(await signInAgent(server), '/reports?targetType=need')).toEqual([reportId]);
+});
+
+describe("a report's excerpt", () => {
+  async function getExcerpt() {
+    const { body } = await (await signInAgent(server)).get('/reports');
+    return body.items[0].excerpt;
+  }
+
+  async function reportNeed(fields: object) {
+    const author = await createUser(server);
+    const { body } = await author.post('/needs', { ...needInput, ...fields }).expect(201);
+    await submitReport(await createVerifiedProvider(server), 'need', body.id);
+    return author;
+  }
+
+  it("is a message's text", async () => {
+    const { client, messageId } = await createMessagedNeed(server);
+    await submitReport(client, 'message', messageId);
+
+    expect(await getExcerpt()).toBe('Πλήρωσέ με μετρητά από πριν.');
+  });
+
+  it("is the first 160 code points of a need's title and description", async () => {
+    await reportNeed({ title: 'Εύκολα χρήματα', description: '💶'.repeat(200) });
+
+    expect(await getExcerpt()).toBe(`Εύκολα χρήματα · ${'💶'.repeat(143)}`);
+  });
+
+  it('is empty once the author is erased', async () => {
+    await requestDeletion(await reportNeed({})).expect(200);
+
+    expect(await getExcerpt()).toBe('');
+  });
 });
 
 describe('nextCaseId', () => {

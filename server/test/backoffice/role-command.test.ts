@@ -2,7 +2,7 @@ import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { expect, it } from 'vitest';
 import { useTestServer } from '../support/test-server.js';
-import { createUser } from '../support/user-factories.js';
+import { createUser, createVerifiedProvider } from '../support/user-factories.js';
 import { listAuditActions, sendSignIn, signInAgent } from '../support/agent-factories.js';
 
 const server = useTestServer();
@@ -34,6 +34,14 @@ it('creates the account of an unknown subject that comes with a name', async () 
 
 it('fails for an unknown subject without a name', async () => {
   await expect(runCommand('grant', '42')).rejects.toThrow('No user has id or subject 42');
+});
+
+it('fails to rename a verified provider', async () => {
+  const provider = await createVerifiedProvider(server);
+
+  await expect(runCommand('grant', provider.id, 'Dimitra Alexiou')).rejects.toThrow(
+    'cannot change while verification is verified',
+  );
 });
 
 it('signs an agent out when the role is revoked', async () => {

@@ -84,7 +84,7 @@ export const operationCases: Record<string, OperationCase> = {
 
   getMe: defineOwnCase(signedInUsers),
   updateMe: defineOwnCase(signedInUsers, {
-    body: { displayName: 'Άννα', phone: '6912345678', locale: 'en' },
+    body: { phone: '6912345678', locale: 'en' },
   }),
   exportUserData: defineOwnCase(signedInUsers),
   getDeletionStatus: defineOwnCase(signedInUsers),

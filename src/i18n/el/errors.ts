@@ -50,6 +50,8 @@ export const errors: typeof english = {
   purchase_invalid: 'Το κατάστημα δεν επιβεβαίωσε την αγορά.',
   chat_closed: 'Δεν μπορείς πια να στείλεις μηνύματα σε αυτή τη συνομιλία.',
   verification_exists: 'Έχεις ήδη στείλει τα έγγραφά σου.',
+  name_locked:
+    'Το όνομά σου πρέπει να συμφωνεί με την ταυτότητα που έστειλες. Για αλλαγή, γράψε στην υποστήριξη.',
   dispute_not_allowed: 'Δεν μπορεί να ανοίξει διαφωνία για αυτή τη δουλειά.',
   dispute_closed: 'Η διαφωνία έχει κλείσει.',
   deletion_blocked_by_dispute:

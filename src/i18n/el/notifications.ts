@@ -27,6 +27,8 @@ export const notifications: typeof english = {
     work_received: 'Ο πελάτης παρέλαβε τη δουλειά',
     auto_completed: 'Η δουλειά ολοκληρώθηκε αυτόματα μετά από 7 ημέρες',
     payment_reminder: 'Μια δουλειά περιμένει την πληρωμή σου',
+    payment_succeeded: 'Η πληρωμή σου ολοκληρώθηκε',
+    payment_failed: 'Η πληρωμή σου δεν ολοκληρώθηκε',
     paid: 'Η δουλειά πληρώθηκε',
     review_received: 'Έχεις νέα αξιολόγηση',
     visit_proposed: 'Έχεις πρόταση για ραντεβού',
@@ -41,6 +43,7 @@ export const notifications: typeof english = {
     verification_revoked: 'Η επαλήθευσή σου ανακλήθηκε',
     content_hidden: 'Η υποστήριξη αφαίρεσε κάτι που δημοσίευσες',
     account_suspended: 'Ο λογαριασμός σου τέθηκε σε αναστολή',
+    suspension_lifted: 'Ο λογαριασμός σου δεν είναι πια σε αναστολή',
     deletion_requested: 'Η άλλη πλευρά διαγράφει τον λογαριασμό της. Ολοκλήρωσε σύντομα τη δουλειά',
   },
   permission: {

@@ -47,6 +47,7 @@ export const errors = {
   purchase_invalid: 'The store did not confirm this purchase.',
   chat_closed: 'You can no longer send messages in this chat.',
   verification_exists: 'You have already sent your documents.',
+  name_locked: 'Your name must match the ID you sent. Write to support to change it.',
   dispute_not_allowed: 'A dispute cannot be opened for this job.',
   dispute_closed: 'This dispute has ended.',
   deletion_blocked_by_dispute:

@@ -25,6 +25,8 @@ export const notifications = {
     work_received: 'The client confirmed your work',
     auto_completed: 'The job was completed automatically after 7 days',
     payment_reminder: 'A finished job is waiting for your payment',
+    payment_succeeded: 'Your payment went through',
+    payment_failed: 'Your payment did not go through',
     paid: 'The job has been paid',
     review_received: 'You have a new review',
     visit_proposed: 'A time was proposed for the visit',
@@ -39,6 +41,7 @@ export const notifications = {
     verification_revoked: 'Your verification was revoked',
     content_hidden: 'Support removed something you posted',
     account_suspended: 'Your account has been suspended',
+    suspension_lifted: 'Your account is no longer suspended',
     deletion_requested: 'The other party is deleting their account. Finish this job soon',
   },
   permission: {

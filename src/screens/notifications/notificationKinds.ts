@@ -26,6 +26,7 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Trophy from 'lucide-react-native/icons/trophy';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 
 import type { NotificationKind } from '../../hooks/useNotifications';
@@ -52,6 +53,8 @@ export const notificationKinds: Record<NotificationKind, KindPresentation> = {
   work_received: { icon: ThumbsUp, tone: 'success' },
   auto_completed: { icon: ClockCheck, tone: 'primary' },
   payment_reminder: { icon: CreditCard, tone: 'warning' },
+  payment_succeeded: { icon: CreditCard, tone: 'success' },
+  payment_failed: { icon: CreditCard, tone: 'danger' },
   paid: { icon: Banknote, tone: 'success' },
   review_received: { icon: Star, tone: 'warning' },
   visit_proposed: { icon: CalendarPlus, tone: 'primary' },
@@ -66,6 +69,7 @@ export const notificationKinds: Record<NotificationKind, KindPresentation> = {
   verification_revoked: { icon: ShieldOff, tone: 'danger', screen: 'Verification' },
   content_hidden: { icon: EyeOff, tone: 'danger', screen: 'Help' },
   account_suspended: { icon: Ban, tone: 'danger', screen: 'Help' },
+  suspension_lifted: { icon: UserRoundCheck, tone: 'success', screen: 'Help' },
   deletion_requested: { icon: UserRoundX, tone: 'warning' },
 };
 

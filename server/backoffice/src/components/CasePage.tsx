@@ -24,6 +24,9 @@ interface CasePageProps<Data extends Case> {
   sendDecision(id: string, decision: Decision<Data['allowedActions'][number]>): Promise<void>;
 }
 
+// A decided case that still has an action, to which the guidance does not apply.
+const reversibleStatuses: Case['status'][] = ['approved', 'author_suspended'];
+
 export function CasePage<Data extends Case>({
   kind,
   query,
@@ -90,7 +93,9 @@ export function CasePage<Data extends Case>({
               <DecisionCard<Data['allowedActions'][number]>
                 caseData={caseData}
                 caseTitle={getTitle(caseData)}
-                guidance={caseData.status === 'approved' ? undefined : t(`${kind}.guidance`)}
+                guidance={
+                  reversibleStatuses.includes(caseData.status) ? undefined : t(`${kind}.guidance`)
+                }
                 recipientLocale={getRecipientLocale?.(caseData)}
                 sendDecision={(decision) => sendDecision(caseData.id, decision)}
                 openNextCase={openNextCase}

@@ -7,7 +7,7 @@ import type { Case, Decision, DecisionAction, Schemas } from '../api/types';
 import { useFormat } from '../hooks/use-format';
 import { useToast } from '../hooks/use-toast';
 import { Card } from './Card';
-import { actionBehaviors } from './decision-actions';
+import { actionBehaviors, type DialogAction, isDialogAction } from './decision-actions';
 import { DecisionDialog } from './DecisionDialog';
 import { ErrorMessage } from './ErrorMessage';
 
@@ -33,7 +33,7 @@ export function DecisionCard<Action extends DecisionAction>({
   const { formatDateTime } = useFormat();
   const showToast = useToast();
   const queryClient = useQueryClient();
-  const [dialogAction, setDialogAction] = useState<Action>();
+  const [dialogAction, setDialogAction] = useState<Action & DialogAction>();
   // Held here, so that closing the dialog to check the evidence loses no text.
   const [reason, setReason] = useState('');
 
@@ -51,8 +51,8 @@ export function DecisionCard<Action extends DecisionAction>({
   function startAction(action: Action): void {
     if (decision.isPending) return;
     decision.reset();
-    if (actionBehaviors[action].input === 'none') decision.mutate(action);
-    else setDialogAction(action);
+    if (isDialogAction(action)) setDialogAction(action);
+    else decision.mutate(action);
   }
 
   function renderButton(action: Action): ReactNode {

@@ -1,15 +1,15 @@
 import { type ReactNode, type SyntheticEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { DecisionAction, Schemas } from '../api/types';
+import type { Schemas } from '../api/types';
 import { limits } from '../generated/limits';
-import { actionBehaviors } from './decision-actions';
+import { actionBehaviors, type DialogAction } from './decision-actions';
 import { Dialog } from './Dialog';
 import { ErrorMessage } from './ErrorMessage';
 import { ReasonField } from './ReasonField';
 import { Tile } from './Tile';
 
 interface DecisionDialogProps {
-  action: DecisionAction;
+  action: DialogAction;
   caseTitle: string;
   recipientLocale: Schemas['Locale'] | undefined;
   reason: string;

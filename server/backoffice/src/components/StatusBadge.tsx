@@ -16,6 +16,7 @@ const toneByStatus: Record<Case['status'], Tone> = {
   author_suspended: 'danger',
   closed: 'neutral',
   dismissed: 'neutral',
+  suspension_lifted: 'neutral',
 };
 
 export function StatusBadge({ status }: { status: Case['status'] }): ReactNode {

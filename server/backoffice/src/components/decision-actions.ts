@@ -6,6 +6,7 @@ import {
   House,
   type LucideIcon,
   ShieldOff,
+  UserCheck,
   Wrench,
   X,
 } from 'lucide-react';
@@ -13,6 +14,8 @@ import type { DecisionAction } from '../api/types';
 import type { templates } from '../i18n/en/templates';
 
 export type TemplateName = keyof typeof templates;
+/** An action that asks before it is sent, and so has a question and a consequence to show. */
+export type DialogAction = Exclude<DecisionAction, 'review_dispute'>;
 
 interface ActionBehavior {
   icon: LucideIcon;
@@ -64,4 +67,9 @@ export const actionBehaviors: Record<DecisionAction, ActionBehavior> = {
     templateNames: contentTemplateNames,
     opensNextCase: true,
   },
+  lift_suspension: { icon: UserCheck, variant: 'secondary', input: 'reason', opensNextCase: false },
 };
+
+export function isDialogAction(action: DecisionAction): action is DialogAction {
+  return actionBehaviors[action].input !== 'none';
+}

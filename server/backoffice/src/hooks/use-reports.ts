@@ -7,7 +7,13 @@ import { type PagedList, usePagedList } from './use-paged-list';
 
 type ReportCase = Schemas['ReportCase'];
 
-export const reportStatuses = ['open', 'dismissed', 'content_hidden', 'author_suspended'] as const;
+export const reportStatuses = [
+  'open',
+  'dismissed',
+  'content_hidden',
+  'author_suspended',
+  'suspension_lifted',
+] as const;
 export const reportTargetTypes = ['need', 'profile', 'review', 'message'] as const;
 export const reportReasons = ['spam', 'offensive', 'fraud', 'other'] as const;
 

@@ -179,6 +179,17 @@ td time {
   white-space: nowrap;
 }
 
+td .excerpt {
+  display: -webkit-box;
+  min-width: 160px;
+  max-width: 44ch;
+  overflow: hidden;
+  color: var(--secondary);
+  overflow-wrap: anywhere;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
+}
+
 tbody tr {
   position: relative;
   border-top: 1px solid var(--border);

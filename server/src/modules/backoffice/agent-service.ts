@@ -6,6 +6,7 @@ import { verifyIdToken } from '../auth/id-token.js';
 import { findOrCreateUser } from '../auth/queries.js';
 import { issueToken } from '../auth/service.js';
 import { findUnerasedUser, updateUser } from '../users/queries.js';
+import { requireNameChangeAllowed } from '../users/service.js';
 import { deleteAgentTokens } from './agent-queries.js';
 import { recordAuditEntry } from './audit-service.js';
 import type { Agent } from './schemas.js';
@@ -47,6 +48,7 @@ export async function grantAgentRole(
     throw new Error(`No user has id or subject ${idOrSubject}. Add a name to create the account.`);
   }
   const targetId = existingUserId ?? (await findOrCreateUser(database, idOrSubject, now)).id;
+  await requireNameChangeAllowed(database, targetId, displayName);
   await updateUser(database, targetId, { isAgent: true, displayName });
   await recordAuditEntry(transaction, { action: 'grant_role', targetType: 'user', targetId });
   return targetId;

@@ -1,8 +1,15 @@
+import { sql } from 'kysely';
 import type { Database } from '../../database/database.js';
 import type { ReportRow } from '../reports/queries.js';
 import { executeQueueQuery, type QueueRange } from './case-queries.js';
 
-export type ReportSummaryRow = ReportRow & { authorName: string | null };
+const EXCERPT_LENGTH = 160;
+
+export type ReportSummaryRow = ReportRow & { authorName: string | null; excerpt: string };
+
+const excerpt = sql<string>`left(
+  concat_ws(' · ', nullif(content_title, ''), nullif(content_text, '')), ${EXCERPT_LENGTH}
+)`;
 
 export function listReports(
   database: Database,
@@ -13,7 +20,7 @@ export function listReports(
     .selectFrom('reports')
     .leftJoin('users', 'users.id', 'reports.authorId')
     .selectAll('reports')
-    .select('displayName as authorName')
+    .select(['displayName as authorName', excerpt.as('excerpt')])
     .where('status', '=', status);
   if (targetType) query = query.where('targetType', '=', targetType);
   if (reason) query = query.where('reason', '=', reason);

@@ -7,7 +7,13 @@ import {
   reportActionSchema,
 } from './schemas.js';
 
-const statusSchema = z.enum(['open', 'dismissed', 'content_hidden', 'author_suspended']);
+const statusSchema = z.enum([
+  'open',
+  'dismissed',
+  'content_hidden',
+  'author_suspended',
+  'suspension_lifted',
+]);
 
 export const reportFilterSchema = z.object({
   status: statusSchema.default('open'),
@@ -23,7 +29,14 @@ const reportShape = {
 };
 
 export const reportSummarySchema = z
-  .object({ id: z.uuid(), ...reportShape, authorName: z.string().nullable(), createdAt: z.date() })
+  .object({
+    id: z.uuid(),
+    ...reportShape,
+    authorName: z.string().nullable(),
+    /** The start of the content's title and text, as they were reported. */
+    excerpt: z.string(),
+    createdAt: z.date(),
+  })
   .meta({ id: 'ReportSummary' });
 
 export const reportCaseSchema = caseSchema
@@ -32,6 +45,7 @@ export const reportCaseSchema = caseSchema
     ...reportShape,
     description: z.string(),
     decisionReason: z.string().nullable(),
+    liftReason: z.string().nullable(),
     /** Null for an agent who is the author. */
     reporter: z.union([casePersonSchema, z.null()]),
     /** Null for an anonymised review. */
@@ -51,6 +65,9 @@ export type ReportCase = z.infer<typeof reportCaseSchema>;
 
 export const reportDecisionSchema = z.discriminatedUnion('action', [
   z.object({ action: z.literal('dismiss_report') }),
-  z.object({ action: z.enum(['hide_content', 'suspend_author']), reason: decisionReasonSchema }),
+  z.object({
+    action: z.enum(['hide_content', 'suspend_author', 'lift_suspension']),
+    reason: decisionReasonSchema,
+  }),
 ]);
 export type ReportDecision = z.infer<typeof reportDecisionSchema>;

@@ -4,6 +4,7 @@ import { requireFound } from '../../http/problem.js';
 import {
   dismissReport,
   hideReportedContent,
+  liftSuspension,
   listReportPartyIds,
   suspendReportedAuthor,
 } from '../reports/decisions.js';
@@ -19,8 +20,9 @@ async function listActions(
   database: Database,
   { status, authorId }: ReportRow,
 ): Promise<ReportCase['allowedActions']> {
-  if (status !== 'open') return [];
   const author = authorId && (await findUnerasedUser(database, 'id', authorId));
+  if (status === 'author_suspended' && author) return ['lift_suspension'];
+  if (status !== 'open') return [];
   return author
     ? ['dismiss_report', 'hide_content', 'suspend_author']
     : ['dismiss_report', 'hide_content'];
@@ -76,8 +78,10 @@ export async function decideReportCase(
     await dismissReport(unitOfWork, agentId, targetId);
   } else if (action === 'hide_content') {
     await hideReportedContent(unitOfWork, agentId, targetId, decision.reason);
-  } else {
+  } else if (action === 'suspend_author') {
     await suspendReportedAuthor(unitOfWork, agentId, targetId, decision.reason);
+  } else {
+    await liftSuspension(unitOfWork, agentId, targetId, decision.reason);
   }
   await recordAuditEntry(unitOfWork, { agentId, action, targetType: 'report', targetId });
 }

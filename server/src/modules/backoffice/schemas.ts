@@ -22,7 +22,12 @@ export const disputeActionSchema = z.enum([
   'resolve_for_client',
   'resolve_for_provider',
 ]);
-export const reportActionSchema = z.enum(['dismiss_report', 'hide_content', 'suspend_author']);
+export const reportActionSchema = z.enum([
+  'dismiss_report',
+  'hide_content',
+  'suspend_author',
+  'lift_suspension',
+]);
 
 export const decisionReasonSchema = createTextSchema(limits.decisionTextLength);
 

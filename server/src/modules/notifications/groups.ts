@@ -17,6 +17,8 @@ export const groupByKind: Record<NotificationKind, NotificationGroup> = {
   review_received: 'progress',
   deletion_requested: 'progress',
   payment_reminder: 'payments',
+  payment_succeeded: 'payments',
+  payment_failed: 'payments',
   paid: 'payments',
   visit_proposed: 'visits',
   visit_confirmed: 'visits',
@@ -30,4 +32,5 @@ export const groupByKind: Record<NotificationKind, NotificationGroup> = {
   verification_revoked: 'support',
   content_hidden: 'support',
   account_suspended: 'support',
+  suspension_lifted: 'support',
 };

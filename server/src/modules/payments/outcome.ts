@@ -1,9 +1,10 @@
-import { runInTransaction } from '../../database/unit-of-work.js';
+import { runInTransaction, type UnitOfWork } from '../../database/unit-of-work.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { Charge } from '../../gateways/payment-gateway.js';
 import { requireFound } from '../../http/problem.js';
 import { enqueueJob } from '../../jobs/job.js';
-import { lockNeed } from '../needs/transition-queries.js';
+import { lockNeed, type NeedRow } from '../needs/transition-queries.js';
+import { notifyUsers } from '../notifications/notify.js';
 import { refundPaymentJob } from './jobs.js';
 import { findCurrentPayment, type PaymentRow, updatePayment } from './queries.js';
 import { settleNeed } from './settlement.js';
@@ -20,14 +21,25 @@ function canRecordOutcome(payment: PaymentRow, outcome: ChargeOutcome): boolean 
   return payment.status !== 'refunded';
 }
 
+async function notifyClient(
+  unitOfWork: UnitOfWork,
+  need: NeedRow,
+  { status }: ChargeOutcome,
+): Promise<void> {
+  if (status !== 'succeeded' && status !== 'failed') return;
+  await notifyUsers(unitOfWork, [need.clientId], { kind: `payment_${status}`, needId: need.id });
+}
+
 /**
  * Stores the gateway's answer on the need's current payment. The need may have been disputed or
- * cancelled during the call, so its status is read again.
+ * cancelled during the call, so its status is read again. `shouldNotifyClient` is for an outcome
+ * that no response carries to the client, and applies only if the payment's status changes.
  */
 export function recordOutcome(
   dependencies: Dependencies,
   needId: string,
   outcome: ChargeOutcome,
+  { shouldNotifyClient = false }: { shouldNotifyClient?: boolean } = {},
 ): Promise<PaymentRow> {
   return runInTransaction(dependencies, async (unitOfWork) => {
     const { database, now } = unitOfWork;
@@ -45,6 +57,9 @@ export function recordOutcome(
     });
     if (outcome.status === 'succeeded' && need.status === 'cancelled') {
       await enqueueJob(database, refundPaymentJob, { needId });
+    }
+    if (shouldNotifyClient && outcome.status !== payment.status) {
+      await notifyClient(unitOfWork, need, outcome);
     }
     await settleNeed(unitOfWork, need);
     unitOfWork.publishEvent({ type: 'need.changed', needId });

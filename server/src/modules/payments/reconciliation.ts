@@ -5,7 +5,7 @@ import type { Charge, PaymentGateway } from '../../gateways/payment-gateway.js';
 import { ProblemError } from '../../http/problem.js';
 import { enqueueJob } from '../../jobs/job.js';
 import { reconcilePaymentJob } from './jobs.js';
-import { isCharged, recordOutcome } from './outcome.js';
+import { isCharged, recordOutcome, type ChargeOutcome } from './outcome.js';
 import { findCurrentPayment, isDeclineRecorded } from './queries.js';
 import { awaitWithTimeout } from './timeout.js';
 
@@ -53,10 +53,9 @@ export async function reconcilePayment(
   if (!payment || isCharged(payment)) return;
 
   const charge = await lookUpCharge(dependencies, needId);
-  if (charge) {
-    payment = await recordOutcome(dependencies, needId, charge);
-  } else if (lookupIndex >= LOOKUP_DELAYS.length) {
-    payment = await recordOutcome(dependencies, needId, { ...payment, status: 'failed' });
+  if (charge || lookupIndex >= LOOKUP_DELAYS.length) {
+    const outcome: ChargeOutcome = charge ?? { ...payment, status: 'failed' };
+    payment = await recordOutcome(dependencies, needId, outcome, { shouldNotifyClient: true });
   }
   if (payment.status === 'pending') {
     await scheduleReconciliation({ database, now: clock.getTime() }, needId, lookupIndex + 1);

@@ -10,11 +10,17 @@ import { findReview } from '../reviews/queries.js';
 import { hideReview } from '../reviews/service.js';
 import { updateUser } from '../users/queries.js';
 import { requireImpartialAgent } from '../users/rules.js';
-import { findReport, lockOpenReports, updateReports, type ReportRow } from './queries.js';
+import {
+  findReport,
+  lockOpenReports,
+  markSuspensionLifted,
+  updateReports,
+  type ReportRow,
+} from './queries.js';
 import { clearProviderBio, hideMessage } from './target-queries.js';
 
 interface Decision {
-  status: Exclude<ReportStatus, 'open'>;
+  status: Exclude<ReportStatus, 'open' | 'suspension_lifted'>;
   reason?: string;
 }
 
@@ -28,6 +34,16 @@ export async function listReportPartyIds(
   return [report.reporterId, report.authorId, review?.targetId ?? null];
 }
 
+async function getReportForAgent(
+  database: Database,
+  agentId: string,
+  reportId: string,
+): Promise<ReportRow> {
+  const report = requireFound(await findReport(database, reportId), `report ${reportId}`);
+  requireImpartialAgent(agentId, await listReportPartyIds(database, report));
+  return report;
+}
+
 /** A dismissal decides one report. Hiding the content decides every open report of it. */
 async function decideReport(
   { database, now }: UnitOfWork,
@@ -35,8 +51,7 @@ async function decideReport(
   reportId: string,
   { status, reason }: Decision,
 ): Promise<ReportRow> {
-  const report = requireFound(await findReport(database, reportId), `report ${reportId}`);
-  requireImpartialAgent(agentId, await listReportPartyIds(database, report));
+  const report = await getReportForAgent(database, agentId, reportId);
   const openReportIds = await lockOpenReports(database, report);
   if (!openReportIds.includes(reportId)) {
     throw new ProblemError('case_already_decided', `report ${reportId} is not open`);
@@ -120,5 +135,29 @@ export async function suspendReportedAuthor(
   await hideContent(unitOfWork, agent, report, reason);
   await closeNeedsAndQuotes(unitOfWork, authorId, agent);
   await notifyUsers(unitOfWork, [authorId], { kind: 'account_suspended', note: reason });
+  unitOfWork.publishEvent({ type: 'user.changed', userId: authorId });
+}
+
+/** The content stays hidden, and the needs and quotes that the suspension closed stay closed. */
+export async function liftSuspension(
+  unitOfWork: UnitOfWork,
+  agentId: string,
+  reportId: string,
+  reason: string,
+): Promise<void> {
+  const { database } = unitOfWork;
+  const report = await getReportForAgent(database, agentId, reportId);
+  const authorId = requireFound(report.authorId, `the author of report ${reportId}`);
+
+  // The user is updated first: its row lock orders this against a simultaneous suspension.
+  requireFound(
+    await updateUser(database, authorId, { suspensionReason: null }),
+    `user ${authorId}`,
+  );
+  const liftedReportIds = await markSuspensionLifted(database, authorId, reason);
+  if (!liftedReportIds.includes(reportId)) {
+    throw new ProblemError('case_already_decided', `report ${reportId} has no suspension in force`);
+  }
+  await notifyUsers(unitOfWork, [authorId], { kind: 'suspension_lifted', note: reason });
   unitOfWork.publishEvent({ type: 'user.changed', userId: authorId });
 }

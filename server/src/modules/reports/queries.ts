@@ -73,3 +73,19 @@ export async function updateReports(
 ): Promise<void> {
   await database.updateTable('reports').set(changes).where('id', 'in', reportIds).execute();
 }
+
+/** Returns the ids of the reports for which `authorId` was suspended. */
+export async function markSuspensionLifted(
+  database: Database,
+  authorId: string,
+  liftReason: string,
+): Promise<string[]> {
+  const rows = await database
+    .updateTable('reports')
+    .set({ status: 'suspension_lifted', liftReason })
+    .where('authorId', '=', authorId)
+    .where('status', '=', 'author_suspended')
+    .returning('id')
+    .execute();
+  return rows.map((row) => row.id);
+}

@@ -21,6 +21,15 @@ export function lockUserForShare(database: Database, userId: string): Promise<Us
     .executeTakeFirstOrThrow();
 }
 
+export function lockUserForUpdate(database: Database, userId: string): Promise<UserRow> {
+  return database
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', userId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
+}
+
 export function findUnerasedUser(
   database: Database,
   column: 'id' | 'authSubject',

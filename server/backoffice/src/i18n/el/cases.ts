@@ -72,6 +72,8 @@ export const cases: typeof english = {
     anyType: 'Όλα τα είδη',
     content: 'Περιεχόμενο που αναφέρθηκε',
     complaint: 'Τι λέει η αναφορά',
+    liftReason: 'Γιατί έγινε άρση της αναστολής',
+    excerpt: 'Απόσπασμα',
     author: 'Συντάκτης',
     reporter: 'Αναφορά από',
     stars: '{{stars}} από 5 αστέρια',

@@ -78,6 +78,7 @@ export const common: typeof english = {
     dismissed: 'Αρχειοθετήθηκε',
     content_hidden: 'Έγινε απόκρυψη',
     author_suspended: 'Έγινε αναστολή',
+    suspension_lifted: 'Έγινε άρση',
   },
   statusFilter: {
     pending: 'Σε αναμονή',
@@ -93,6 +94,7 @@ export const common: typeof english = {
     dismissed: 'Στο αρχείο',
     content_hidden: 'Αποκρύψεις',
     author_suspended: 'Αναστολές',
+    suspension_lifted: 'Άρσεις',
   },
   person: {
     client: 'Πελάτης',

@@ -20,8 +20,6 @@ export const actions = {
   },
   review_dispute: {
     label: 'Take into review',
-    question: 'Take this dispute into review?',
-    consequence: 'Both parties are notified.',
     done: 'Taken into review',
   },
   resolve_for_client: {
@@ -54,8 +52,15 @@ export const actions = {
     label: 'Suspend author',
     question: 'Suspend the author?',
     consequence:
-      'The content is hidden, and the author’s open requests and active quotes close. They see your reason, and can only finish awarded jobs. This can’t be undone.',
+      'The content is hidden, and the author’s open requests and active quotes close. They see your reason, and can only finish awarded jobs. Lifting the suspension later restores only the account.',
     done: 'Author suspended',
+  },
+  lift_suspension: {
+    label: 'Lift suspension',
+    question: 'Lift the suspension?',
+    consequence:
+      'The author sees your reason and can use Timio again. The content stays hidden, and closed requests and quotes stay closed.',
+    done: 'Suspension lifted',
   },
   view_document: {
     done: 'Document viewed',

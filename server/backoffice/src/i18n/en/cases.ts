@@ -69,6 +69,8 @@ export const cases = {
     anyType: 'All types',
     content: 'Reported content',
     complaint: 'What the report says',
+    liftReason: 'Why the suspension was lifted',
+    excerpt: 'Excerpt',
     author: 'Author',
     reporter: 'Reported by',
     stars: '{{stars}} of 5 stars',

@@ -74,6 +74,7 @@ export const common = {
     dismissed: 'Dismissed',
     content_hidden: 'Content hidden',
     author_suspended: 'Author suspended',
+    suspension_lifted: 'Suspension lifted',
   },
   statusFilter: {
     pending: 'Waiting',
@@ -89,6 +90,7 @@ export const common = {
     dismissed: 'Dismissed',
     content_hidden: 'Hidden',
     author_suspended: 'Suspended',
+    suspension_lifted: 'Lifted',
   },
   person: {
     client: 'Client',

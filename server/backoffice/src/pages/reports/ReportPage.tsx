@@ -15,7 +15,7 @@ import { contentIcons } from './content-icons';
 
 function ReportEvidence({ report }: { report: Schemas['ReportCase'] }): ReactNode {
   const { t } = useTranslation();
-  const { targetType, content, status, openReportCount, decisionReason } = report;
+  const { targetType, content, status, openReportCount, decisionReason, liftReason } = report;
   return (
     <>
       <Card title={t('report.content')}>
@@ -46,6 +46,11 @@ function ReportEvidence({ report }: { report: Schemas['ReportCase'] }): ReactNod
       {decisionReason && (
         <Card title={t('case.reason')}>
           <p className="user-text">{decisionReason}</p>
+        </Card>
+      )}
+      {liftReason && (
+        <Card title={t('report.liftReason')}>
+          <p className="user-text">{liftReason}</p>
         </Card>
       )}
     </>

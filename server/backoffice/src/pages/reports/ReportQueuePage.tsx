@@ -50,6 +50,12 @@ export function ReportQueuePage(): ReactNode {
         subtitle: formatName(authorName),
       })}
       columns={[
+        {
+          header: t('report.excerpt'),
+          renderCell: ({ excerpt }) => (
+            <span className="excerpt">{excerpt || t('case.noText')}</span>
+          ),
+        },
         { header: t('queue.reason'), renderCell: ({ reason }) => t(`report.reasons.${reason}`) },
       ]}
     />
