@@ -16,12 +16,10 @@ const documentCount = sql<number>`(
   select count(*) from verification_docs where verification_id = verifications.id
 )`;
 
-const GREEK_VARIANTS = 'ΑΒΓΔΕΖΗΘΙΚΛΜΝΞΟΠΡΣΤΥΦΧΨΩΆΈΉΊΌΎΏΪΫάέήίόύώϊϋΐΰς';
-const GREEK_LETTERS = 'αβγδεζηθικλμνξοπρστυφχψωαεηιουωιυαεηιουωιυιυσ';
-
-// Under the C locale, lower() changes only ASCII. The space has no replacement, so it is removed.
-function foldText(text: Expression<string>): Expression<string> {
-  return sql`translate(lower(${text}), ${`${GREEK_VARIANTS} `}, ${GREEK_LETTERS})`;
+/** The expression is that of the index users_by_name_and_phone. */
+function matchNameOrPhone(search: string): Expression<boolean> {
+  const pattern = `%${search.replace(/[\\%_]/g, '\\$&')}%`;
+  return sql`fold_search_text(display_name || phone) like fold_search_text(${pattern})`;
 }
 
 export function listVerifications(
@@ -36,10 +34,7 @@ export function listVerifications(
     .selectAll('verifications')
     .select(['displayName as providerName', 'categories', documentCount.as('documentCount')])
     .where('status', '=', status);
-  if (search) {
-    const nameAndPhone = foldText(sql`concat(display_name, phone)`);
-    query = query.where(sql<boolean>`strpos(${nameAndPhone}, ${foldText(sql.val(search))}) > 0`);
-  }
+  if (search) query = query.where(matchNameOrPhone(search));
   return executeQueueQuery(query, 'verifications', range);
 }
 
