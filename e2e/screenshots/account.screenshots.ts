@@ -73,6 +73,12 @@ test('editing the account', async ({ server, openApp, t }) => {
   await captureAfterText(page, t('validation:discard.title'), 'edit-account-discard');
 });
 
+test('editing a verified account', async ({ server, openApp, t }) => {
+  const provider = await server.createProvider({ displayName: 'Κωνσταντίνα Παπαδημητρακοπούλου' });
+  const { page } = await openApp(provider, '/settings/account');
+  await captureAfterText(page, t('account:edit.nameLocked'), 'edit-account-name-locked');
+});
+
 test('suspended profile', async ({ server, openApp, t }) => {
   const suspensionReason = 'Επανειλημμένα ψεύτικα αιτήματα.';
   const { page } = await openApp(await server.createAccount({ suspensionReason }), '/profile');

@@ -48,7 +48,11 @@ export const account = {
     signOutMessage:
       'Drafts and unsent messages on this phone will be removed. Everything else stays in your account.',
   },
-  edit: { title: 'Name and phone', saved: 'Your details are saved' },
+  edit: {
+    title: 'Name and phone',
+    saved: 'Your details are saved',
+    nameLocked: 'It matches the ID you sent for verification. Write to support to change it.',
+  },
   deletion: {
     title: 'Delete account',
     intro: 'Deleting your account is permanent. This is what happens:',

@@ -11,13 +11,17 @@ import { StackHeader } from '../../components/StackHeader';
 import { useToast } from '../../contexts/ToastContext';
 import { useContactForm } from '../../hooks/useContactForm';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useOwnProviderProfile } from '../../hooks/useProviderProfile';
 import type { ScreenProps } from '../../navigation/types';
+import { LockedNameFields } from './LockedNameFields';
 
 export function EditAccountScreen({ navigation }: ScreenProps<'EditAccount'>): ReactElement {
   const { t } = useTranslation(['account', 'common']);
   const showToast = useToast();
   const contactForm = useContactForm(leaveScreen);
   const guard = useDiscardGuard(contactForm.isDirty);
+  const verification = useOwnProviderProfile().data?.verification;
+  const isNameLocked = verification === 'pending' || verification === 'verified';
 
   function leaveScreen(): void {
     showToast(t('edit.saved'));
@@ -40,7 +44,11 @@ export function EditAccountScreen({ navigation }: ScreenProps<'EditAccount'>): R
       }
     >
       <FormBody>
-        <ContactFields form={contactForm} />
+        {isNameLocked ? (
+          <LockedNameFields form={contactForm} />
+        ) : (
+          <ContactFields form={contactForm} />
+        )}
       </FormBody>
       <DiscardSheet guard={guard} />
     </Screen>
