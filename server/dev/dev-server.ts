@@ -30,7 +30,7 @@ export async function startDevServer(
     config,
     logger,
     gateways: standIns,
-    httpServer: createServer(),
+    createListener: createServer,
     middleware: [cors({ maxAge: 600 }), createDevPageRouter()],
     routes: [...createDevRoutes(standIns), ...routes],
     readSocketToken,

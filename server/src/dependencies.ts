@@ -7,7 +7,6 @@ import type { Clock } from './gateways/clock.js';
 import type { PaymentGateway } from './gateways/payment-gateway.js';
 import type { PurchaseVerifier } from './gateways/purchase-verifier.js';
 import type { PushGateway } from './gateways/push-gateway.js';
-import type { RateLimiter } from './http/rate-limiter.js';
 
 /** What an entry point hands in. A gateway that is absent turns its capability off. */
 export interface Gateways {
@@ -23,5 +22,4 @@ export interface Dependencies extends Gateways {
   logger: Logger;
   database: Database;
   eventBus: EventBus;
-  rateLimiter: RateLimiter;
 }

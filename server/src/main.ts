@@ -4,7 +4,7 @@ import { migrateDatabase } from './database/migrate.js';
 import { systemClock } from './gateways/clock.js';
 import { googleKeySet } from './gateways/google-keys.js';
 import { readBearerToken } from './http/access.js';
-import { createProductionListener } from './http/listener.js';
+import { getProductionListenerFactory } from './http/listener.js';
 import { createHttpsGuard, createHttpsMiddleware } from './http/require-https.js';
 import { createLogger } from './logger.js';
 import { createPageRouter } from './modules/backoffice/page.js';
@@ -16,14 +16,14 @@ const backofficeDirectory = fileURLToPath(new URL('backoffice', import.meta.url)
 runMain(async () => {
   const config = readConfig(process.env);
   const logger = createLogger(config.logLevel);
-  const httpServer = createProductionListener(config);
+  const createListener = getProductionListenerFactory(config);
   const requireHttps = createHttpsGuard(config.trustedProxies);
   await migrateDatabase(config.databaseUrl, logger);
 
   const server = await startServer({
     config,
     logger,
-    httpServer,
+    createListener,
     // No payment, push or billing vendor is connected, so those capabilities are off.
     gateways: { clock: systemClock, googleKeySet },
     middleware: [createHttpsMiddleware(requireHttps), createPageRouter(backofficeDirectory)],

@@ -1,6 +1,5 @@
 import { once } from 'node:events';
 import { mkdir } from 'node:fs/promises';
-import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type pg from 'pg';
 import type { Logger } from 'pino';
@@ -10,7 +9,8 @@ import { createDatabase, createPool } from './database/database.js';
 import type { Dependencies, Gateways } from './dependencies.js';
 import { createEventBus } from './events/event-bus.js';
 import { drainHttpServer } from './http/drain.js';
-import { createRateLimiter } from './http/rate-limiter.js';
+import type { ListenerFactory } from './http/listener.js';
+import { createServerOptions } from './http/server-options.js';
 import { startWorker } from './jobs/worker.js';
 import { startSocketServer, type SocketTokenReader } from './modules/realtime/socket-server.js';
 
@@ -18,7 +18,7 @@ export interface ServerOptions extends AppExtensions {
   config: Config;
   logger: Logger;
   gateways: Gateways;
-  httpServer: Server;
+  createListener: ListenerFactory;
   readSocketToken: SocketTokenReader;
   /** False leaves queued jobs to the caller. */
   runsJobs: boolean;
@@ -34,7 +34,7 @@ export interface RunningServer {
 
 /** The composition root. It expects a migrated database. */
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
-  const { config, logger, httpServer } = options;
+  const { config, logger } = options;
   await mkdir(config.uploadDirectory, { recursive: true });
 
   const pool = createPool(config.databaseUrl, config.databasePoolSize, logger);
@@ -44,12 +44,12 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     logger,
     database: createDatabase(pool),
     eventBus: createEventBus(pool, logger),
-    rateLimiter: createRateLimiter(pool, config.requestsPerMinute),
   };
 
+  const app = createApp(dependencies, options);
+  const httpServer = options.createListener(createServerOptions(app)).on('request', app);
   const worker = options.runsJobs ? startWorker(dependencies, pool) : undefined;
   const socketServer = startSocketServer(dependencies, httpServer, options.readSocketToken);
-  httpServer.on('request', createApp(dependencies, options));
   await once(httpServer.listen(config.port), 'listening');
 
   return {

@@ -4,7 +4,7 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 import { devEnvironment } from '../dev/config.js';
 import { readConfig } from '../src/config.js';
 import { withClient } from '../src/database/client.js';
-import { createProductionListener } from '../src/http/listener.js';
+import { getProductionListenerFactory } from '../src/http/listener.js';
 
 describe('configuration', () => {
   it.each([
@@ -32,7 +32,7 @@ describe('configuration', () => {
   });
 
   it('requires a certificate or a proxy in production', () => {
-    expect(() => createProductionListener(readConfig(devEnvironment))).toThrow('TLS_CERT_FILE');
+    expect(() => getProductionListenerFactory(readConfig(devEnvironment))).toThrow('TLS_CERT_FILE');
   });
 
   it('names the address and the variable when PostgreSQL is unreachable', async () => {

@@ -1,4 +1,11 @@
-import { type Compilable, type CompiledQuery, type Expression, type Kysely, sql } from 'kysely';
+import {
+  type Compilable,
+  type CompiledQuery,
+  type Expression,
+  type Kysely,
+  sql,
+  type SqlBool,
+} from 'kysely';
 import type { DB } from './generated/schema.js';
 
 export type Placeholders<Parameters> = {
@@ -51,4 +58,14 @@ export function prepareQuery<Parameters extends object, Row>(
  */
 export function hideFromPlanner<Value>(value: Expression<Value>, type: string): Expression<Value> {
   return sql`(select (${value})::${sql.raw(type)})`;
+}
+
+/** Tests `column` against an array parameter, with one plan for arrays of every length. */
+export function isAnyOf<Value>(
+  column: string,
+  values: Expression<readonly Value[]>,
+  type: string,
+): Expression<SqlBool> {
+  const arrayType = `${type}[]`;
+  return sql`${sql.ref(column)} = any(${hideFromPlanner(values, arrayType)}::${sql.raw(arrayType)})`;
 }

@@ -2,6 +2,7 @@ import { parse as parseCookies } from 'cookie';
 import type { Request } from 'express';
 import type { Dependencies } from '../dependencies.js';
 import { authenticateToken, type SignedInUser } from '../modules/auth/service.js';
+import { enforceUserLimit } from '../modules/rate-limits/service.js';
 import type { User } from '../modules/users/schemas.js';
 import { ProblemError } from './problem.js';
 
@@ -39,7 +40,7 @@ export function requireActiveUser<Account extends User>(user: Account): Account 
 async function authorizeUser(dependencies: Dependencies, request: Request): Promise<SignedInUser> {
   const token = readBearerToken(request.headers.authorization);
   const user = await authenticateToken(dependencies, token, 'app');
-  await dependencies.rateLimiter.consumeForUser(user.id);
+  await enforceUserLimit(dependencies, user.id);
   return user;
 }
 
@@ -53,7 +54,7 @@ async function authorizeAgent(dependencies: Dependencies, request: Request): Pro
   if (request.method !== 'GET' && !request.get(CSRF_HEADER_NAME)) {
     throw new ProblemError('forbidden', `header ${CSRF_HEADER_NAME} is missing`);
   }
-  await dependencies.rateLimiter.consumeForUser(user.id);
+  await enforceUserLimit(dependencies, user.id);
   return user;
 }
 

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { createLocalIdTokens } from '../../dev/local-id-tokens.js';
 import { createApiClient } from '../support/api-client.js';
+import { authenticateToken } from '../../src/modules/auth/service.js';
 import { useTestServer } from '../support/test-server.js';
 import { createUser, signIn } from '../support/user-factories.js';
 
@@ -60,6 +61,23 @@ describe('bearer tokens', () => {
     const response = await server.anonymous.get('/me');
 
     expect(response.body).toMatchObject({ status: 401, code: 'unauthenticated' });
+  });
+
+  it('gives each token of a batch its own user', async () => {
+    const [first, second] = [await createUser(server), await createUser(server)];
+
+    const results = await Promise.allSettled(
+      [second.token, 'unknown', first.token, second.token].map((token) =>
+        authenticateToken(server.dependencies, token, 'app'),
+      ),
+    );
+
+    expect(results).toMatchObject([
+      { value: { id: second.id } },
+      { status: 'rejected' },
+      { value: { id: first.id } },
+      { value: { id: second.id } },
+    ]);
   });
 
   it('stores no token in clear', async () => {

@@ -1,4 +1,5 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
+import { enforceUserLimit } from '../../src/modules/rate-limits/service.js';
 import { createApiClient } from '../support/api-client.js';
 import { useTestServer } from '../support/test-server.js';
 import { createUser } from '../support/user-factories.js';
@@ -20,6 +21,71 @@ describe('the request limit', () => {
 
     expect(response.body).toMatchObject({ status: 429, code: 'rate_limited' });
     expect(Number(response.headers['retry-after'])).toBeGreaterThan(0);
+  });
+
+  it('says when the minute ends', async () => {
+    const user = await createUserAtLimit();
+    server.clock.advanceTime({ seconds: 45 });
+
+    const response = await user.get('/me');
+
+    expect(Number(response.headers['retry-after'])).toBeLessThanOrEqual(15);
+  });
+
+  it('starts again after a minute', async () => {
+    const user = await createUserAtLimit();
+    server.clock.advanceTime({ minutes: 1 });
+
+    expect((await user.get('/me')).status).toBe(200);
+  });
+
+  it('limits the next minute too', async () => {
+    const user = await createUserAtLimit();
+    server.clock.advanceTime({ minutes: 1 });
+    for (let count = 0; count < 3; count += 1) await user.get('/me').expect(200);
+
+    expect((await user.get('/me')).status).toBe(429);
+  });
+
+  it('admits exactly the limit of concurrent requests to two instances', async () => {
+    const secondInstance = await server.startInstance({ environment });
+    onTestFinished(() => secondInstance.stop());
+    const user = await createUser(server);
+    const clients = [user, createApiClient(secondInstance.port, user.token)];
+
+    const responses = await Promise.all(
+      clients.flatMap((client) => Array.from({ length: 10 }, () => client.get('/me'))),
+    );
+
+    expect(responses.filter(({ status }) => status === 200)).toHaveLength(3);
+  });
+
+  it('admits the first requests of a batch that crosses the limit', async () => {
+    const user = await createUser(server);
+
+    const results = await Promise.allSettled(
+      Array.from({ length: 4 }, () => enforceUserLimit(server.dependencies, user.id)),
+    );
+
+    expect(results.map(({ status }) => status)).toEqual([
+      'fulfilled',
+      'fulfilled',
+      'fulfilled',
+      'rejected',
+    ]);
+  });
+
+  it('accepts a forwarded address that is too long for a key', async () => {
+    const proxiedInstance = await server.startInstance({
+      environment: { TRUSTED_PROXIES: 'loopback' },
+    });
+    onTestFinished(() => proxiedInstance.stop());
+
+    const response = await createApiClient(proxiedInstance.port)
+      .post('/auth/google', { idToken: 'invalid' })
+      .set('X-Forwarded-For', 'x'.repeat(300));
+
+    expect(response.status).toBe(401);
   });
 
   it('holds across instances', async () => {

@@ -50,7 +50,7 @@ export function useTestServer(fileOptions: InstanceOptions = {}): TestServer {
       startServer({
         config: readDevConfig({ ...environment, ...options.environment }),
         logger: createLogger('error'),
-        httpServer: createServer(),
+        createListener: createServer,
         readSocketToken: (request) => readBearerToken(request.headers.authorization),
         runsJobs: false,
         ...options,

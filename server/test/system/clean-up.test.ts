@@ -26,6 +26,22 @@ describe('the clean-up job', () => {
     expect(await countPhotoFiles(server, [photoId])).toBe(0);
   });
 
+  it('deletes the request counter of an IP address after its minute', async () => {
+    await server.anonymous.post('/auth/google', { idToken: 'invalid' }).expect(401);
+
+    await runCleanUpAfterDays(1);
+
+    expect(await server.database.selectFrom('rateLimits').selectAll().execute()).toEqual([]);
+  });
+
+  it('keeps a current request counter', async () => {
+    await server.anonymous.post('/auth/google', { idToken: 'invalid' }).expect(401);
+
+    await runCleanUpAfterDays(0);
+
+    expect(await server.database.selectFrom('rateLimits').selectAll().execute()).toHaveLength(1);
+  });
+
   it('keeps a recent upload', async () => {
     const photoId = await uploadPhoto(await createUser(server));
 

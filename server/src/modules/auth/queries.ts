@@ -1,7 +1,8 @@
 import type { Insertable, Selectable } from 'kysely';
+import { batchQuery } from '../../database/batched-query.js';
 import type { Database } from '../../database/database.js';
-import type { AuthTokens, TokenAudience, Users } from '../../database/generated/schema.js';
-import { prepareQuery } from '../../database/prepared-query.js';
+import type { AuthTokens, Users } from '../../database/generated/schema.js';
+import { isAnyOf, prepareQuery } from '../../database/prepared-query.js';
 
 const signedInUserColumns = [
   'users.id',
@@ -21,28 +22,30 @@ export type SignedInUser = Omit<
   'authSubject' | 'clientRatingSum' | 'clientRatingCount' | 'erasedAt'
 > & { authTokenId: string };
 
-const listUsersByToken = prepareQuery<
-  { tokenHash: Buffer; audience: TokenAudience; now: Date },
-  SignedInUser
->((database, { tokenHash, audience, now }) =>
-  database
-    .selectFrom('authTokens')
-    .innerJoin('users', 'users.id', 'authTokens.userId')
-    .select(signedInUserColumns)
-    .where('tokenHash', '=', tokenHash)
-    .where('audience', '=', audience)
-    .where('expiresAt', '>', now),
+type Token = Pick<Selectable<AuthTokens>, 'tokenHash' | 'audience' | 'expiresAt'>;
+
+const listTokens = prepareQuery<{ tokenHashes: readonly Buffer[] }, Token & SignedInUser>(
+  (database, { tokenHashes }) =>
+    database
+      .selectFrom('authTokens')
+      .innerJoin('users', 'users.id', 'authTokens.userId')
+      .select(['tokenHash', 'audience', 'expiresAt'])
+      .select(signedInUserColumns)
+      .where(isAnyOf('tokenHash', tokenHashes, 'bytea')),
 );
 
-export async function findUserByToken(
-  database: Database,
-  tokenHash: Buffer,
-  audience: TokenAudience,
-  now: Date,
-): Promise<SignedInUser | undefined> {
-  const [user] = await listUsersByToken(database, { tokenHash, audience, now });
-  return user;
-}
+export const findToken = batchQuery<Buffer, (Token & { user: SignedInUser }) | undefined>(
+  async (database, tokenHashes) => {
+    const rows = await listTokens(database, { tokenHashes });
+    const tokens = rows.map(({ tokenHash, audience, expiresAt, ...user }) => ({
+      tokenHash,
+      audience,
+      expiresAt,
+      user,
+    }));
+    return tokenHashes.map((hash) => tokens.find(({ tokenHash }) => tokenHash.equals(hash)));
+  },
+);
 
 export function findOrCreateUser(
   database: Database,

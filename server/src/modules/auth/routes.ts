@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineRoute, defineTransactionalRoute, type Route } from '../../http/route.js';
+import { enforceIpAddressLimit } from '../rate-limits/service.js';
 import { userSchema } from '../users/schemas.js';
 import { signInWithGoogle, signOut } from './service.js';
 
@@ -15,7 +16,7 @@ export const authRoutes: Route[] = [
       response: z.object({ token: z.string(), user: userSchema }),
     },
     async (dependencies, { body, request }) => {
-      await dependencies.rateLimiter.consumeForIpAddress(request.ip);
+      await enforceIpAddressLimit(dependencies, request.ip);
       return signInWithGoogle(dependencies, body.idToken);
     },
   ),

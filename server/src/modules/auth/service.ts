@@ -1,4 +1,4 @@
-import { createHash, createHmac, randomBytes } from 'node:crypto';
+import { createHmac, hash, randomBytes } from 'node:crypto';
 import { addHours } from 'date-fns';
 import type { Database } from '../../database/database.js';
 import type { TokenAudience } from '../../database/generated/schema.js';
@@ -14,7 +14,7 @@ export type SignedInUser = queries.SignedInUser;
 export const tokenLifetimeHours: Record<TokenAudience, number> = { app: 90 * 24, backoffice: 12 };
 
 function hashToken(token: string): Buffer {
-  return createHash('sha256').update(token).digest();
+  return hash('sha256', token, 'buffer');
 }
 
 export function hashSubject(subjectHashKey: string, authSubject: string): Buffer {
@@ -54,9 +54,11 @@ export async function authenticateToken(
   audience: TokenAudience,
 ): Promise<SignedInUser> {
   if (!token) throw new ProblemError('unauthenticated', 'the request has no token');
-  const user = await queries.findUserByToken(database, hashToken(token), audience, clock.getTime());
-  if (!user) throw new ProblemError('unauthenticated', 'the token is unknown, expired or revoked');
-  return user;
+  const storedToken = await queries.findToken(database, hashToken(token));
+  if (storedToken?.audience !== audience || storedToken.expiresAt <= clock.getTime()) {
+    throw new ProblemError('unauthenticated', 'the token is unknown, expired or revoked');
+  }
+  return storedToken.user;
 }
 
 export async function signOut(unitOfWork: UnitOfWork, user: SignedInUser): Promise<void> {

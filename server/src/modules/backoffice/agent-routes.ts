@@ -5,6 +5,7 @@ import { runInTransaction } from '../../database/unit-of-work.js';
 import { AGENT_COOKIE_NAME } from '../../http/access.js';
 import { defineRoute, type Route } from '../../http/route.js';
 import { signOut, tokenLifetimeHours } from '../auth/service.js';
+import { enforceIpAddressLimit } from '../rate-limits/service.js';
 import { signInAgent } from './agent-service.js';
 import { agentSchema } from './schemas.js';
 
@@ -36,7 +37,7 @@ export const agentRoutes: Route[] = [
       response: agentSchema,
     },
     async (dependencies, { body, request, response }) => {
-      await dependencies.rateLimiter.consumeForIpAddress(request.ip);
+      await enforceIpAddressLimit(dependencies, request.ip);
       const { token, agent } = await signInAgent(dependencies, body.idToken);
       const maxAge = hoursToMilliseconds(tokenLifetimeHours.backoffice);
       response.cookie(AGENT_COOKIE_NAME, token, { ...getCookieOptions(request), maxAge });

@@ -1,26 +1,26 @@
 import type { Insertable, Selectable } from 'kysely';
+import { batchQuery } from '../../database/batched-query.js';
 import type { Database } from '../../database/database.js';
 import type { ProviderProfiles, VerificationStatus } from '../../database/generated/schema.js';
-import { prepareQuery } from '../../database/prepared-query.js';
+import { isAnyOf, prepareQuery } from '../../database/prepared-query.js';
 
 export type ProviderProfileRow = Selectable<ProviderProfiles>;
 
-const listProfilesByUser = prepareQuery<{ userId: string }, ProviderProfileRow>(
-  (database, { userId }) =>
+const listProfiles = prepareQuery<{ userIds: readonly string[] }, ProviderProfileRow>(
+  (database, { userIds }) =>
     database
       .selectFrom('providerProfiles')
       .select(['userId', 'categories', 'bio', 'baseLat', 'baseLng', 'radiusKm', 'verification'])
       .select(['ratingSum', 'ratingCount', 'completedCount'])
-      .where('userId', '=', userId),
+      .where(isAnyOf('userId', userIds, 'uuid')),
 );
 
-export async function findProviderProfile(
-  database: Database,
-  userId: string,
-): Promise<ProviderProfileRow | undefined> {
-  const [profile] = await listProfilesByUser(database, { userId });
-  return profile;
-}
+export const findProviderProfile = batchQuery<string, ProviderProfileRow | undefined>(
+  async (database, userIds) => {
+    const rows = await listProfiles(database, { userIds });
+    return userIds.map((userId) => rows.find((row) => row.userId === userId));
+  },
+);
 
 /** Holds the status until commit, so that a concurrent revocation sees the caller's new quote. */
 export async function lockVerificationStatus(

@@ -3,6 +3,7 @@ import { convertToProblem } from '../../http/error-handler.js';
 import { ProblemError } from '../../http/problem.js';
 import { parseInput } from '../../http/validation.js';
 import { readMessages, sendMessage } from '../chat/messaging.js';
+import { enforceUserLimit } from '../rate-limits/service.js';
 import type { Connection, ConnectionRegistry } from './connections.js';
 import { type ClientFrame, clientFrameSchema, messageEnvelopeSchema } from './schemas.js';
 
@@ -17,9 +18,9 @@ function parseJson(text: string): unknown {
   }
 }
 
-async function consumeFrame({ rateLimiter }: Dependencies, connection: Connection): Promise<void> {
+async function consumeFrame(dependencies: Dependencies, connection: Connection): Promise<void> {
   if (connection.prepaidFrameCount === 0) {
-    await rateLimiter.consumeForUser(connection.userId, PREPAID_FRAME_COUNT);
+    await enforceUserLimit(dependencies, connection.userId, PREPAID_FRAME_COUNT);
     connection.prepaidFrameCount = PREPAID_FRAME_COUNT;
   }
   connection.prepaidFrameCount -= 1;

@@ -6,6 +6,7 @@ import { convertToProblem } from '../../http/error-handler.js';
 import { ProblemError } from '../../http/problem.js';
 import { MAX_BODY_BYTES } from '../../limits.js';
 import { authenticateToken, type SignedInUser } from '../auth/service.js';
+import { enforceUserLimit } from '../rate-limits/service.js';
 import { closeCodes, Connection, ConnectionRegistry } from './connections.js';
 import { createDelivery } from './delivery.js';
 import { handleFrame } from './frame-handler.js';
@@ -82,7 +83,7 @@ export function startSocketServer(
   async function authorizeHandshake(request: IncomingMessage): Promise<SignedInUser> {
     if (!server.shouldHandle(request)) throw new ProblemError('not_found', 'the path is not /ws');
     const user = await authenticateToken(dependencies, readToken(request), 'app');
-    await dependencies.rateLimiter.consumeForUser(user.id);
+    await enforceUserLimit(dependencies, user.id);
     return user;
   }
 

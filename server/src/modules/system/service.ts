@@ -3,6 +3,7 @@ import type { Database } from '../../database/database.js';
 import type { Dependencies } from '../../dependencies.js';
 import { deletePhotoFiles } from '../photos/files.js';
 import { deleteUnattachedPhotos } from '../photos/queries.js';
+import { deleteExpiredCounters } from '../rate-limits/queries.js';
 import { deleteExpiredTokens, deleteIdempotentResponses, probeDatabase } from './queries.js';
 
 // A draft on the phone refers to its uploads, so they outlast a few days away from the app.
@@ -21,6 +22,7 @@ export async function deleteExpiredData({
 }: Pick<Dependencies, 'config' | 'database' | 'clock'>): Promise<void> {
   const now = clock.getTime();
   await deleteExpiredTokens(database, now);
+  await deleteExpiredCounters(database, now);
   await deleteIdempotentResponses(database, subDays(now, IDEMPOTENT_RESPONSE_RETENTION_DAYS));
 
   // The rows' deletion commits only after the files are gone, so a crash leaves no orphan file.
