@@ -117,6 +117,38 @@ describe('GET /needs', () => {
     expect(area).toMatchObject({ source: 'base', regionName: 'Ηράκλειο', radiusKm: 30 });
   });
 
+  it('gives the same times as the need itself', async () => {
+    const id = await createNeed();
+    const { deadline, createdAt } = (await provider.get(`/needs/${id}`).expect(200)).body;
+
+    expect((await getBrowsePage()).items).toMatchObject([{ deadline, createdAt }]);
+  });
+
+  it.each([
+    ['el', 'Ηράκλειο'],
+    ['en', 'Heraklion'],
+  ])("names the need's town in %s", async (locale, regionName) => {
+    await createNeed();
+    await provider.patch('/me', { locale }).expect(200);
+
+    expect((await getBrowsePage()).items).toMatchObject([{ regionName }]);
+  });
+
+  it('gives a title with quotes, a backslash and an emoji unchanged', async () => {
+    const title = 'Σωλήνας 1/2" \\ <b>{{name}}</b> 🔧';
+    await createNeed({ title });
+
+    expect((await getBrowsePage()).items).toMatchObject([{ title }]);
+  });
+
+  it('gives concurrent providers their own areas', async () => {
+    const otherProvider = await createVerifiedProvider(server, { radiusKm: 100 });
+
+    const pages = await Promise.all([provider, otherProvider].map((user) => user.get('/needs')));
+
+    expect(pages.map(({ body }) => body.area.radiusKm)).toEqual([30, 100]);
+  });
+
   it('gives the rounded point, not the exact one', async () => {
     await createNeed();
 

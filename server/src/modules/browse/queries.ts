@@ -1,7 +1,9 @@
-import { type Compilable, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
+import { type Expression, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
+import { jsonBuildObject } from 'kysely/helpers/postgres';
 import type { Database } from '../../database/database.js';
-import type { Category, DB } from '../../database/generated/schema.js';
-import { hideFromPlanner, type Placeholders, prepareQuery } from '../../database/prepared-query.js';
+import type { Category, DB, Locale } from '../../database/generated/schema.js';
+import { formatIsoTime, prepareJsonQuery } from '../../database/json-query.js';
+import { hideFromPlanner, isAnyOf, type Placeholders } from '../../database/prepared-query.js';
 import { isBlockedBetween } from '../blocks/block-queries.js';
 import type { NeedRow } from '../needs/transition-queries.js';
 import { selectCoveringProviders } from '../providers/coverage-queries.js';
@@ -33,20 +35,30 @@ const cardColumns = [
 const roundedPoint: [string, string] = ['roundedLat', 'roundedLng'];
 
 type MatchingNeed = Pick<NeedRow, (typeof cardColumns)[number]> & { distanceKm: number };
-export type BrowseRow = MatchingNeed & { standing: Standing };
+
+export interface NeedCard
+  extends
+    Coordinates,
+    Pick<MatchingNeed, 'id' | 'title' | 'category' | 'distanceKm' | 'budgetCents'> {
+  regionName: string;
+  deadline: string;
+  createdAt: string;
+  standing: Standing;
+}
 
 interface PageParameters extends BrowseFilter {
   /** The page starts after the need with this `createdAt` or `distanceKm`, and this id. */
   cursorValue: Date | number;
   cursorId: string;
   rowCount: number;
+  locale: Locale;
 }
 
 type PageQueryBuilder = (
   database: Database,
   matchingNeeds: SelectQueryBuilder<DB, 'needs', MatchingNeed>,
   parameters: Placeholders<PageParameters>,
-) => Compilable<BrowseRow>;
+) => Expression<{ value: NeedCard }>;
 
 function selectMatchingNeeds(
   database: Database,
@@ -70,18 +82,38 @@ function selectMatchingNeeds(
     .where((builder) => builder.not(isBlockedBetween(providerId, builder.ref('needs.clientId'))));
 }
 
-const listMatchIds = prepareQuery<BrowseFilter & { indexedPattern: string }, { ids: string[] }>(
-  (database, { categories, searchPatterns, indexedPattern }) => {
-    const matches = database
+function selectCards(
+  database: Database,
+  needs: SelectQueryBuilder<DB, 'needs', MatchingNeed>,
+  { providerId, locale }: Placeholders<PageParameters>,
+): SelectQueryBuilder<{ page: MatchingNeed }, 'page', { value: NeedCard }> {
+  return database.selectFrom(needs.as('page')).select(({ ref }) =>
+    jsonBuildObject({
+      id: ref('id'),
+      title: ref('title'),
+      category: ref('category'),
+      regionName: sql<string>`case ${locale} when 'el' then town_name_el else town_name_en end`,
+      lat: ref('roundedLat'),
+      lng: ref('roundedLng'),
+      distanceKm: ref('distanceKm'),
+      budgetCents: ref('budgetCents'),
+      deadline: formatIsoTime(ref('deadline')),
+      createdAt: formatIsoTime(ref('createdAt')),
+      standing: selectStanding(ref('page.id'), providerId),
+    }).as('value'),
+  );
+}
+
+const listMatchIds = prepareJsonQuery<BrowseFilter & { indexedPattern: string }, string>(
+  (database, { categories, searchPatterns, indexedPattern }) =>
+    database
       .selectFrom('needs')
-      .select('id')
+      .select('id as value')
       .where('status', '=', sql.lit('open'))
       .where(sql<SqlBool>`category = any(${categories})`)
       .where('searchTitle', 'like', hideFromPlanner(indexedPattern, 'text'))
       .where(sql<SqlBool>`search_title like all(${searchPatterns})`)
-      .limit(sql.lit(MAX_RARE_MATCH_COUNT + 1));
-    return database.selectNoFrom(sql<string[]>`array_to_json(array(${matches}))`.as('ids'));
-  },
+      .limit(sql.lit(MAX_RARE_MATCH_COUNT + 1)),
 );
 
 /** Returns undefined when there is no search, or when more than MAX_RARE_MATCH_COUNT needs match. */
@@ -94,8 +126,8 @@ async function findRareMatchIds(
     (first, second) => second.length - first.length,
   );
   if (indexedPattern === undefined) return undefined;
-  const [matches] = await listMatchIds(database, { ...filter, indexedPattern });
-  return matches && matches.ids.length <= MAX_RARE_MATCH_COUNT ? matches.ids : undefined;
+  const ids = await listMatchIds(database, { ...filter, indexedPattern });
+  return ids.length <= MAX_RARE_MATCH_COUNT ? ids : undefined;
 }
 
 /**
@@ -104,13 +136,13 @@ async function findRareMatchIds(
  */
 function preparePageQuery(
   buildQuery: PageQueryBuilder,
-): (database: Database, parameters: PageParameters) => Promise<BrowseRow[]> {
-  const listByOrderedScan = prepareQuery<PageParameters, BrowseRow>((database, parameters) =>
+): (database: Database, parameters: PageParameters) => Promise<NeedCard[]> {
+  const listByOrderedScan = prepareJsonQuery<PageParameters, NeedCard>((database, parameters) =>
     buildQuery(database, selectMatchingNeeds(database, parameters), parameters),
   );
-  const listByIds = prepareQuery<PageParameters & { ids: string[] }, BrowseRow>(
+  const listByIds = prepareJsonQuery<PageParameters & { ids: string[] }, NeedCard>(
     (database, parameters) => {
-      const hasListedId = sql<SqlBool>`id = any(${hideFromPlanner(parameters.ids, 'uuid[]')}::uuid[])`;
+      const hasListedId = isAnyOf('id', parameters.ids, 'uuid');
       return buildQuery(
         database,
         selectMatchingNeeds(database, parameters).where(hasListedId),
@@ -136,12 +168,7 @@ export const listNewestNeeds = preparePageQuery((database, matchingNeeds, parame
     .orderBy('id', 'desc')
     .limit(hideFromPlanner(parameters.rowCount, 'int'));
 
-  return database
-    .selectFrom(page.as('page'))
-    .selectAll('page')
-    .select(selectStanding(sql.ref('page.id'), parameters.providerId).as('standing'))
-    .orderBy('createdAt', 'desc')
-    .orderBy('id', 'desc');
+  return selectCards(database, page, parameters).orderBy('createdAt', 'desc').orderBy('id', 'desc');
 });
 
 export const listNearestNeeds = preparePageQuery((database, matchingNeeds, parameters) => {
@@ -156,10 +183,7 @@ export const listNearestNeeds = preparePageQuery((database, matchingNeeds, param
     .orderBy('distanceKm')
     .modifyEnd(sql`fetch first ${rowCount} rows with ties`);
 
-  return database
-    .selectFrom(nearestNeeds.as('nearest'))
-    .selectAll('nearest')
-    .select(selectStanding(sql.ref('nearest.id'), parameters.providerId).as('standing'))
+  return selectCards(database, nearestNeeds, parameters)
     .where('distanceKm', '<=', parameters.radiusKm)
     .orderBy('distanceKm')
     .orderBy('id')

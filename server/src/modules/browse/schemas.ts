@@ -30,8 +30,8 @@ const browseNeedSchema = z
     lng: z.number(),
     distanceKm: z.number(),
     budgetCents: z.int(),
-    deadline: z.date(),
-    createdAt: z.date(),
+    deadline: z.iso.datetime(),
+    createdAt: z.iso.datetime(),
     standing: standingSchema,
   })
   .meta({ id: 'BrowseNeed' });

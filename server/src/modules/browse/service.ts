@@ -6,7 +6,6 @@ import { createPage, decodeCursor, type Page, timeCursorSchema } from '../../htt
 import { ProblemError } from '../../http/problem.js';
 import { isInsideGreece } from '../geo/boundary.js';
 import { findNearestTown } from '../geo/towns.js';
-import { getRegionName } from '../needs/region-name.js';
 import { getEffectiveStatus } from '../needs/state-machine.js';
 import { lockNeed } from '../needs/transition-queries.js';
 import { notifySelectedUsers } from '../notifications/notify.js';
@@ -14,9 +13,9 @@ import { findProviderProfile, type ProviderProfileRow } from '../providers/queri
 import type { User } from '../users/schemas.js';
 import {
   type BrowseFilter,
-  type BrowseRow,
   listNearestNeeds,
   listNewestNeeds,
+  type NeedCard,
   selectProvidersToNotify,
 } from './queries.js';
 import {
@@ -53,9 +52,10 @@ async function listPage(
   database: Database,
   filter: BrowseFilter,
   { sort, cursor, limit }: BrowseQuery,
-): Promise<Page<BrowseRow>> {
+  locale: Locale,
+): Promise<Page<NeedCard>> {
   if (filter.categories.length === 0) return { items: [], nextCursor: null };
-  const parameters = { ...filter, rowCount: limit + 1 };
+  const parameters = { ...filter, locale, rowCount: limit + 1 };
   if (sort === 'nearest') {
     const { distanceKm, id } = decodeCursor(distanceCursorSchema, cursor) ?? BEFORE_NEAREST;
     const rows = await listNearestNeeds(database, {
@@ -90,24 +90,7 @@ export async function browseNeeds(
     searchPatterns: createSearchPatterns(query.search ?? ''),
     now: clock.getTime(),
   };
-  const { items, nextCursor } = await listPage(database, filter, query);
-  return {
-    area,
-    nextCursor,
-    items: items.map((row) => ({
-      id: row.id,
-      title: row.title,
-      category: row.category,
-      distanceKm: row.distanceKm,
-      budgetCents: row.budgetCents,
-      deadline: row.deadline,
-      createdAt: row.createdAt,
-      standing: row.standing,
-      lat: row.roundedLat,
-      lng: row.roundedLng,
-      regionName: getRegionName(row, user.locale),
-    })),
-  };
+  return { area, ...(await listPage(database, filter, query, user.locale)) };
 }
 
 export async function notifyMatchingProviders(
