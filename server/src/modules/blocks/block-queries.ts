@@ -3,13 +3,13 @@ import type { Database } from '../../database/database.js';
 
 type UserId = string | Expression<string>;
 
-/** True when either user has blocked the other. */
-export function isBlockedBetween(firstUserId: UserId, secondUserId: UserId): Expression<SqlBool> {
-  return sql`exists (
-    select from blocks
-    where (blocker_id = ${firstUserId} and blocked_id = ${secondUserId})
-       or (blocker_id = ${secondUserId} and blocked_id = ${firstUserId})
-  )`;
+/** True when either user has blocked the other. A query reads the blocks of `userId` once. */
+export function isBlockedBetween(userId: UserId, otherUserId: UserId): Expression<SqlBool> {
+  return sql`${otherUserId} = any(array(
+    select blocked_id from blocks where blocker_id = ${userId}
+    union all
+    select blocker_id from blocks where blocked_id = ${userId}
+  ))`;
 }
 
 export async function hasBlockBetween(

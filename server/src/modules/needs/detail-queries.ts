@@ -45,7 +45,7 @@ export function findNeedDetail(
     .selectAll()
     .select([
       selectNeedPhotoIds().as('photos'),
-      sql<boolean>`${isBlockedBetween(sql.ref('needs.clientId'), viewerId)}`.as('isBlocked'),
+      sql<boolean>`${isBlockedBetween(viewerId, sql.ref('needs.clientId'))}`.as('isBlocked'),
     ])
     .where('id', '=', needId)
     .executeTakeFirst();

@@ -57,7 +57,7 @@ export async function isPhotoVisible(
           need('needs.status', '=', 'open'),
           need('needs.deadline', '>', now),
           need.exists(verifiedProvider),
-          need.not(isBlockedBetween(need.ref('needs.clientId'), userId)),
+          need.not(isBlockedBetween(userId, need.ref('needs.clientId'))),
         ]),
       ]),
     );

@@ -15,19 +15,22 @@ export function selectStanding(
 ): RawBuilder<Standing> {
   return sql`(
     select json_build_object(
-      'quoteCount', count(*),
-      'lowestAmountCents', min(amount_cents),
-      'rank', min(price_rank) filter (where is_own),
-      'differenceFromAcceptedCents',
-        min(amount_cents) filter (where is_own and status = 'lost')
-        - min(amount_cents) filter (where status = 'accepted')
+      'quoteCount', quote_count,
+      'lowestAmountCents', lowest_amount,
+      'rank', case when own_amount is not null
+        then 1 + (select count(*) from unnest(amounts) as amount where amount < own_amount) end,
+      'differenceFromAcceptedCents', own_lost_amount - accepted_amount
     )
     from (
-      select amount_cents, status, provider_id = ${providerId} as is_own,
-        rank() over (order by amount_cents) as price_rank
+      select count(*) as quote_count, min(amount_cents) as lowest_amount,
+        array_agg(amount_cents) as amounts,
+        min(amount_cents) filter (where provider_id = ${providerId}) as own_amount,
+        min(amount_cents) filter (where provider_id = ${providerId} and status = 'lost')
+          as own_lost_amount,
+        min(amount_cents) filter (where status = 'accepted') as accepted_amount
       from quotes as competing_quotes
       where competing_quotes.need_id = ${needId} and competing_quotes.status <> 'withdrawn'
-    ) as ranked_quotes
+    ) as figures
   )`;
 }
 
