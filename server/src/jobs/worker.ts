@@ -50,13 +50,19 @@ async function runUntilFailure(
   signal: AbortSignal,
 ): Promise<void> {
   const runner = await startRunner(dependencies, pool);
+  const { jobTimeoutSeconds } = dependencies.config;
+  let nextUnlockTime = 0;
   let isStopped = false;
   let isFailing = false;
   runner.events.once('stop', () => (isStopped = true));
   runner.events.once('worker:getJob:error', () => (isFailing = true));
   try {
     while (!signal.aborted && !isStopped && !isFailing) {
-      await unlockAbandonedJobs(pool, dependencies.config.jobTimeoutSeconds);
+      // The search reads the whole queue, so it runs twice a timeout and not at every check.
+      if (performance.now() >= nextUnlockTime) {
+        await unlockAbandonedJobs(pool, jobTimeoutSeconds);
+        nextUnlockTime = performance.now() + (jobTimeoutSeconds * 1000) / 2;
+      }
       await waitForNextCheck(signal);
     }
   } finally {
