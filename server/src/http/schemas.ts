@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { allCategories } from '../database/categories.js';
 
 interface Range {
   min: number;
@@ -45,9 +46,7 @@ export function createPhotoIdsSchema({ min, max }: Range): z.ZodArray<typeof idS
 }
 
 export const localeSchema = z.enum(['el', 'en']).meta({ id: 'Locale' });
-export const categorySchema = z
-  .enum(['property_renovation', 'education', 'technical', 'home', 'professional', 'personal'])
-  .meta({ id: 'Category' });
+export const categorySchema = z.enum(allCategories).meta({ id: 'Category' });
 export const verificationStatusSchema = z
   .enum(['none', 'pending', 'verified', 'rejected'])
   .meta({ id: 'VerificationStatus' });

@@ -9,8 +9,7 @@ import type { NeedRow } from '../needs/transition-queries.js';
 import { selectCoveringProviders } from '../providers/coverage-queries.js';
 import { selectStanding, type Standing } from '../quotes/standing-queries.js';
 import { type Coordinates, isWithinRadius, selectDistanceKm } from './distance-queries.js';
-
-const MAX_RARE_MATCH_COUNT = 500;
+import { findRareMatchIds } from './search-queries.js';
 
 export interface BrowseFilter extends Coordinates {
   providerId: string;
@@ -104,32 +103,6 @@ function selectCards(
   );
 }
 
-const listMatchIds = prepareJsonQuery<BrowseFilter & { indexedPattern: string }, string>(
-  (database, { categories, searchPatterns, indexedPattern }) =>
-    database
-      .selectFrom('needs')
-      .select('id as value')
-      .where('status', '=', sql.lit('open'))
-      .where(sql<SqlBool>`category = any(${categories})`)
-      .where('searchTitle', 'like', hideFromPlanner(indexedPattern, 'text'))
-      .where(sql<SqlBool>`search_title like all(${searchPatterns})`)
-      .limit(sql.lit(MAX_RARE_MATCH_COUNT + 1)),
-);
-
-/** Returns undefined when there is no search, or when more than MAX_RARE_MATCH_COUNT needs match. */
-async function findRareMatchIds(
-  database: Database,
-  filter: BrowseFilter,
-): Promise<string[] | undefined> {
-  // The trigram index cannot serve LIKE ALL, so it gets the longest word.
-  const [indexedPattern] = filter.searchPatterns.toSorted(
-    (first, second) => second.length - first.length,
-  );
-  if (indexedPattern === undefined) return undefined;
-  const ids = await listMatchIds(database, { ...filter, indexedPattern });
-  return ids.length <= MAX_RARE_MATCH_COUNT ? ids : undefined;
-}
-
 /**
  * A page is read from an index in the list's order, which ends as soon as the page is full. For a
  * rare search term it would read every open need, so those few needs are fetched by id instead.
@@ -151,7 +124,7 @@ function preparePageQuery(
     },
   );
   return async (database, parameters) => {
-    const ids = await findRareMatchIds(database, parameters);
+    const ids = await findRareMatchIds(database, parameters.categories, parameters.searchPatterns);
     return ids
       ? listByIds(database, { ...parameters, ids })
       : listByOrderedScan(database, parameters);
