@@ -5,7 +5,7 @@ import type { Logger } from 'pino';
 import { createWorkerLogger } from '../logger.js';
 import { withClient } from './client.js';
 
-const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
+export const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 
 /** Applies the pending migrations. Instances that start together take turns. */
 export async function migrateDatabase(databaseUrl: string, logger: Logger): Promise<void> {
