@@ -57,6 +57,20 @@ describe('collection after a resolution for the provider', () => {
     expect(await getNeedStatus(server, scenario.needId)).toBe('paid');
   });
 
+  it.each([
+    ['succeed', 'payment_succeeded'],
+    ['decline', 'payment_failed'],
+  ] as const)('notifies the client when the gateway is set to %s', async (behavior, kind) => {
+    const scenario = await createAwardedNeed(server);
+    server.paymentGateway.behavior = behavior;
+    await disputeAndResolve(scenario, 'resolved_provider');
+
+    await server.runDueJobs();
+
+    const { body } = await scenario.client.get('/me/notifications');
+    expect(body.items).toContainEqual(expect.objectContaining({ kind, needId: scenario.needId }));
+  });
+
   it('uses a charge that had already succeeded', async () => {
     const scenario = await createAttemptedNeed(server, 'charge_then_timeout');
     const charge = vi.spyOn(server.paymentGateway, 'charge');

@@ -11,6 +11,11 @@ import { settleNeed } from './settlement.js';
 
 export type ChargeOutcome = Pick<PaymentRow, 'status' | 'providerRef'>;
 
+export interface OutcomeOptions {
+  /** For an outcome that no response carries to the client. Applies if the status changes. */
+  shouldNotifyClient?: boolean;
+}
+
 export function isCharged(payment: Pick<Charge, 'status'>): boolean {
   return payment.status === 'succeeded' || payment.status === 'refunded';
 }
@@ -32,14 +37,13 @@ async function notifyClient(
 
 /**
  * Stores the gateway's answer on the need's current payment. The need may have been disputed or
- * cancelled during the call, so its status is read again. `shouldNotifyClient` is for an outcome
- * that no response carries to the client, and applies only if the payment's status changes.
+ * cancelled during the call, so its status is read again.
  */
 export function recordOutcome(
   dependencies: Dependencies,
   needId: string,
   outcome: ChargeOutcome,
-  { shouldNotifyClient = false }: { shouldNotifyClient?: boolean } = {},
+  { shouldNotifyClient = false }: OutcomeOptions = {},
 ): Promise<PaymentRow> {
   return runInTransaction(dependencies, async (unitOfWork) => {
     const { database, now } = unitOfWork;

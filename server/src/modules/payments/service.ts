@@ -4,7 +4,7 @@ import type { Dependencies } from '../../dependencies.js';
 import { ProblemError, requireFound } from '../../http/problem.js';
 import { lockNeedForParty } from '../needs/locks.js';
 import { lockNeed, type NeedRow } from '../needs/transition-queries.js';
-import { isCharged, recordOutcome, type ChargeOutcome } from './outcome.js';
+import { isCharged, recordOutcome, type ChargeOutcome, type OutcomeOptions } from './outcome.js';
 import { findCurrentPayment, findReceiptNeed, insertPayment, type PaymentRow } from './queries.js';
 import { lookUpCharge, requireGateway, scheduleReconciliation } from './reconciliation.js';
 import type { Receipt } from './schemas.js';
@@ -54,10 +54,14 @@ async function requestCharge(
 }
 
 /** Runs outside any transaction, so a slow gateway holds no lock and no connection. */
-async function finishAttempt(dependencies: Dependencies, attempt: Attempt): Promise<PaymentRow> {
+async function finishAttempt(
+  dependencies: Dependencies,
+  attempt: Attempt,
+  options?: OutcomeOptions,
+): Promise<PaymentRow> {
   if (isCharged(attempt.payment)) return attempt.payment;
   const outcome = await requestCharge(dependencies, attempt);
-  return recordOutcome(dependencies, attempt.payment.needId, outcome);
+  return recordOutcome(dependencies, attempt.payment.needId, outcome, options);
 }
 
 /** A repeated request returns the need's successful payment and charges nothing. */
@@ -87,7 +91,7 @@ export async function collectPayment(
     const need = await lockNeed(unitOfWork.database, needId);
     return need?.status === 'completed' ? startAttempt(unitOfWork, need) : undefined;
   });
-  if (attempt) await finishAttempt(dependencies, attempt);
+  if (attempt) await finishAttempt(dependencies, attempt, { shouldNotifyClient: true });
 }
 
 export async function getReceipt(
