@@ -1,3 +1,6 @@
+-- First, because it takes the strongest lock. Upgrading a lock later deadlocks with running writes.
+drop index needs_open_by_title;
+
 -- One title index for each category, so that a search reads only the provider's categories. In a
 -- shared index it reads a word's entries in every category, and then every entry of the category.
 create index needs_open_property_renovation_by_title on needs using gin (search_title gin_trgm_ops)
@@ -12,5 +15,3 @@ create index needs_open_professional_by_title on needs using gin (search_title g
   where status = 'open' and category = 'professional';
 create index needs_open_personal_by_title on needs using gin (search_title gin_trgm_ops)
   where status = 'open' and category = 'personal';
-
-drop index needs_open_by_title;

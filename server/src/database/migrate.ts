@@ -22,7 +22,8 @@ export async function migrateDatabase(databaseUrl: string, logger: Logger): Prom
       dir: MIGRATIONS_DIRECTORY,
       direction: 'up',
       migrationsTable: 'migrations',
-      singleTransaction: true,
+      // One transaction for all would hold locks on several tables and deadlock with other instances.
+      singleTransaction: false,
       noLock: true,
       log: (message) => logger.debug(message),
     });

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { runner as runMigrations } from 'node-pg-migrate';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import {
   createDatabaseIfMissing,
   createTemporaryDatabaseUrl,
@@ -9,6 +9,7 @@ import {
 import { withClient } from '../../src/database/client.js';
 import { migrateDatabase, MIGRATIONS_DIRECTORY } from '../../src/database/migrate.js';
 import { createApiClient } from '../support/api-client.js';
+import { countLockWaits } from '../support/concurrency.js';
 import { useTestServer } from '../support/test-server.js';
 
 const FIRST_RELEASE_MIGRATION_COUNT = 8;
@@ -26,8 +27,8 @@ async function createReleasedDatabase() {
     migrationsTable: 'migrations',
     log: () => undefined,
   });
-  const rows = await readFile(new URL('released-data.sql', import.meta.url), 'utf8');
-  await withClient(databaseUrl, (client) => client.query(rows));
+  const insertSql = await readFile(new URL('released-data.sql', import.meta.url), 'utf8');
+  await withClient(databaseUrl, (client) => client.query(insertSql));
   return databaseUrl;
 }
 
@@ -52,6 +53,26 @@ describe('a database of the first release', () => {
     await migrateDatabase(databaseUrl, server.dependencies.logger);
 
     expect(await readRowsByTable(databaseUrl)).toMatchObject(expectedRows);
+  });
+
+  it('migrates while another instance writes to a need and a user', async () => {
+    const databaseUrl = await createReleasedDatabase();
+
+    const results = await withClient(databaseUrl, async (writer) => {
+      await writer.query('begin; select from needs for update');
+      const migration = migrateDatabase(databaseUrl, server.dependencies.logger);
+      await withClient(databaseUrl, (observer) =>
+        vi.waitUntil(() => countLockWaits(observer), { timeout: 10_000 }),
+      );
+      return Promise.allSettled([
+        migration,
+        writer.query(
+          "update needs set budget_cents = 40000; update users set locale = 'en'; commit",
+        ),
+      ]);
+    });
+
+    expect(results).toMatchObject([{ status: 'fulfilled' }, { status: 'fulfilled' }]);
   });
 
   it('serves its needs to a provider who signed in before', async () => {

@@ -1,9 +1,10 @@
+import type pg from 'pg';
 import { vi } from 'vitest';
 import { runInTransaction, type UnitOfWork } from '../../src/database/unit-of-work.js';
 import type { TestServer } from './test-server.js';
 
-async function countLockWaits(server: TestServer) {
-  const { rowCount } = await server.pool.query(
+export async function countLockWaits(connection: pg.Pool | pg.Client) {
+  const { rowCount } = await connection.query(
     `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
   );
   return rowCount ?? 0;
@@ -22,7 +23,7 @@ export async function runDuringTransaction<Result>(
       Promise.resolve(runOperation()).finally(() => (finishedCount += 1)),
     );
     await vi.waitUntil(
-      async () => finishedCount + (await countLockWaits(server)) >= operations.length,
+      async () => finishedCount + (await countLockWaits(server.pool)) >= operations.length,
       { timeout: 10_000 },
     );
     return pendingResults;
