@@ -10,7 +10,7 @@ import { createUser, createVerifiedProvider, type TestUser } from '../support/us
 
 const server = useTestServer();
 
-const lifting = { action: 'lift_suspension', reason: 'Η αναστολή έγινε κατά λάθος.' };
+const liftDecision = { action: 'lift_suspension', reason: 'Η αναστολή έγινε κατά λάθος.' };
 
 /** The reporter also has the agent role. */
 async function createReport(author: TestUser) {
@@ -30,7 +30,7 @@ async function createSuspension() {
 
 async function createLiftedSuspension() {
   const suspension = await createSuspension();
-  await suspension.agent.post(`${suspension.path}/decisions`, lifting).expect(204);
+  await suspension.agent.post(`${suspension.path}/decisions`, liftDecision).expect(204);
   return suspension;
 }
 
@@ -45,7 +45,7 @@ describe('a lifted suspension', () => {
     const { author } = await createLiftedSuspension();
 
     expect((await author.get('/me/notifications')).body.items).toContainEqual(
-      expect.objectContaining({ kind: 'suspension_lifted', note: lifting.reason }),
+      expect.objectContaining({ kind: 'suspension_lifted', note: liftDecision.reason }),
     );
   });
 
@@ -61,7 +61,7 @@ describe('a lifted suspension', () => {
     expect((await agent.get(path)).body).toMatchObject({
       status: 'suspension_lifted',
       decisionReason: 'Ελέγξαμε τα στοιχεία της υπόθεσης.',
-      liftReason: lifting.reason,
+      liftReason: liftDecision.reason,
       allowedActions: [],
     });
   });
@@ -90,7 +90,7 @@ describe('lift_suspension', () => {
   it('needs a reason', async () => {
     const { agent, path } = await createSuspension();
 
-    await agent.post(`${path}/decisions`, { ...lifting, reason: ' ' }).expect(400);
+    await agent.post(`${path}/decisions`, { ...liftDecision, reason: ' ' }).expect(400);
   });
 
   it('is refused to an agent who is a party', async () => {
@@ -98,6 +98,27 @@ describe('lift_suspension', () => {
     const agent = await signInAgent(server, reporter);
 
     expect((await agent.decide(path, 'lift_suspension')).body.code).toBe('agent_is_party');
+  });
+
+  it('is refused to an agent who is a party to another report of the suspension', async () => {
+    const { reporter, agent, otherReport } = await createSuspension();
+    await agent.decide(otherReport.path, 'suspend_author').expect(204);
+    const partialAgent = await signInAgent(server, reporter);
+
+    const response = await partialAgent.decide(otherReport.path, 'lift_suspension');
+
+    expect(response.body.code).toBe('agent_is_party');
+  });
+
+  it('is logged on each report that it closes', async () => {
+    const { agent, path, otherReport } = await createSuspension();
+    await agent.decide(otherReport.path, 'suspend_author').expect(204);
+
+    await agent.decide(otherReport.path, 'lift_suspension').expect(204);
+
+    expect((await agent.get(path)).body.decisions).toContainEqual(
+      expect.objectContaining({ action: 'lift_suspension' }),
+    );
   });
 
   it('leaves the suspension in force when sent on another report', async () => {

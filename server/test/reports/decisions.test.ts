@@ -60,6 +60,15 @@ describe('any report decision', () => {
     expect(await listRefusalCodes(decision)).toEqual(['agent_is_party']);
   });
 
+  it('refuses an agent whose own report of the content it would close', async () => {
+    const { provider, needId } = await createReportedNeed();
+    const otherReportId = await submitReport(await createVerifiedProvider(server), 'need', needId);
+
+    const decision = decideReport(hideReportedContent, otherReportId, provider);
+
+    expect(await listRefusalCodes(decision)).toEqual(['agent_is_party']);
+  });
+
   it('refuses an agent who received the reported review', async () => {
     const { provider, reviewId } = await createReviewedNeed(server);
     const { client: reporter } = await createQuotedNeed(server, { provider });

@@ -24,7 +24,7 @@ interface CasePageProps<Data extends Case> {
   sendDecision(id: string, decision: Decision<Data['allowedActions'][number]>): Promise<void>;
 }
 
-// A decided case that still has an action, to which the guidance does not apply.
+// The statuses of decided cases that can be reversed. The guidance is for the first decision only.
 const reversibleStatuses: Case['status'][] = ['approved', 'author_suspended'];
 
 export function CasePage<Data extends Case>({

@@ -74,6 +74,7 @@ export async function decideReportCase(
   decision: ReportDecision,
 ): Promise<void> {
   const { action } = decision;
+  let reportIds = [targetId];
   if (action === 'dismiss_report') {
     await dismissReport(unitOfWork, agentId, targetId);
   } else if (action === 'hide_content') {
@@ -81,7 +82,9 @@ export async function decideReportCase(
   } else if (action === 'suspend_author') {
     await suspendReportedAuthor(unitOfWork, agentId, targetId, decision.reason);
   } else {
-    await liftSuspension(unitOfWork, agentId, targetId, decision.reason);
+    reportIds = await liftSuspension(unitOfWork, agentId, targetId, decision.reason);
   }
-  await recordAuditEntry(unitOfWork, { agentId, action, targetType: 'report', targetId });
+  for (const id of reportIds) {
+    await recordAuditEntry(unitOfWork, { agentId, action, targetType: 'report', targetId: id });
+  }
 }

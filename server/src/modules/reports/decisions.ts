@@ -34,13 +34,24 @@ export async function listReportPartyIds(
   return [report.reporterId, report.authorId, review?.targetId ?? null];
 }
 
+/** One decision can close several reports, and the agent may be a party to none of them. */
+async function requireImpartialForReports(
+  database: Database,
+  agentId: string,
+  reports: ReportRow[],
+): Promise<void> {
+  for (const report of reports) {
+    requireImpartialAgent(agentId, await listReportPartyIds(database, report));
+  }
+}
+
 async function getReportForAgent(
   database: Database,
   agentId: string,
   reportId: string,
 ): Promise<ReportRow> {
   const report = requireFound(await findReport(database, reportId), `report ${reportId}`);
-  requireImpartialAgent(agentId, await listReportPartyIds(database, report));
+  await requireImpartialForReports(database, agentId, [report]);
   return report;
 }
 
@@ -52,11 +63,13 @@ async function decideReport(
   { status, reason }: Decision,
 ): Promise<ReportRow> {
   const report = await getReportForAgent(database, agentId, reportId);
-  const openReportIds = await lockOpenReports(database, report);
-  if (!openReportIds.includes(reportId)) {
+  const openReports = await lockOpenReports(database, report);
+  if (!openReports.some(({ id }) => id === reportId)) {
     throw new ProblemError('case_already_decided', `report ${reportId} is not open`);
   }
-  const decidedIds = status === 'dismissed' ? [reportId] : openReportIds;
+  const decidedReports = status === 'dismissed' ? [report] : openReports;
+  await requireImpartialForReports(database, agentId, decidedReports);
+  const decidedIds = decidedReports.map(({ id }) => id);
   await updateReports(database, decidedIds, { status, decisionReason: reason, decidedAt: now });
   return report;
 }
@@ -138,13 +151,16 @@ export async function suspendReportedAuthor(
   unitOfWork.publishEvent({ type: 'user.changed', userId: authorId });
 }
 
-/** The content stays hidden, and the needs and quotes that the suspension closed stay closed. */
+/**
+ * Returns the ids of the reports that had suspended the author. The content stays hidden, and the
+ * needs and quotes that the suspension closed stay closed.
+ */
 export async function liftSuspension(
   unitOfWork: UnitOfWork,
   agentId: string,
   reportId: string,
   reason: string,
-): Promise<void> {
+): Promise<string[]> {
   const { database } = unitOfWork;
   const report = await getReportForAgent(database, agentId, reportId);
   const authorId = requireFound(report.authorId, `the author of report ${reportId}`);
@@ -154,10 +170,13 @@ export async function liftSuspension(
     await updateUser(database, authorId, { suspensionReason: null }),
     `user ${authorId}`,
   );
-  const liftedReportIds = await markSuspensionLifted(database, authorId, reason);
+  const liftedReports = await markSuspensionLifted(database, authorId, reason);
+  const liftedReportIds = liftedReports.map(({ id }) => id);
   if (!liftedReportIds.includes(reportId)) {
     throw new ProblemError('case_already_decided', `report ${reportId} has no suspension in force`);
   }
+  await requireImpartialForReports(database, agentId, liftedReports);
   await notifyUsers(unitOfWork, [authorId], { kind: 'suspension_lifted', note: reason });
   unitOfWork.publishEvent({ type: 'user.changed', userId: authorId });
+  return liftedReportIds;
 }

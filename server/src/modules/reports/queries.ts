@@ -50,20 +50,19 @@ export function findReport(database: Database, reportId: string): Promise<Report
 }
 
 /** Locks the open reports of one piece of content, in id order to avoid deadlocks. */
-export async function lockOpenReports(
+export function lockOpenReports(
   database: Database,
   { targetType, targetId }: ReportRow,
-): Promise<string[]> {
-  const rows = await database
+): Promise<ReportRow[]> {
+  return database
     .selectFrom('reports')
-    .select('id')
+    .selectAll()
     .where('targetType', '=', targetType)
     .where('targetId', '=', targetId)
     .where('status', '=', 'open')
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();
-  return rows.map((row) => row.id);
 }
 
 export async function updateReports(
@@ -74,18 +73,17 @@ export async function updateReports(
   await database.updateTable('reports').set(changes).where('id', 'in', reportIds).execute();
 }
 
-/** Returns the ids of the reports for which `authorId` was suspended. */
-export async function markSuspensionLifted(
+/** Returns the reports for which `authorId` was suspended. */
+export function markSuspensionLifted(
   database: Database,
   authorId: string,
   liftReason: string,
-): Promise<string[]> {
-  const rows = await database
+): Promise<ReportRow[]> {
+  return database
     .updateTable('reports')
     .set({ status: 'suspension_lifted', liftReason })
     .where('authorId', '=', authorId)
     .where('status', '=', 'author_suspended')
-    .returning('id')
+    .returningAll()
     .execute();
-  return rows.map((row) => row.id);
 }
