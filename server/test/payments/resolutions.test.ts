@@ -105,6 +105,17 @@ describe('refund after a resolution for the client', () => {
     expect(listChargeStatuses(server)).toEqual(['refunded']);
   });
 
+  it('is not announced as a payment when the charge succeeds later', async () => {
+    const scenario = await createAttemptedNeed(server, 'stay_pending');
+    await disputeAndResolve(scenario, 'resolved_client');
+    server.paymentGateway.resolvePendingCharges('succeeded');
+
+    await runJobsAfter(server, { minutes: 1 });
+
+    const { body } = await scenario.client.get('/me/notifications');
+    expect(body.items).not.toContainEqual(expect.objectContaining({ kind: 'payment_succeeded' }));
+  });
+
   it('is recorded when the response to the first refund call was lost', async () => {
     const scenario = await createAttemptedNeed(server, 'charge_then_timeout');
     await disputeAndResolve(scenario, 'resolved_client');

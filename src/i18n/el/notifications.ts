@@ -28,7 +28,7 @@ export const notifications: typeof english = {
     auto_completed: 'Η δουλειά ολοκληρώθηκε αυτόματα μετά από 7 ημέρες',
     payment_reminder: 'Μια δουλειά περιμένει την πληρωμή σου',
     payment_succeeded: 'Η πληρωμή σου ολοκληρώθηκε',
-    payment_failed: 'Η πληρωμή σου δεν ολοκληρώθηκε',
+    payment_failed: 'Η πληρωμή σου απέτυχε. Δοκίμασε ξανά',
     paid: 'Η δουλειά πληρώθηκε',
     review_received: 'Έχεις νέα αξιολόγηση',
     visit_proposed: 'Έχεις πρόταση για ραντεβού',

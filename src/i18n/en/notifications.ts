@@ -26,7 +26,7 @@ export const notifications = {
     auto_completed: 'The job was completed automatically after 7 days',
     payment_reminder: 'A finished job is waiting for your payment',
     payment_succeeded: 'Your payment went through',
-    payment_failed: 'Your payment did not go through',
+    payment_failed: 'Your payment failed. Try again',
     paid: 'The job has been paid',
     review_received: 'You have a new review',
     visit_proposed: 'A time was proposed for the visit',

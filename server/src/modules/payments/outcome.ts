@@ -31,7 +31,8 @@ async function notifyClient(
   need: NeedRow,
   { status }: ChargeOutcome,
 ): Promise<void> {
-  if (status !== 'succeeded' && status !== 'failed') return;
+  // The client of a cancelled need owes nothing, and a charge that succeeds is refunded.
+  if (need.status === 'cancelled' || (status !== 'succeeded' && status !== 'failed')) return;
   await notifyUsers(unitOfWork, [need.clientId], { kind: `payment_${status}`, needId: need.id });
 }
 
