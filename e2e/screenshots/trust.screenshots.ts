@@ -12,6 +12,8 @@ test('verification', { tag: '@filled' }, async ({ server, openApp, request, t })
   const provider = await server.createProvider({ provider: { verification: 'none' } });
   const { page } = await openApp(provider, '/verification');
   await captureAfterText(page, t('trust:verification.intro.title'), 'verification-form');
+  await scrollToEnd(page);
+  await captureScreenshot(page, 'verification-form-end');
 
   await pressButton(page, t('photos:addTo', { label: t('trust:verification.idPhoto') }));
   await pickPhoto(page, page.getByRole('button', { name: t('photos:gallery') }));

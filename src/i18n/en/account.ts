@@ -51,7 +51,7 @@ export const account = {
   edit: {
     title: 'Name and phone',
     saved: 'Your details are saved',
-    nameLocked: 'It matches the ID you sent for verification. Write to support to change it.',
+    nameLocked: 'It must match the ID you sent, so it cannot be changed here.',
   },
   deletion: {
     title: 'Delete account',

@@ -24,6 +24,8 @@ export const trust = {
     idPhotoRequired: 'Add a photo of your ID.',
     certificates: 'Certificates (optional)',
     certificatesHint: 'A trade licence, degree or training certificate.',
+    nameHint: 'Your name must match your ID. Sending the ID locks it.',
+    changeName: 'Change the name',
     privacy: 'Only you and support can see your documents. Clients never do.',
     submit: 'Send for review',
     sent: 'Your documents were sent.',

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createUser } from '../../../test/factories';
 import { createFakeApi, type FakeApi } from '../../../test/fakeApi';
@@ -37,7 +37,7 @@ describe('EditAccountScreen', () => {
 
 describe("a provider's name", () => {
   const user = createUser({ displayName: 'Nikos Pappas', isProvider: true });
-  const lockHint = /^It matches the ID/;
+  const lockHint = /^It must match the ID/;
 
   async function renderAsProvider(
     profile: OwnProviderProfile | Promise<OwnProviderProfile>,
@@ -59,7 +59,9 @@ describe("a provider's name", () => {
   });
 
   it('can be changed after a rejection', async () => {
-    const api = await renderAsProvider(createOwnProviderProfile({ verification: 'rejected' }));
+    let resolveProfile: (profile: OwnProviderProfile) => void = () => undefined;
+    const api = await renderAsProvider(new Promise((resolve) => (resolveProfile = resolve)));
+    await act(async () => resolveProfile(createOwnProviderProfile({ verification: 'rejected' })));
 
     await userEvent.paste(screen.getByLabelText('Full name'), 'Giorgos Manas');
     await pressButton('Save');

@@ -19,6 +19,7 @@ import { limits } from '../../services/generated/limits';
 import { SubmitFooter } from './SubmitFooter';
 import { usePhotoField } from './usePhotoField';
 import { VerificationIntro } from './VerificationIntro';
+import { VerificationName } from './VerificationName';
 
 interface VerificationFormProps {
   header: ReactElement;
@@ -71,6 +72,7 @@ export function VerificationForm({ header, verification }: VerificationFormProps
     >
       <ScrollBody>
         <VerificationIntro {...verification} />
+        <VerificationName />
         <Card>
           <PhotoPicker
             {...idField}

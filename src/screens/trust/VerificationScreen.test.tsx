@@ -42,6 +42,20 @@ async function submitIdPhoto(): Promise<void> {
   await pressButton('Send for review');
 }
 
+it('warns that sending locks the name', async () => {
+  await renderVerification();
+
+  expect(await screen.findByText(/Sending the ID locks it/)).toBeOnTheScreen();
+});
+
+it('offers to change the name before sending', async () => {
+  const { getCurrentRoute } = await renderVerification();
+
+  await pressButton('Change the name');
+
+  expect(getCurrentRoute()?.name).toBe('EditAccount');
+});
+
 it('requires an ID photo', async () => {
   await renderVerification();
 
