@@ -3,7 +3,7 @@ export interface Point {
   lng: number;
 }
 
-export const KM_PER_DEGREE = 111.195;
+const KM_PER_DEGREE = 111.195;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Equirectangular approximation: within 0.1% of the great-circle distance inside Greece. */

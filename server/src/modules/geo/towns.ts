@@ -1,5 +1,7 @@
+import { around } from 'geokdbush';
+import KDBush from 'kdbush';
 import { readTable, splitList } from './data-files.js';
-import { getDistanceKm, KM_PER_DEGREE, type Point } from './distance.js';
+import type { Point } from './distance.js';
 
 export interface LocalizedName {
   el: string;
@@ -40,18 +42,12 @@ export const towns: readonly Town[] = readTable<TownColumn>('towns.tsv').map((ro
   alternateNames: splitList(row.alternateNames),
 }));
 
+const townIndex = new KDBush(towns.length);
+for (const { lng, lat } of towns) townIndex.add(lng, lat);
+townIndex.finish();
+
 export function findNearestTown(point: Point): Town {
-  let nearestTown: Town | undefined;
-  let nearestDistanceKm = Infinity;
-  for (const town of towns) {
-    // The difference in latitude alone rules out most towns, without trigonometry.
-    if (Math.abs(town.lat - point.lat) * KM_PER_DEGREE >= nearestDistanceKm) continue;
-    const distanceKm = getDistanceKm(point, town);
-    if (distanceKm < nearestDistanceKm) {
-      nearestTown = town;
-      nearestDistanceKm = distanceKm;
-    }
-  }
+  const [nearestTown] = around(townIndex, point.lng, point.lat, 1).map((index) => towns[index]);
   if (!nearestTown) throw new Error(`no town is near lat ${point.lat}, lng ${point.lng}`);
   return nearestTown;
 }
