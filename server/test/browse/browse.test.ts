@@ -59,6 +59,14 @@ describe.each(['newest', 'nearest'])('GET /needs by %s', (sort) => {
     expect((await listBrowsedIds({ sort, limit: 2 })).sort()).toEqual(needIds.sort());
   });
 
+  it('pages through needs that were posted at the same time', async () => {
+    const needIds = [];
+    for (let index = 0; index < 5; index++) needIds.push(await createNeed());
+    await server.database.updateTable('needs').set({ createdAt: server.clock.getTime() }).execute();
+
+    expect((await listBrowsedIds({ sort, limit: 2 })).sort()).toEqual(needIds.sort());
+  });
+
   it('gives the quote count, the lowest amount and the own rank', async () => {
     const { needId } = await createQuotedNeed(server, { provider, amountCents: 24_500 });
     await createCompetingQuote(server, needId, 21_000);

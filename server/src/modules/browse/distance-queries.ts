@@ -1,4 +1,4 @@
-import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
+import { type Expression, type RawBuilder, sql } from 'kysely';
 import { hideFromPlanner } from '../../database/prepared-query.js';
 
 export interface Coordinates {
@@ -25,20 +25,17 @@ export function selectDistanceKm(
   return sql`(${selectPlanarPoint(columns)} <-> ${hideFromPlanner(selectPlanarPoint(origin), 'point')})`;
 }
 
-function isWithinDelta(column: string, center: unknown, delta: unknown): RawBuilder<SqlBool> {
-  return sql`${sql.ref(column)}
-    between ${hideFromPlanner(sql`${center} - ${delta}`, 'float')}
-    and ${hideFromPlanner(sql`${center} + ${delta}`, 'float')}`;
-}
-
-/** Checks a bounding box first, which a B-tree index on `columns` can do without the table. */
-export function isWithinRadius(
-  columns: CoordinateColumns,
-  origin: SqlCoordinates,
+/** The box around the circle, up to `latestTime`, in the dimensions of `to_space_time`. */
+export function selectSpaceTimeBox(
+  { lat, lng }: SqlCoordinates,
   radiusKm: Expression<number>,
-): RawBuilder<SqlBool> {
+  latestTime: Expression<unknown>,
+): Expression<unknown> {
   const latDelta = sql`${radiusKm}::float / ${sql.lit(KM_PER_DEGREE)}`;
-  return sql`(${isWithinDelta(columns[0], origin.lat, latDelta)}
-    and ${isWithinDelta(columns[1], origin.lng, sql`${latDelta} / cosd(${origin.lat})`)}
-    and ${selectDistanceKm(columns, origin)} <= ${radiusKm})`;
+  const lngDelta = sql`${latDelta} / cosd(${lat})`;
+  const box = sql`cube_union(
+    to_space_time(${lat} - ${latDelta}, ${lng} - ${lngDelta}, 'epoch'),
+    to_space_time(${lat} + ${latDelta}, ${lng} + ${lngDelta}, ${latestTime})
+  )`;
+  return hideFromPlanner(box, 'cube');
 }

@@ -8,7 +8,7 @@ import { isBlockedBetween } from '../blocks/block-queries.js';
 import type { NeedRow } from '../needs/transition-queries.js';
 import { selectCoveringProviders } from '../providers/coverage-queries.js';
 import { selectStanding, type Standing } from '../quotes/standing-queries.js';
-import { type Coordinates, isWithinRadius, selectDistanceKm } from './distance-queries.js';
+import { type Coordinates, selectDistanceKm, selectSpaceTimeBox } from './distance-queries.js';
 import { findRareMatchIds } from './search-queries.js';
 
 export interface BrowseFilter extends Coordinates {
@@ -59,26 +59,27 @@ type PageQueryBuilder = (
   parameters: Placeholders<PageParameters>,
 ) => Expression<{ value: NeedCard }>;
 
+/** `source` is the table of needs or a subquery of it. */
 function selectMatchingNeeds(
   database: Database,
+  source: Expression<unknown>,
   filter: Placeholders<BrowseFilter>,
 ): SelectQueryBuilder<DB, 'needs', MatchingNeed> {
   const { providerId, categories, searchPatterns, now } = filter;
   // The planner would guess that almost no need matches, and sort them all. It cannot see into
   // coalesce, so it scans the index that is already in the list's order.
   const isMatch = sql<SqlBool>`coalesce(
-    category = any(${categories}) and search_title like all(${searchPatterns}), false
+    category = any(${categories}) and search_title like all(${searchPatterns})
+      and deadline > ${now} and hidden_reason is null and client_id <> ${providerId}
+      and not ${isBlockedBetween(providerId, sql.ref('needs.clientId'))},
+    false
   )`;
   return database
-    .selectFrom('needs')
+    .selectFrom(sql<DB['needs']>`${source}`.as('needs'))
     .select(cardColumns)
     .select(selectDistanceKm(roundedPoint, filter).as('distanceKm'))
     .where('status', '=', sql.lit('open'))
-    .where(isMatch)
-    .where('deadline', '>', now)
-    .where('hiddenReason', 'is', null)
-    .where('clientId', '<>', providerId)
-    .where((builder) => builder.not(isBlockedBetween(providerId, builder.ref('needs.clientId'))));
+    .where(isMatch);
 }
 
 function selectCards(
@@ -111,16 +112,13 @@ function preparePageQuery(
   buildQuery: PageQueryBuilder,
 ): (database: Database, parameters: PageParameters) => Promise<NeedCard[]> {
   const listByOrderedScan = prepareJsonQuery<PageParameters, NeedCard>((database, parameters) =>
-    buildQuery(database, selectMatchingNeeds(database, parameters), parameters),
+    buildQuery(database, selectMatchingNeeds(database, sql.table('needs'), parameters), parameters),
   );
   const listByIds = prepareJsonQuery<PageParameters & { ids: string[] }, NeedCard>(
     (database, parameters) => {
-      const hasListedId = isAnyOf('id', parameters.ids, 'uuid');
-      return buildQuery(
-        database,
-        selectMatchingNeeds(database, parameters).where(hasListedId),
-        parameters,
-      );
+      // OFFSET keeps the outer conditions out of the subquery, and with them every other index.
+      const source = sql`(select * from needs where ${isAnyOf('id', parameters.ids, 'uuid')} offset 0)`;
+      return buildQuery(database, selectMatchingNeeds(database, source, parameters), parameters);
     },
   );
   return async (database, parameters) => {
@@ -132,16 +130,28 @@ function preparePageQuery(
 }
 
 export const listNewestNeeds = preparePageQuery((database, matchingNeeds, parameters) => {
-  const page = matchingNeeds
-    .where(isWithinRadius(roundedPoint, parameters, parameters.radiusKm))
+  const { radiusKm, cursorValue, cursorId } = parameters;
+  const spaceTime = sql`to_space_time(rounded_lat, rounded_lng, created_at)`;
+  const rowCount = hideFromPlanner(parameters.rowCount, 'int');
+
+  // `~> -6` is the negated third dimension, so the index gives the newest first. WITH TIES reads
+  // every need of the last time, so that the outer query can order equal times by id.
+  const newestNeeds = matchingNeeds
+    .where(sql<SqlBool>`${spaceTime} <@ ${selectSpaceTimeBox(parameters, radiusKm, cursorValue)}`)
     .where(
-      sql<SqlBool>`(created_at, id) < (${hideFromPlanner(parameters.cursorValue, 'timestamptz')}, ${parameters.cursorId})`,
+      sql<SqlBool>`coalesce(
+        ${selectDistanceKm(roundedPoint, parameters)} <= ${radiusKm}
+          and (created_at, id) < (${cursorValue}, ${cursorId}),
+        false
+      )`,
     )
+    .orderBy(sql`${spaceTime} ~> -6`)
+    .modifyEnd(sql`fetch first ${rowCount} rows with ties`);
+
+  return selectCards(database, newestNeeds, parameters)
     .orderBy('createdAt', 'desc')
     .orderBy('id', 'desc')
-    .limit(hideFromPlanner(parameters.rowCount, 'int'));
-
-  return selectCards(database, page, parameters).orderBy('createdAt', 'desc').orderBy('id', 'desc');
+    .limit(rowCount);
 });
 
 export const listNearestNeeds = preparePageQuery((database, matchingNeeds, parameters) => {
